@@ -1,0 +1,69 @@
+import moment from 'moment';
+
+// Calendar dates are YYYY-MM-DD strings everywhere. They compare with < and >,
+// and no time zone can shift them.
+const DATE = 'YYYY-MM-DD';
+const read = date => moment.utc(date, DATE, true);
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+
+export const isDate = text =>
+  typeof text === 'string' &&
+  text >= '1900' &&
+  text < '2200' &&
+  read(text).isValid();
+
+export const addDays = (date, days) =>
+  read(date).add(days, 'days').format(DATE);
+
+export const addMonths = (date, months) =>
+  read(date).add(months, 'months').format(DATE);
+
+export const addYears = (date, years) => addMonths(date, 12 * years);
+
+export const endOfMonth = date => read(date).endOf('month').format(DATE);
+
+/** Counts both the first and the last day. */
+export const countDays = (fromDate, toDate) =>
+  read(toDate).diff(read(fromDate), 'days') + 1;
+
+export const laterOf = (a, b) => (a > b ? a : b);
+
+export const overlaps = (a, b) =>
+  a.fromDate <= b.toDate && b.fromDate <= a.toDate;
+
+/** The date that a wall clock shows `elapsedMs` after it read `localTime`. */
+export const dateAfter = (localTime, elapsedMs) =>
+  moment.utc(localTime).add(elapsedMs, 'ms').format(DATE);
+
+const TYPED_FORMATS = [
+  'DD/MM/YYYY',
+  'D/M/YYYY',
+  'DD/M/YYYY',
+  'D/MM/YYYY',
+  'DDMMYYYY',
+  'YYYY/MM/DD',
+];
+
+/** Reads a date typed day first, or gives null. */
+export function readTypedDate(text) {
+  const typed = moment.utc(
+    text.trim().replace(/[-. ]+/g, '/'),
+    TYPED_FORMATS,
+    true,
+  );
+  return typed.isValid() ? typed.format(DATE) : null;
+}
+
+export const toTypedDate = date => read(date).format('DD/MM/YYYY');
+
+const MONTH_NAMES = moment.monthsShort();
+
+/** "Mar 2026", from a date or a YYYY-MM month. */
+export const formatMonth = (month, monthNames = MONTH_NAMES) =>
+  `${monthNames[month.slice(5, 7) - 1]} ${month.slice(0, 4)}`;
+
+/** "13 Mar 2026" */
+export const formatDate = (date, monthNames) =>
+  `${Number(date.slice(8, 10))} ${formatMonth(date, monthNames)}`;

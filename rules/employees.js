@@ -1,0 +1,33 @@
+import {addDays, addMonths, addYears, endOfMonth} from './dates.js';
+
+export const ROLES = ['employee', 'officer', 'pensionAuthority', 'admin'];
+export const STATUSES = ['active', 'retired', 'suspended'];
+export const PENSION_SCHEMES = ['ops', 'nps', 'ups'];
+
+const RETIREMENT_AGE = 60;
+const PENSION_WINDOW_MONTHS = 24;
+const NPS_START = '2004-01-01';
+
+/** An age is reached the day before the birthday, so those born on the 1st retire a month sooner. */
+export const defaultRetirementDate = dateOfBirth =>
+  endOfMonth(addDays(addYears(dateOfBirth, RETIREMENT_AGE), -1));
+
+export const defaultPensionScheme = joiningDate =>
+  joiningDate < NPS_START ? 'ops' : 'nps';
+
+export const withEmployeeDefaults = employee => ({
+  ...employee,
+  email: employee.email ?? null,
+  role: employee.role ?? 'employee',
+  status: employee.status ?? 'active',
+  retirementDate:
+    employee.retirementDate ?? defaultRetirementDate(employee.dateOfBirth),
+  pensionScheme:
+    employee.pensionScheme ?? defaultPensionScheme(employee.joiningDate),
+});
+
+/** The latest retirement date for which pension papers may be started today. */
+export const pensionHorizon = today => addMonths(today, PENSION_WINDOW_MONTHS);
+
+export const isPensionEligible = (employee, today) =>
+  employee.retirementDate <= pensionHorizon(today);
