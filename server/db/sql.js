@@ -1,0 +1,40 @@
+import sql, {empty, join, raw} from 'sql-template-tag';
+
+export {empty, join, raw, sql};
+
+export const toColumn = field =>
+  field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+
+export const toField = column =>
+  column.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase());
+
+/** A column list, from field names that the code itself supplies. */
+export const columns = (fields, table) =>
+  raw(
+    fields
+      .map(field => (table ? `${table}.` : '') + toColumn(field))
+      .join(', '),
+  );
+
+/** The fragment, only when there is a value to filter by. */
+export const when = (value, fragment) => (value ? fragment : empty);
+
+const givenEntries = record =>
+  Object.entries(record).filter(([, value]) => value !== undefined);
+
+/** `(columns) values (…)`. Undefined fields are left to the column's default. */
+export function valuesOf(record) {
+  const entries = givenEntries(record);
+  return sql`(${columns(entries.map(([field]) => field))}) values (${join(entries.map(([, value]) => value))})`;
+}
+
+/** `column = value, …` for an update. Undefined fields stay as they are. */
+export const assignments = record =>
+  join(
+    givenEntries(record).map(
+      ([field, value]) => sql`${raw(toColumn(field))} = ${value}`,
+    ),
+  );
+
+/** A LIKE pattern in which the user's % and _ are plain characters. */
+export const containing = typed => `%${typed.replace(/[\\%_]/g, '\\$&')}%`;

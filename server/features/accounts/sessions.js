@@ -1,0 +1,62 @@
+import {hash, randomBytes} from 'node:crypto';
+import {SESSION_IDLE_MS} from '@sevabahi/rules/accounts.js';
+import {Refusal} from '@sevabahi/rules/Refusal.js';
+import {sql} from '../../db/sql.js';
+import {EMPLOYEE} from '../../registers/employees.js';
+
+// Writing the last-seen time on every request would turn each read into a write.
+const LAST_SEEN_STEP_MS = 5000;
+
+export const hashSecret = secret => hash('sha256', secret, 'buffer');
+
+export async function startSession({db, now}, employeeId) {
+  const token = randomBytes(32).toString('base64url');
+  await db.run(
+    sql`insert into sessions values (${hashSecret(token)}, ${employeeId}, ${now})`,
+  );
+  return token;
+}
+
+/** An Employee with the offices that they run on `today`, selected from `employees e`. */
+export const actorColumns = today => sql`
+  ${EMPLOYEE},
+  case when e.role = 'officer' and e.status = 'active'
+    then to_json(e.office_id || array(
+      select office_id from additional_charges
+      where employee_id = e.id and ${today} between from_date and to_date))
+    else '[]' end as officer_of`;
+
+/** Gives the actor, with their role, office and status as they are now, and notes the session in `context`. */
+export async function authenticate(context, token, {background}) {
+  const {db, now, today} = context;
+  const tokenHash = token && hashSecret(token);
+  const found =
+    token &&
+    (await db.one(sql`
+      select s.last_seen_at, ${actorColumns(today)}
+      from sessions s join employees e on e.id = s.employee_id
+      where s.token_hash = ${tokenHash}`));
+  if (!found || now - found.lastSeenAt >= SESSION_IDLE_MS) {
+    throw new Refusal('session_expired');
+  }
+  const {lastSeenAt, ...actor} = found;
+  if (!background && now - lastSeenAt >= LAST_SEEN_STEP_MS) {
+    await db.run(
+      sql`update sessions set last_seen_at = ${now} where token_hash = ${tokenHash}`,
+    );
+  }
+  context.tokenHash = tokenHash;
+  return actor;
+}
+
+export async function endSession({db, tokenHash}) {
+  await db.run(sql`delete from sessions where token_hash = ${tokenHash}`);
+}
+
+/** Ends every session of the employee but the caller's own, and every sign-in under way. */
+export async function endOtherSessions({db, tokenHash = null}, employeeId) {
+  await db.run(
+    sql`delete from sessions where employee_id = ${employeeId} and token_hash is distinct from ${tokenHash}`,
+  );
+  await db.run(sql`delete from challenges where employee_id = ${employeeId}`);
+}

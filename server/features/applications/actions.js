@@ -1,0 +1,156 @@
+import {randomUUID} from 'node:crypto';
+import {nextState, requireInService} from '@sevabahi/rules/applications.js';
+import {readForm} from '@sevabahi/rules/forms/checkForm.js';
+import {withSenderId} from '@sevabahi/rules/forms/fields.js';
+import {Refusal} from '@sevabahi/rules/Refusal.js';
+import {transactional} from '../../db/database.js';
+import {isRepeat} from '../../db/receipts.js';
+import {assignments, sql, valuesOf} from '../../db/sql.js';
+import {lockEmployee} from '../../registers/employees.js';
+import {notify, notifyDeciders} from '../../registers/notifications.js';
+import {recordStateChange} from '../../registers/stateChanges.js';
+import {KINDS} from './kinds.js';
+import {
+  APPLICATION,
+  findApplication,
+  partyTo,
+  presentApplication,
+} from './queries.js';
+
+const noticeOf = ({id, kind, particulars}, applicant, happened) => ({
+  key: `${kind}_${happened}`,
+  values: {
+    fullName: applicant.fullName,
+    ...KINDS[kind].noticeValues(particulars),
+  },
+  targetType: 'application',
+  targetId: id,
+});
+
+/** Reads an application under its applicant's lock, for the party that may act on it. */
+async function lockApplication(context, id, neededParty) {
+  const applicant = await lockEmployee(
+    context,
+    sql`(select employee_id from applications where id = ${id})`,
+  );
+  const application = await findApplication(context, id);
+  const party = partyTo(context, application, applicant);
+  if (party !== neededParty) {
+    throw new Refusal(party === 'applicant' ? 'own_record' : 'forbidden');
+  }
+  return {application, applicant};
+}
+
+async function changeState(context, id, changes) {
+  await recordStateChange(context, id, changes.state, changes.remark);
+  return context.db.one(
+    sql`update applications a set ${assignments(changes)} where id = ${id} returning ${APPLICATION}`,
+  );
+}
+
+export const submitApplication = transactional(async (context, kind, input) => {
+  if (await isRepeat(context, `apply ${kind}`, input)) {
+    const earlier = await findApplication(context, input.id);
+    return {
+      ...presentApplication(earlier),
+      hasDecider: earlier.decidingOfficeId !== null,
+    };
+  }
+  const applicant = await lockEmployee(context, context.actor.id);
+  requireInService(applicant);
+  const id = input.id ?? randomUUID();
+  const application = await context.db.one(sql`
+    insert into applications as a ${valuesOf({
+      id,
+      kind,
+      employeeId: applicant.id,
+      officeId: applicant.officeId,
+      state: 'submitted',
+      submittedAt: context.now,
+      ...(await KINDS[kind].assess(context, applicant, input, id)),
+    })} returning ${APPLICATION}`);
+  await recordStateChange(context, id, 'submitted');
+  const told = await notifyDeciders(
+    context,
+    applicant.id,
+    noticeOf(application, applicant, 'submitted'),
+  );
+  return {...presentApplication(application), hasDecider: told > 0};
+});
+
+export const resubmitApplication = transactional(async (context, id, body) => {
+  const {application, applicant} = await lockApplication(
+    context,
+    id,
+    'applicant',
+  );
+  const kind = KINDS[application.kind];
+  const input = readForm(withSenderId(kind.form), body);
+  // A client that sends the whole record back gives the application's id, not a request's.
+  if (input.id !== id && (await isRepeat(context, `resubmit ${id}`, input))) {
+    return presentApplication(application);
+  }
+  const resubmitted = await changeState(context, id, {
+    state: nextState(application.state, 'resubmit', {applicant}),
+    revision: application.revision + 1,
+    submittedAt: context.now,
+    remark: null,
+    decidedBy: null,
+    decidedAt: null,
+    ...(await kind.assess(context, applicant, input, id)),
+  });
+  await notifyDeciders(
+    context,
+    applicant.id,
+    noticeOf(resubmitted, applicant, 'resubmitted'),
+  );
+  return presentApplication(resubmitted);
+});
+
+export const cancelApplication = transactional(async (context, id) => {
+  const {application, applicant} = await lockApplication(
+    context,
+    id,
+    'applicant',
+  );
+  const cancelled = await changeState(context, id, {
+    state: nextState(application.state, 'cancel', {applicant}),
+  });
+  if (application.state === 'submitted') {
+    await notifyDeciders(
+      context,
+      applicant.id,
+      noticeOf(cancelled, applicant, 'cancelled'),
+    );
+  }
+  return presentApplication(cancelled);
+});
+
+export const decideApplication = transactional(async (context, id, input) => {
+  const {decision, remark = null, revision} = input;
+  const {application, applicant} = await lockApplication(
+    context,
+    id,
+    'officer',
+  );
+  if (revision && revision !== application.revision) {
+    throw new Refusal('state_conflict');
+  }
+  const state = nextState(application.state, decision, {applicant, remark});
+  if (state === 'sanctioned') {
+    await KINDS[application.kind].sanction(
+      context,
+      applicant,
+      application,
+      input,
+    );
+  }
+  const decided = await changeState(context, id, {
+    state,
+    remark,
+    decidedBy: context.actor.id,
+    decidedAt: context.now,
+  });
+  await notify(context, applicant.id, noticeOf(decided, applicant, state));
+  return presentApplication(decided);
+});

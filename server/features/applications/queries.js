@@ -1,0 +1,98 @@
+import {isOfficerOf, maySeeRecords} from '@sevabahi/rules/access.js';
+import {allowedActions} from '@sevabahi/rules/applications.js';
+import {Refusal} from '@sevabahi/rules/Refusal.js';
+import {readPage} from '../../db/paging.js';
+import {columns, join, sql} from '../../db/sql.js';
+import {findEmployee} from '../../registers/employees.js';
+import {readHistory} from '../../registers/stateChanges.js';
+import {KINDS} from './kinds.js';
+
+/** Selected from `applications a`. */
+export const APPLICATION = columns(
+  [
+    'id',
+    'seq',
+    'kind',
+    'employeeId',
+    'state',
+    'revision',
+    'particulars',
+    'remark',
+    'decidedBy',
+    'decidedAt',
+    'submittedAt',
+  ],
+  'a',
+);
+
+export const presentApplication = row => ({
+  id: row.id,
+  kind: row.kind,
+  employeeId: row.employeeId,
+  state: row.state,
+  revision: row.revision,
+  submittedAt: row.submittedAt,
+  decidedBy: row.decidedBy,
+  decidedAt: row.decidedAt,
+  [KINDS[row.kind].remarkField]: row.remark,
+  ...row.particulars,
+});
+
+export async function listApplications({db}, employee, kinds, page) {
+  const select = sql`
+    select ${APPLICATION} from applications a
+    where employee_id = ${employee.id} and kind in (${join(kinds)})`;
+  const {items, next} = await readPage(db, select, {
+    ...page,
+    by: ['seq'],
+    descending: true,
+  });
+  return {items: items.map(presentApplication), next};
+}
+
+export async function findApplication({db, today}, id) {
+  const application = await db.one(sql`
+    select ${APPLICATION}, account_code, account_days, deciding_office(employee_id, ${today}) as deciding_office_id
+    from applications a where id = ${id}`);
+  if (!application) {
+    throw new Refusal('not_found');
+  }
+  return application;
+}
+
+/** The caller's part in an application: its `applicant`, its `officer`, or only a `reader`. */
+export function partyTo({actor, today}, application, applicant) {
+  if (actor.id === applicant.id) {
+    return 'applicant';
+  }
+  if (isOfficerOf(actor, application.decidingOfficeId)) {
+    return 'officer';
+  }
+  const decidedIt =
+    application.decidedBy === actor.id && actor.officerOf.length > 0;
+  if (decidedIt || maySeeRecords(actor, applicant, today)) {
+    return 'reader';
+  }
+  throw new Refusal('not_found');
+}
+
+/** Everything that the application's screen shows, with the actions that the caller may take. */
+export async function readApplication(context, id) {
+  const application = await findApplication(context, id);
+  const applicant = await findEmployee(context, application.employeeId);
+  const party = partyTo(context, application, applicant);
+  const [history, background] = await Promise.all([
+    readHistory(context, id),
+    KINDS[application.kind].background(context, applicant, application),
+  ]);
+  const {fullName, employeeCode, designation, officeName, status} = applicant;
+  return {
+    ...presentApplication(application),
+    ...background,
+    applicant: {fullName, employeeCode, designation, officeName, status},
+    party,
+    actions: allowedActions(application.state, party, applicant),
+    hasDecider: application.decidingOfficeId !== null,
+    history,
+  };
+}

@@ -1,0 +1,35 @@
+import {decisionForm} from '@sevabahi/rules/forms/applications.js';
+import {SIGNED_IN} from '../../http/access.js';
+import {
+  cancelApplication,
+  decideApplication,
+  resubmitApplication,
+} from './actions.js';
+import {readApplication} from './queries.js';
+
+export default [
+  {
+    route: 'GET /applications/:id',
+    access: SIGNED_IN,
+    handle: (context, {params}) => readApplication(context, params.id),
+  },
+  {
+    route: 'POST /applications/:id/decision',
+    access: ['officer'],
+    body: decisionForm,
+    handle: (context, {params, body}) =>
+      decideApplication(context, params.id, body),
+  },
+  {
+    route: 'POST /applications/:id/resubmit',
+    access: SIGNED_IN,
+    // The form depends on the application's kind, so the action checks the body.
+    handle: (context, {params, request}) =>
+      resubmitApplication(context, params.id, request.body ?? {}),
+  },
+  {
+    route: 'POST /applications/:id/cancel',
+    access: SIGNED_IN,
+    handle: (context, {params}) => cancelApplication(context, params.id),
+  },
+];

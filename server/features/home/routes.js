@@ -1,0 +1,25 @@
+import {isPensionEligible} from '@sevabahi/rules/employees.js';
+import {join, raw, sql, toColumn} from '../../db/sql.js';
+import {SIGNED_IN} from '../../http/access.js';
+import {loadFeatures} from '../../loadFeatures.js';
+
+// Each feature's home.js gives its fields of Home as SQL values, so that Home is one statement.
+const contributions = await loadFeatures('home.js');
+
+async function readHome(context) {
+  const {db, actor, today, localTime} = context;
+  const fields = contributions.flatMap(contribute =>
+    Object.entries(contribute(context)),
+  );
+  return {
+    ...actor,
+    today,
+    localTime,
+    pensionEligible: isPensionEligible(actor, today),
+    ...(await db.one(
+      sql`select ${join(fields.map(([name, value]) => sql`${value} as ${raw(toColumn(name))}`))}`,
+    )),
+  };
+}
+
+export default [{route: 'GET /me', access: SIGNED_IN, handle: readHome}];

@@ -1,0 +1,3 @@
+import {leaveBalancesOf} from '../../registers/leaveLedger.js';
+
+export default ({actor}) => ({leaveBalances: leaveBalancesOf(actor.id)});

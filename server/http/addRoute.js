@@ -1,0 +1,81 @@
+import {actingRole} from '@sevabahi/rules/access.js';
+import {checkForm, readForm} from '@sevabahi/rules/forms/checkForm.js';
+import {form, id} from '@sevabahi/rules/forms/fields.js';
+import {Refusal} from '@sevabahi/rules/Refusal.js';
+import {createContext} from '../context.js';
+import {limitRate} from '../db/rateLimit.js';
+import {authenticate} from '../features/accounts/sessions.js';
+import {ANYONE} from './access.js';
+
+const ID_PARAM = form({id: id().required()});
+
+const bearerToken = request =>
+  /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
+
+async function admit(route, context, request) {
+  if (route.access !== ANYONE) {
+    const background = route.background || 'x-background' in request.headers;
+    context.actor = await authenticate(context, bearerToken(request), {
+      background,
+    });
+    if (!route.access.includes(actingRole(context.actor))) {
+      throw new Refusal('forbidden');
+    }
+  }
+  if (route.rateLimit) {
+    await limitRate(
+      context,
+      `${route.rateLimit.name}:${context.actor?.id ?? request.ip}`,
+      route.rateLimit,
+    );
+  }
+}
+
+function readParams(schema, params) {
+  const {value, problems} = checkForm(schema, {...params});
+  if (problems) {
+    throw new Refusal('not_found');
+  }
+  return value;
+}
+
+/**
+ * Serves one route that a feature declares:
+ *
+ *   route       'POST /applications/:id/cancel'
+ *   access      who may call it (access.js)
+ *   params, query, body   yup forms; `:id` is a uuid unless `params` says otherwise
+ *   status      of a success, 200 by default
+ *   background  true when a call does not keep the session alive
+ *   rateLimit   {name, most, windowMs}, for each employee, or each address before sign-in
+ *   options     further Fastify route options
+ *   handle      (context, {params, query, body, request, reply}) => the answer
+ */
+export function addRoute(app, services, route) {
+  if (!route.access) {
+    throw new Error(`${route.route} must say who may call it`);
+  }
+  const [method, url] = route.route.split(' ');
+  const params = route.params ?? (url.includes(':id') && ID_PARAM);
+  app.route({
+    ...route.options,
+    method,
+    url,
+    // Before the body is read, so that a stranger's upload costs nothing.
+    async onRequest(request) {
+      request.actionContext = createContext(services);
+      await admit(route, request.actionContext, request);
+    },
+    async handler(request, reply) {
+      reply.code(route.status ?? 200).header('cache-control', 'no-store');
+      const answer = await route.handle(request.actionContext, {
+        params: params && readParams(params, request.params),
+        query: route.query && readForm(route.query, {...request.query}),
+        body: route.body && readForm(route.body, request.body ?? {}),
+        request,
+        reply,
+      });
+      return answer ?? {};
+    },
+  });
+}

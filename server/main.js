@@ -1,0 +1,68 @@
+import cluster from 'node:cluster';
+import {once} from 'node:events';
+import {systemClock} from './context.js';
+import {openDatabase} from './db/database.js';
+import {migrate} from './db/migrate.js';
+import {createSmsGateway} from './gateways/sms.js';
+import {createLog} from './log.js';
+import {serve, stopOnSignal} from './serve.js';
+import {readSettings, SettingsError} from './settings.js';
+
+function superviseProcesses(settings, log) {
+  let stopping = false;
+  function startProcess() {
+    let listened = false;
+    const child = cluster.fork();
+    child.on('listening', () => (listened = true));
+    child.on('exit', (code, signal) => {
+      if (stopping) {
+        return;
+      }
+      // A process that could not even listen would only fail again.
+      if (!listened) {
+        process.exit(1);
+      }
+      log.error({code, signal}, 'A server process ended. Starting another.');
+      startProcess();
+    });
+  }
+  Array.from({length: settings.processes}, startProcess);
+  stopOnSignal(() => {
+    stopping = true;
+    const children = Object.values(cluster.workers);
+    children.forEach(child => child.process.kill('SIGTERM'));
+    return Promise.all(children.map(child => once(child, 'exit')));
+  });
+}
+
+async function start() {
+  const settings = readSettings(process.env);
+  if (!settings.smsGatewayUrl) {
+    throw new SettingsError(
+      'SMS_GATEWAY_URL must give the address of an SMS gateway: nobody can sign in without one',
+    );
+  }
+  const log = createLog(settings);
+  const db = openDatabase(settings, log);
+  if (cluster.isPrimary) {
+    await migrate(db);
+  }
+  if (cluster.isPrimary && settings.processes > 1) {
+    await db.close();
+    superviseProcesses(settings, log);
+    return;
+  }
+  const server = await serve({
+    db,
+    clock: systemClock,
+    sms: createSmsGateway(settings),
+    settings,
+    log,
+  });
+  stopOnSignal(server.stop);
+}
+
+start().catch(error => {
+  console.error(`Sevabahi cannot start.\n${error.message || error.code}`);
+  process.exit(1);
+});

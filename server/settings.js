@@ -1,0 +1,93 @@
+import {availableParallelism} from 'node:os';
+import * as yup from 'yup';
+
+const address = (...protocols) =>
+  yup
+    .string()
+    .test(
+      'address',
+      `\${path} must be an address that starts with ${protocols.map(name => `${name}://`).join(' or ')}`,
+      value =>
+        value === undefined ||
+        protocols.some(name => value.startsWith(`${name}://`)),
+    );
+
+const count = (min, max) =>
+  yup
+    .number()
+    .typeError('${path} must be a number')
+    .integer()
+    .min(min)
+    .max(max);
+
+const jsonObject = () =>
+  yup.object().json().typeError('${path} must be a JSON object').default({});
+
+function isTimeZone(timeZone) {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', {timeZone}));
+  } catch {
+    return false;
+  }
+}
+
+const ENVIRONMENT = yup.object({
+  DATABASE_URL: address('postgres', 'postgresql').required(
+    'DATABASE_URL must give the address of the PostgreSQL database',
+  ),
+  DATABASE_CONNECTIONS: count(4, 200).default(10),
+  HOST: yup.string().default('127.0.0.1'),
+  PORT: count(0, 65535).default(4000),
+  PROCESSES: count(1, 64).default(Math.min(availableParallelism(), 4)),
+  TRUSTED_PROXIES: yup.string(),
+  TIME_ZONE: yup
+    .string()
+    .default('Asia/Kolkata')
+    .test(
+      'zone',
+      '${path} must be a time zone such as Asia/Kolkata',
+      isTimeZone,
+    ),
+  LOG_LEVEL: yup
+    .string()
+    .oneOf(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info'),
+  SMS_GATEWAY_URL: address('http', 'https'),
+  SMS_GATEWAY_METHOD: yup
+    .string()
+    .uppercase()
+    .oneOf(['POST', 'PUT', 'GET'])
+    .default('POST'),
+  SMS_GATEWAY_FORMAT: yup.string().oneOf(['json', 'form']).default('json'),
+  SMS_GATEWAY_HEADERS: jsonObject(),
+  SMS_GATEWAY_FIELDS: jsonObject(),
+  SMS_GATEWAY_TO_FIELD: yup.string().default('to'),
+  SMS_GATEWAY_TEXT_FIELD: yup.string().default('text'),
+  SMS_GATEWAY_TO_PREFIX: yup.string().default(''),
+});
+
+export class SettingsError extends Error {}
+
+const toCamelCase = name =>
+  name.toLowerCase().replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+
+/** Checks the environment, and gives each setting in camel case: `DATABASE_URL` as `databaseUrl`. */
+export function readSettings(environment) {
+  const given = Object.keys(ENVIRONMENT.fields).map(name => [
+    name,
+    environment[name] || undefined,
+  ]);
+  try {
+    const checked = ENVIRONMENT.validateSync(Object.fromEntries(given), {
+      abortEarly: false,
+    });
+    return Object.fromEntries(
+      Object.entries(checked).map(([name, value]) => [
+        toCamelCase(name),
+        value,
+      ]),
+    );
+  } catch (error) {
+    throw new SettingsError(error.errors.join('\n'));
+  }
+}
