@@ -1,0 +1,14 @@
+import {useTheme} from '@shopify/restyle';
+import {ActivityIndicator} from 'react-native';
+import {useText} from '../../translations/useText';
+
+export default function Spinner({color = 'link', size}) {
+  const {t} = useText();
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      size={size}
+      color={useTheme().colors[color]}
+    />
+  );
+}

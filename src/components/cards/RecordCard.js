@@ -1,0 +1,75 @@
+import {Box, Icon, Row, Text} from '../basics';
+import Card from './Card';
+import IconDisc from './IconDisc';
+import StatusChip from './StatusChip';
+
+const Fact = ({icon, label, value}) => (
+  <Row gap="s">
+    <Icon name={icon} size={17} color="muted" />
+    <Text variant="value" flex={1}>
+      {label && <Text variant="subtitle">{label}: </Text>}
+      {value}
+    </Text>
+  </Row>
+);
+
+const Chevron = () => (
+  <Box
+    bg="linkTint"
+    borderRadius="s"
+    width={24}
+    height={24}
+    alignItems="center"
+    justifyContent="center">
+    <Icon name="chevron-right" size={18} color="link" />
+  </Box>
+);
+
+/** The card of every list. `facts` are {icon, label?, value}; empty ones are skipped. */
+export default function RecordCard({
+  icon,
+  title,
+  subtitle,
+  state,
+  stateLabel,
+  facts = [],
+  onPress,
+}) {
+  const shown = facts.filter(Boolean);
+  return (
+    <Card borderRadius="l" onPress={onPress}>
+      <Row gap="m">
+        <IconDisc icon={icon} />
+        <Box flex={1}>
+          <Row flexWrap="wrap" justifyContent="space-between" columnGap="s">
+            <Text variant="cardTitle" numberOfLines={2} flexShrink={1}>
+              {title}
+            </Text>
+            {state && <StatusChip state={state} label={stateLabel} />}
+          </Row>
+          {subtitle ? (
+            <Text variant="subtitle" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Box>
+        {onPress && shown.length === 0 && <Chevron />}
+      </Row>
+      {shown.length > 0 && (
+        <Row
+          alignItems="flex-end"
+          gap="s"
+          pt="m"
+          borderTopWidth={1}
+          borderColor="hairline">
+          <Box flex={1} gap="s">
+            {shown.map((fact, index) => (
+              <Fact key={index} {...fact} />
+            ))}
+          </Box>
+          {onPress && <Chevron />}
+        </Row>
+      )}
+    </Card>
+  );
+}

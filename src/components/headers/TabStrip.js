@@ -1,0 +1,41 @@
+import {ScrollView} from 'react-native';
+import {Box, Tappable, Text} from '../basics';
+
+const FILL_WIDTH = {flexGrow: 1};
+
+export default function TabStrip({tabs, value, onChange}) {
+  return (
+    <Box bg="card">
+      <ScrollView
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={FILL_WIDTH}>
+        {tabs.map(tab => {
+          const chosen = tab.value === value;
+          return (
+            <Tappable
+              key={tab.value}
+              role="tab"
+              aria-selected={chosen}
+              onPress={() => onChange(tab.value)}
+              flexGrow={1}
+              minWidth={105}
+              px="m"
+              alignItems="center"
+              justifyContent="center"
+              borderBottomWidth={3}
+              borderColor={chosen ? 'link' : 'hairline'}>
+              <Text
+                variant={chosen ? 'strong' : 'value'}
+                color={chosen ? 'link' : 'text'}>
+                {tab.label}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </ScrollView>
+    </Box>
+  );
+}

@@ -1,0 +1,104 @@
+import {addMonths} from '@sevabahi/rules/dates.js';
+import {useState} from 'react';
+import {Calendar} from 'react-native-calendars';
+import {useText} from '../../translations/useText';
+import {Box, Row, Tappable, Text} from '../basics';
+import IconButton from '../buttons/IconButton';
+
+export const CALENDAR_HEIGHT = 384;
+
+// The library lays out the weeks. We draw the heading and the days, in our theme and language.
+const BARE = {calendarBackground: 'transparent', weekVerticalMargin: 0};
+const FLUSH = {paddingLeft: 0, paddingRight: 0};
+const NoHeader = () => null;
+
+function Day({
+  date: {dateString, day},
+  marking: {chosen, between, today, note} = {},
+  onPress,
+  date,
+}) {
+  const {format} = useText();
+  const fill =
+    (chosen && 'primary') || (between && 'linkTint') || 'transparent';
+  return (
+    <Tappable
+      role="checkbox"
+      aria-checked={Boolean(chosen || between)}
+      aria-label={[format.date(dateString), note].filter(Boolean).join(', ')}
+      onPress={() => onPress(date)}
+      alignSelf="stretch"
+      minWidth={0}
+      alignItems="center"
+      justifyContent="center"
+      borderRadius={between ? undefined : 'm'}
+      borderWidth={1}
+      borderColor={today ? 'link' : 'transparent'}
+      bg={fill}>
+      <Text
+        variant="label"
+        color={chosen ? 'white' : 'text'}
+        maxFontSizeMultiplier={1.6}>
+        {day}
+      </Text>
+    </Tappable>
+  );
+}
+
+/** `marksOf(month)` gives date → {chosen, between} for the month, YYYY-MM, that is shown. */
+export default function MonthCalendar({startAt, today, marksOf, onPick}) {
+  const {t} = useText();
+  const [first, setFirst] = useState(`${startAt.slice(0, 7)}-01`);
+  const marks = marksOf(first.slice(0, 7));
+  const monthName = t('calendar.months', {returnObjects: true})[
+    first.slice(5, 7) - 1
+  ];
+  return (
+    <Box>
+      <Row>
+        <IconButton
+          icon="chevron-left"
+          color="link"
+          label={t('calendar.previous')}
+          onPress={() => setFirst(addMonths(first, -1))}
+        />
+        <Text
+          aria-live="polite"
+          variant="cardTitle"
+          textAlign="center"
+          flex={1}>
+          {monthName} {first.slice(0, 4)}
+        </Text>
+        <IconButton
+          icon="chevron-right"
+          color="link"
+          label={t('calendar.next')}
+          onPress={() => setFirst(addMonths(first, 1))}
+        />
+      </Row>
+      <Row aria-hidden pb="xs">
+        {t('calendar.weekdaysShort', {returnObjects: true}).map(weekday => (
+          <Text
+            key={weekday}
+            variant="caption"
+            textAlign="center"
+            flex={1}
+            maxFontSizeMultiplier={1.3}>
+            {weekday}
+          </Text>
+        ))}
+      </Row>
+      <Calendar
+        key={first}
+        initialDate={first}
+        hideExtraDays
+        theme={BARE}
+        style={FLUSH}
+        customHeader={NoHeader}
+        dayComponent={Day}
+        markedDates={{...marks, [today]: {...marks[today], today: true}}}
+        onDayPress={({dateString}) => onPick(dateString)}
+      />
+    </Box>
+  );
+}

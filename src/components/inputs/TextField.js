@@ -1,0 +1,63 @@
+import {useTheme} from '@shopify/restyle';
+import {useState} from 'react';
+import {TextInput} from 'react-native';
+import {TOUCH_SIZE} from '../../constants/theme';
+import {Box} from '../basics';
+import Field, {fieldBox} from './Field';
+
+const AREA_HEIGHT = 112;
+
+/** `before` and `after` sit inside the box. Other props go to the TextInput. */
+export default function TextField({
+  label,
+  required,
+  hint,
+  error,
+  value,
+  onChange,
+  onBlur,
+  before,
+  after,
+  ...input
+}) {
+  const {colors, spacing, textVariants} = useTheme();
+  const [focused, setFocused] = useState(false);
+  const {fontFamily, fontSize} = textVariants.label;
+  return (
+    <Field label={label} required={required} hint={hint} error={error}>
+      <Box {...fieldBox({error, focused})}>
+        {before}
+        <TextInput
+          aria-label={label}
+          aria-required={required}
+          aria-invalid={Boolean(error)}
+          value={String(value ?? '')}
+          onChangeText={onChange}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            onBlur?.();
+          }}
+          placeholderTextColor={colors.placeholder}
+          style={{
+            flex: 1,
+            minWidth: 0,
+            minHeight: input.multiline ? AREA_HEIGHT : TOUCH_SIZE,
+            paddingLeft: before ? spacing.s : spacing.l,
+            paddingRight: after ? 0 : spacing.l,
+            paddingVertical: spacing.m,
+            verticalAlign: input.multiline ? 'top' : 'middle',
+            color: colors.text,
+            fontFamily,
+            fontSize,
+            // The box around it shows the focus.
+            outlineStyle: 'solid',
+            outlineWidth: 0,
+          }}
+          {...input}
+        />
+        {after}
+      </Box>
+    </Field>
+  );
+}

@@ -1,0 +1,65 @@
+import {checkForm, readForm} from '@sevabahi/rules/forms/checkForm.js';
+import {getIn, useFormik} from 'formik';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {describeFailure} from '../translations/describeFailure';
+
+/**
+ * A form checked by the same `schema` as its route. `onSubmit(body, values)` gets
+ * the cleaned and the typed values, and gives back the failure if there was one.
+ * Spread `field(name)` on an input; show `failure`, which no field claimed, near the button.
+ */
+export function useForm({schema, initialValues, initialFailure, onSubmit}) {
+  const [sent, setSent] = useState({
+    failure: initialFailure,
+    values: initialValues,
+  });
+  const [shownFields] = useState(() => new Set());
+  const formik = useFormik({
+    initialValues,
+    validateOnChange: false,
+    validateOnBlur: false,
+    validate: values => checkForm(schema, values).problems,
+    onSubmit: async values =>
+      setSent({
+        values,
+        failure: await onSubmit(readForm(schema, values), values),
+      }),
+  });
+  const {values, touched, submitCount, isSubmitting} = formik;
+  const {t} = useTranslation();
+  const {problems} = useMemo(() => checkForm(schema, values), [schema, values]);
+
+  // The server's word holds only for the values that it saw.
+  const unchanged =
+    sent.failure && JSON.stringify(sent.values) === JSON.stringify(values);
+  const failure = unchanged && !isSubmitting ? sent.failure : undefined;
+
+  function field(name) {
+    shownFields.add(name);
+    const visited = submitCount > 0 || getIn(touched, name);
+    const problem = (visited && problems?.[name]) || failure?.problems?.[name];
+    return {
+      value: getIn(values, name),
+      error: problem && describeFailure(t, problem),
+      onChange: value => formik.setFieldValue(name, value),
+      onBlur: () => formik.setFieldTouched(name),
+    };
+  }
+
+  // The field at fault may be scrolled out of sight, so the button says that there is one.
+  const atAField =
+    (submitCount > 0 && problems) ||
+    Object.keys(failure?.problems ?? {}).some(name => shownFields.has(name));
+  return {
+    values,
+    field,
+    setValues: changes =>
+      formik.setValues(current => ({...current, ...changes})),
+    submit: () => isSubmitting || formik.submitForm(),
+    busy: isSubmitting,
+    dirty: formik.dirty,
+    valid: !problems,
+    failure: atAField ? {code: 'check_fields', refused: true} : failure,
+  };
+}

@@ -1,0 +1,8 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  // Null follows the phone.
+  initialState: {language: null, theme: null},
+  reducers: {},
+});

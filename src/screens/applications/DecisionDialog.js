@@ -1,0 +1,58 @@
+import {useNavigation} from '@react-navigation/native';
+import {needsRemark} from '@sevabahi/rules/applications.js';
+import {decisionForm} from '@sevabahi/rules/forms/applications.js';
+import {useDispatch} from 'react-redux';
+import TextField from '../../components/inputs/TextField';
+import ConfirmDialog from '../../components/modals/ConfirmDialog';
+import {useOnlineForm} from '../../hooks/useOnlineForm';
+import {useToast} from '../../providers/ToastProvider';
+import {recordsChanged} from '../../redux/slices/connection';
+import {useText} from '../../translations/useText';
+
+const ICONS = {sanction: 'check', reject: 'close', return: 'undo-variant'};
+
+export default function DecisionDialog({application, decision, onCancel}) {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const {t} = useText();
+  const confirm = useToast();
+  const form = useOnlineForm({
+    url: `/applications/${application.id}/decision`,
+    schema: decisionForm,
+    initialValues: {decision, remark: '', revision: application.revision},
+    onDone() {
+      confirm(t(`decision.${decision}.done`));
+      navigation.goBack();
+    },
+  });
+  function cancel() {
+    // A refusal means that the application behind this dialog has changed.
+    if (form.failure?.refused) {
+      dispatch(recordsChanged());
+    }
+    onCancel();
+  }
+  const required = needsRemark(decision);
+  return (
+    <ConfirmDialog
+      icon={ICONS[decision]}
+      title={t(`decision.${decision}.title`)}
+      body={t(`decision.${decision}.body`, {
+        name: application.applicant.fullName,
+      })}
+      confirmLabel={t(`decision.${decision}.action`)}
+      disabled={required && !form.values.remark.trim()}
+      busy={form.busy}
+      failure={form.failure}
+      onConfirm={form.submit}
+      onCancel={cancel}>
+      <TextField
+        {...form.field('remark')}
+        label={t('application.remark')}
+        required={required}
+        hint={required && t('refusal.remark_required')}
+        multiline
+      />
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,3 @@
+import ApplicationScreen from './ApplicationScreen';
+
+export default {Application: ApplicationScreen};

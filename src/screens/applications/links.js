@@ -1,0 +1,9 @@
+export default {
+  targets: {
+    application: {
+      icon: 'file-document-outline',
+      fill: 'azure',
+      screen: 'Application',
+    },
+  },
+};

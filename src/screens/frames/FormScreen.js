@@ -1,0 +1,72 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useState} from 'react';
+import Header from '../../components/headers/Header';
+import {hasData, Pending} from '../../components/layout/Loaded';
+import ScrollBody from '../../components/layout/ScrollBody';
+import ConfirmDialog from '../../components/modals/ConfirmDialog';
+import {useText} from '../../translations/useText';
+import DiscardDraftButton from './DiscardDraftButton';
+import Screen from './Screen';
+import SubmitButton from './SubmitButton';
+
+/**
+ * A form with its pinned button. Give `read` when the fields need data first.
+ * Unless the form keeps a draft, leaving it asks before what was typed is lost.
+ */
+export default function FormScreen({
+  title,
+  subtitle,
+  form,
+  read,
+  submitLabel,
+  disabled,
+  children,
+}) {
+  const navigation = useNavigation();
+  const {t} = useText();
+  const [leaving, setLeaving] = useState(null);
+  usePreventRemove(form.dirty && !form.busy && !form.draftId, ({data}) =>
+    setLeaving(data.action),
+  );
+  const ready = !read || hasData(read);
+  return (
+    <Screen
+      white
+      asOf={read?.asOf}
+      header={
+        <Header
+          title={title}
+          subtitle={subtitle}
+          onClose={navigation.goBack}
+          actions={
+            form.draftId && <DiscardDraftButton draftId={form.draftId} />
+          }
+        />
+      }
+      footer={
+        ready && (
+          <SubmitButton
+            form={form}
+            label={submitLabel ?? t('common.save')}
+            disabled={disabled}
+          />
+        )
+      }>
+      {ready ? (
+        <ScrollBody px="xl">{children}</ScrollBody>
+      ) : (
+        <Pending read={read} />
+      )}
+      {leaving && (
+        <ConfirmDialog
+          title={t('common.discardTitle')}
+          body={t('common.discardBody')}
+          confirmLabel={t('common.discard')}
+          cancelLabel={t('common.keepEditing')}
+          onConfirm={() => navigation.dispatch(leaving)}
+          onCancel={() => setLeaving(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+import InboxScreen from './InboxScreen';
+
+export default {Inbox: InboxScreen};

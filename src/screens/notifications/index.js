@@ -1,0 +1,3 @@
+import NotificationsScreen from './NotificationsScreen';
+
+export default {Notifications: NotificationsScreen};

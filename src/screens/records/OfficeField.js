@@ -1,0 +1,19 @@
+import {useText} from '../../translations/useText';
+import SearchSelectField from '../frames/SearchSelectField';
+
+export default function OfficeField(props) {
+  const {t} = useText();
+  const describe = ({name, parentOfficeName}) => ({
+    label: name,
+    description:
+      parentOfficeName && t('records.under', {name: parentOfficeName}),
+  });
+  return (
+    <SearchSelectField
+      url="/admin/offices"
+      searchLabel={t('records.searchOffices')}
+      describe={describe}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import {actingRole} from '@sevabahi/rules/access.js';
+import {isInService} from '@sevabahi/rules/applications.js';
+import {Box, Text} from '../../components/basics';
+import Button from '../../components/buttons/Button';
+import Card from '../../components/cards/Card';
+import StatusChip from '../../components/cards/StatusChip';
+import SectionHeading from '../../components/headers/SectionHeading';
+import {useHome} from '../../hooks/useMe';
+import {useText} from '../../translations/useText';
+import ApplicationCard from '../applications/ApplicationCard';
+import RecordScreen from '../frames/RecordScreen';
+import OfficerWork from '../inbox/OfficerWork';
+import BalanceCards from '../leave/BalanceCards';
+import {TILES} from '../links';
+import HomeHeader from './HomeHeader';
+import Tiles from './Tiles';
+
+const WORK_OF_ROLE = {officer: OfficerWork};
+
+export default function HomeScreen({navigation}) {
+  const {t} = useText();
+  const home = useHome();
+  const Work = WORK_OF_ROLE[actingRole(home.data)];
+  return (
+    <RecordScreen read={home} header={<HomeHeader />}>
+      {me => (
+        <>
+          {Work && <Work />}
+          <Card>
+            <Box alignItems="flex-start">
+              <Text variant="cardTitle">{me.designation}</Text>
+              <Text variant="subtitle">{me.officeName}</Text>
+              {!isInService(me) && <StatusChip state={me.status} />}
+            </Box>
+            {isInService(me) && (
+              <Button
+                kind={Work ? 'secondary' : 'primary'}
+                icon="calendar-plus"
+                label={t('home.applyLeave')}
+                onPress={() => navigation.navigate('ApplyLeave')}
+              />
+            )}
+          </Card>
+          <BalanceCards
+            balances={me.leaveBalances}
+            onChoose={leaveCode =>
+              navigation.navigate('LeaveAccount', {leaveCode})
+            }
+          />
+          <Tiles tiles={TILES} />
+          <SectionHeading
+            icon="file-clock-outline"
+            title={t('home.openApplications')}
+          />
+          {me.openApplications.map(application => (
+            <ApplicationCard key={application.id} application={application} />
+          ))}
+          {me.openApplications.length === 0 && (
+            <Text variant="subtitle">{t('home.noOpenApplications')}</Text>
+          )}
+        </>
+      )}
+    </RecordScreen>
+  );
+}
