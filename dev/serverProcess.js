@@ -1,0 +1,37 @@
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {createInterface} from 'node:readline';
+import {fileURLToPath} from 'node:url';
+
+const MAIN = fileURLToPath(new URL('../server/main.js', import.meta.url));
+
+/** Starts the production server on loopback, on a free port unless `PORT` is given. `stop` gives its exit code. */
+export async function startServerProcess(environment) {
+  const child = spawn(process.execPath, [MAIN], {
+    env: {
+      ...process.env,
+      PORT: '0',
+      PROCESSES: '1',
+      ...environment,
+      HOST: '127.0.0.1',
+      LOG_LEVEL: 'info',
+    },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+  async function stop(signal = 'SIGTERM') {
+    child.kill(signal);
+    return (await exited)[0];
+  }
+  const lines = createInterface({input: child.stdout});
+  for await (const line of lines) {
+    const url = /listening at ([^"]+)/.exec(line)?.[1];
+    if (url) {
+      lines.close();
+      // The log must keep flowing, or the server would stall on a full pipe.
+      child.stdout.resume();
+      return {url, pid: child.pid, stop};
+    }
+  }
+  throw new Error('The server ended before it listened');
+}

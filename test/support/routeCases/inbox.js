@@ -1,0 +1,6 @@
+import {OFFICERS} from './reach.js';
+
+export default {
+  'GET /inbox': {allow: OFFICERS},
+  'GET /inbox/referred': {allow: OFFICERS},
+};
