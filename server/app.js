@@ -1,4 +1,5 @@
 import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
 import Fastify, {LogController} from 'fastify';
 import {addRoute} from './http/addRoute.js';
@@ -42,6 +43,7 @@ export async function buildApp(services) {
     frameworkErrors: answerFailure,
   });
   await app.register(helmet);
+  await app.register(multipart);
   acceptEmptyJson(app);
   app.decorateRequest('actionContext', null);
   app.addHook('onResponse', logAnswer);

@@ -1,10 +1,32 @@
 import applications from './applications/links';
+import inbox from './inbox/links';
 import leave from './leave/links';
+import loans from './loans/links';
+import outbox from './outbox/links';
+import payroll from './payroll/links';
+import pension from './pension/links';
+import records from './records/links';
+import salary from './salary/links';
 import serviceBook from './serviceBook/links';
+import settings from './settings/links';
+import submissions from './submissions/links';
 
 // Each subject says where the rest of the app leads to it. These files hold no
 // components, so any screen can read them all without an import cycle.
-const SUBJECTS = [serviceBook, leave, applications];
+const SUBJECTS = [
+  serviceBook,
+  leave,
+  loans,
+  submissions,
+  salary,
+  pension,
+  applications,
+  records,
+  payroll,
+  inbox,
+  outbox,
+  settings,
+];
 
 const listOf = name => SUBJECTS.flatMap(subject => subject[name] ?? []);
 const tableOf = name =>
