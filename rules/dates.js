@@ -30,6 +30,36 @@ export const countDays = (fromDate, toDate) =>
 
 export const laterOf = (a, b) => (a > b ? a : b);
 
+export const earlierOf = (a, b) => (a < b ? a : b);
+
+// A month is a YYYY-MM string.
+export const monthOf = date => date.slice(0, 7);
+
+export const firstDayOf = month => `${month}-01`;
+
+export const isMonth = text =>
+  typeof text === 'string' && isDate(firstDayOf(text));
+
+export const shiftMonth = (month, months) =>
+  monthOf(addMonths(firstDayOf(month), months));
+
+export const daysInMonth = month => read(firstDayOf(month)).daysInMonth();
+
+/** Whole months in a span, counting both its first and its last day. */
+export const completedMonths = (fromDate, toDate) =>
+  read(toDate).add(1, 'day').diff(read(fromDate), 'months');
+
+/** An age, or a length of service, on a date. */
+export const completedYears = (since, date) =>
+  read(date).diff(read(since), 'years');
+
+export function halfYearOf(date) {
+  const year = date.slice(0, 4);
+  return date < `${year}-07-01`
+    ? {fromDate: `${year}-01-01`, toDate: `${year}-06-30`}
+    : {fromDate: `${year}-07-01`, toDate: `${year}-12-31`};
+}
+
 export const overlaps = (a, b) =>
   a.fromDate <= b.toDate && b.fromDate <= a.toDate;
 

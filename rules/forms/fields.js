@@ -1,5 +1,5 @@
 import * as yup from 'yup';
-import {isDate} from '../dates.js';
+import {isDate, isMonth} from '../dates.js';
 
 // Every message is a refusal code, so that either side can put it into words.
 yup.setLocale({
@@ -72,6 +72,8 @@ export const id = () =>
 
 export const date = () => text().test(rule('invalid_date', isDate));
 
+export const month = () => text().test(rule('invalid_month', isMonth));
+
 /** A date that may not come before the form's `startField`. */
 export const endDate = startField =>
   date().test(
@@ -106,6 +108,10 @@ export const number = (min, max) =>
     .max(max);
 
 export const wholeNumber = (min, max) => number(min, max).integer();
+
+const TEN_CRORE = 100_000_000;
+
+export const rupees = (min = 1, max = TEN_CRORE) => wholeNumber(min, max);
 
 export const flag = () => yup.boolean();
 

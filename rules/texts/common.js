@@ -8,6 +8,7 @@ export const refusals = {
   invalid_choice: [400, 'Choose one from the list.'],
   invalid_text: [400, 'Remove the characters that cannot be printed.'],
   invalid_date: [400, 'Enter a real date, such as 25/04/1998.'],
+  invalid_month: [400, 'Enter a real month.'],
   invalid_number: [400, 'Enter a number.'],
   not_whole_number: [400, 'Enter a whole number.'],
   too_short: [400, 'Use at least {{min}} characters.'],
