@@ -1,1 +1,6 @@
-export const refusals = {};
+export const refusals = {
+  job_interrupted: [
+    503,
+    'This stopped before it was finished. Start it again.',
+  ],
+};
