@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#006EC2</color>
+</resources>
