@@ -29,3 +29,7 @@ export const passwordRequestForm = form({
   dateOfBirth: date().required(),
 });
 export const setPasswordForm = form({challengeId, code, password: newPassword});
+export const changePasswordForm = form({
+  currentPassword: password,
+  password: newPassword,
+});

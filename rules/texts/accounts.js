@@ -3,6 +3,7 @@ export const refusals = {
     401,
     'The details you entered are not right. Check them and try again.',
   ],
+  wrong_password: [422, 'This is not your current password.'],
   wrong_code: [401, 'This code is wrong or has expired.'],
   invalid_code: [400, 'Enter the six digits from the SMS.'],
   account_locked: [

@@ -1,7 +1,8 @@
 import {useMemo} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {createTranslator, pickLanguage} from '../translations/createTranslator';
+import {createTranslator} from '../translations/createTranslator';
+import {pickLanguage} from '../translations/languages';
 import {useServices} from './services';
 
 export default function LanguageProvider({children}) {

@@ -3,12 +3,7 @@ import {formatDate, formatMonth} from '@sevabahi/rules/dates.js';
 import {formatRupees} from '@sevabahi/rules/money.js';
 import {createInstance} from 'i18next';
 import moment from 'moment';
-import en from './en';
-
-const LANGUAGES = {en};
-
-export const pickLanguage = preferred =>
-  preferred.find(language => language in LANGUAGES) ?? 'en';
+import {LANGUAGES} from './languages';
 
 export function createTranslator(language) {
   const translator = createInstance();
@@ -19,7 +14,7 @@ export function createTranslator(language) {
     // Text is drawn as text and never as markup, and a user's own braces stay as typed.
     interpolation: {escapeValue: false, skipOnVariables: true},
   });
-  for (const texts of LANGUAGES[language]) {
+  for (const texts of LANGUAGES[language].texts) {
     translator.addResourceBundle(language, 'translation', texts, true);
   }
 

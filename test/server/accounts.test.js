@@ -169,6 +169,21 @@ test('a reset needs the date of birth, ends other sessions, and is limited to fi
   assertRefused(await requestReset(person), 429, 'rate_limited');
 });
 
+test('changing the password needs the current one, and ends only the other sessions', async () => {
+  const person = await addAccount();
+  const [here, elsewhere] = [await signIn(person), await signIn(person)];
+  const change = currentPassword =>
+    here.send('POST', '/auth/password/change', {
+      currentPassword,
+      password: 'another long password',
+    });
+  assertRefused(await change('wrong'), 422, 'wrong_password');
+  assert.equal((await change(PASSWORD)).status, 200);
+  await here.get('/me');
+  assertRefused(await elsewhere.send('GET', '/me'), 401, 'session_expired');
+  await signIn(person, 'another long password');
+});
+
 test('passwords, codes and tokens are neither stored nor logged as they are', async () => {
   const person = await addAccount();
   const {token} = await signIn(person);

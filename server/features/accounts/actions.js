@@ -56,13 +56,26 @@ export async function requestPassword(context, {employeeCode, dateOfBirth}) {
   };
 }
 
+async function replacePassword(context, employeeId, password) {
+  await savePasswordHash(context, employeeId, await hashPassword(password));
+  await endOtherSessions(context, employeeId);
+  return {};
+}
+
 export const setPassword = (context, input) =>
-  meetChallenge(context, 'password', input, async (inner, {employeeId}) => {
-    await savePasswordHash(
-      inner,
-      employeeId,
-      await hashPassword(input.password),
-    );
-    await endOtherSessions(inner, employeeId);
-    return {};
-  });
+  meetChallenge(context, 'password', input, (inner, {employeeId}) =>
+    replacePassword(inner, employeeId, input.password),
+  );
+
+export async function changePassword(context, {currentPassword, password}) {
+  const {id, employeeCode} = context.actor;
+  const {passwordHash} = await findAccount(context, employeeCode);
+  const isRight = await isPassword(currentPassword, passwordHash);
+  const wrong = new Refusal('wrong_password', {field: 'currentPassword'});
+  return countedAttempt(
+    context,
+    employeeCode,
+    inner => isRight && replacePassword(inner, id, password),
+    wrong,
+  );
+}

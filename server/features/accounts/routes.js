@@ -1,5 +1,6 @@
 import {MINUTE_MS} from '@sevabahi/rules/dates.js';
 import {
+  changePasswordForm,
   codeForm,
   passwordRequestForm,
   resendForm,
@@ -8,6 +9,7 @@ import {
 } from '@sevabahi/rules/forms/accounts.js';
 import {ANYONE, SIGNED_IN} from '../../http/access.js';
 import {
+  changePassword,
   checkPassword,
   completeSignIn,
   requestPassword,
@@ -33,5 +35,9 @@ export default [
   step('POST /auth/resend', resendForm, resendCode),
   step('POST /auth/password/request', passwordRequestForm, requestPassword),
   step('POST /auth/password', setPasswordForm, setPassword),
+  {
+    ...step('POST /auth/password/change', changePasswordForm, changePassword),
+    access: SIGNED_IN,
+  },
   {route: 'POST /auth/logout', access: SIGNED_IN, handle: endSession},
 ];

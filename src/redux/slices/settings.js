@@ -4,5 +4,7 @@ export const settingsSlice = createSlice({
   name: 'settings',
   // Null follows the phone.
   initialState: {language: null, theme: null},
-  reducers: {},
+  reducers: {settingChanged: (state, {payload}) => ({...state, ...payload})},
 });
+
+export const {settingChanged} = settingsSlice.actions;

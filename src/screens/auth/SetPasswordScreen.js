@@ -1,11 +1,10 @@
-import {PASSWORD_LENGTH} from '@sevabahi/rules/accounts.js';
 import {setPasswordForm} from '@sevabahi/rules/forms/accounts.js';
 import CodeInput from '../../components/inputs/CodeInput';
-import PasswordField from '../../components/inputs/PasswordField';
 import {useOnlineForm} from '../../hooks/useOnlineForm';
 import {useToast} from '../../providers/ToastProvider';
 import {useText} from '../../translations/useText';
 import AuthStep from './AuthStep';
+import NewPasswordField from './NewPasswordField';
 import ResendCode from './ResendCode';
 
 export default function SetPasswordScreen({navigation, route}) {
@@ -28,13 +27,7 @@ export default function SetPasswordScreen({navigation, route}) {
       form={form}
       submitLabel={t('auth.setPassword')}>
       <CodeInput {...form.field('code')} label={t('auth.code')} />
-      <PasswordField
-        {...form.field('password')}
-        label={t('auth.newPassword')}
-        hint={t('auth.passwordHint', PASSWORD_LENGTH)}
-        autoComplete="new-password"
-        onSubmitEditing={form.submit}
-      />
+      <NewPasswordField form={form} />
       <ResendCode challengeId={challengeId} />
     </AuthStep>
   );

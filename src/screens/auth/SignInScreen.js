@@ -11,6 +11,7 @@ import {useOnlineForm} from '../../hooks/useOnlineForm';
 import {useText} from '../../translations/useText';
 import Screen from '../frames/Screen';
 import SubmitButton from '../frames/SubmitButton';
+import LanguageButton from '../settings/LanguageButton';
 import EmployeeCodeField from './EmployeeCodeField';
 
 export default function SignInScreen({navigation, route}) {
@@ -27,7 +28,13 @@ export default function SignInScreen({navigation, route}) {
     onDone: challenge => navigation.navigate('Code', challenge),
   });
   return (
-    <Screen white header={<Box height={48} />}>
+    <Screen
+      white
+      header={
+        <Box alignItems="flex-end" px="l" pt="xs">
+          <LanguageButton />
+        </Box>
+      }>
       <ScrollBody px="xxl">
         <Box alignItems="center" gap="s" mb="l">
           <Logo size={72} />

@@ -1,3 +1,9 @@
+import ChangePasswordScreen from './ChangePasswordScreen';
 import ProfileScreen from './ProfileScreen';
+import SettingsScreen from './SettingsScreen';
 
-export default {Profile: ProfileScreen};
+export default {
+  Profile: ProfileScreen,
+  Settings: SettingsScreen,
+  ChangePassword: ChangePasswordScreen,
+};

@@ -1,1 +1,3 @@
-export default {};
+export default {
+  tools: [{icon: 'cog-outline', title: 'settings.title', screen: 'Settings'}],
+};

@@ -1,4 +1,8 @@
 import {randomUUID} from 'node:crypto';
+import {
+  hashPassword,
+  savePasswordHash,
+} from '../../../server/features/accounts/passwords.js';
 import {EVERYONE, PUBLIC} from './reach.js';
 
 const open = body => ({allow: PUBLIC, request: () => ({body})});
@@ -18,6 +22,18 @@ export default {
     code: '123456',
     password: 'a long password',
   }),
+  'POST /auth/password/change': {
+    allow: EVERYONE,
+    async request({world, caller}) {
+      const currentPassword = 'the old password';
+      await savePasswordHash(
+        world,
+        caller.id,
+        await hashPassword(currentPassword),
+      );
+      return {body: {currentPassword, password: 'a long password'}};
+    },
+  },
   'POST /auth/logout': {allow: EVERYONE},
   'GET /me': {allow: EVERYONE},
 };

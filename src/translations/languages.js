@@ -1,0 +1,11 @@
+import en from './en';
+
+/** Each language's name is written in that language, so that its readers can find it. */
+export const LANGUAGES = {en: {name: 'English', texts: en}};
+
+export const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(
+  ([value, {name}]) => ({value, label: name}),
+);
+
+export const pickLanguage = preferred =>
+  preferred.find(language => language in LANGUAGES) ?? 'en';
