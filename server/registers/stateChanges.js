@@ -1,14 +1,11 @@
 import {sql, valuesOf} from '../db/sql.js';
 
-export const recordStateChange = (
-  {db, actor, now},
-  recordId,
-  state,
-  remark = null,
-) =>
-  db.run(
-    sql`insert into state_changes ${valuesOf({recordId, state, actorId: actor.id, remark, at: now})}`,
-  );
+/** The insert by itself, for a caller that makes it part of a larger statement. */
+export const stateChangeOf = ({actor, now}, recordId, state, remark = null) =>
+  sql`insert into state_changes ${valuesOf({recordId, state, actorId: actor.id, remark, at: now})}`;
+
+export const recordStateChange = (context, ...change) =>
+  context.db.run(stateChangeOf(context, ...change));
 
 export const readHistory = ({db}, recordId) =>
   db.all(sql`

@@ -1,4 +1,4 @@
-import {addMonths} from '@sevabahi/rules/dates.js';
+import {addMonths, firstDayOf, monthOf} from '@sevabahi/rules/dates.js';
 import {useState} from 'react';
 import {Calendar} from 'react-native-calendars';
 import {useText} from '../../translations/useText';
@@ -14,13 +14,15 @@ const NoHeader = () => null;
 
 function Day({
   date: {dateString, day},
-  marking: {chosen, between, today, note} = {},
+  marking: {chosen, between, today, count, note} = {},
   onPress,
   date,
 }) {
   const {format} = useText();
   const fill =
-    (chosen && 'primary') || (between && 'linkTint') || 'transparent';
+    (chosen && 'primary') ||
+    ((between || count > 0) && 'linkTint') ||
+    'transparent';
   return (
     <Tappable
       role="checkbox"
@@ -41,15 +43,34 @@ function Day({
         maxFontSizeMultiplier={1.6}>
         {day}
       </Text>
+      {count !== undefined && (
+        <Text
+          variant="activeTab"
+          color={chosen ? 'white' : 'link'}
+          maxFontSizeMultiplier={1.3}>
+          {count || ' '}
+        </Text>
+      )}
     </Tappable>
   );
 }
 
-/** `marksOf(month)` gives date → {chosen, between} for the month, YYYY-MM, that is shown. */
-export default function MonthCalendar({startAt, today, marksOf, onPick}) {
+/** `marksOf(month)` gives date → {chosen, between, count, note} for the month, YYYY-MM, that is shown. */
+export default function MonthCalendar({
+  startAt,
+  today,
+  marksOf,
+  onPick,
+  onTurn,
+}) {
   const {t} = useText();
-  const [first, setFirst] = useState(`${startAt.slice(0, 7)}-01`);
-  const marks = marksOf(first.slice(0, 7));
+  const [first, setFirst] = useState(firstDayOf(monthOf(startAt)));
+  function turn(months) {
+    const next = addMonths(first, months);
+    setFirst(next);
+    onTurn?.(monthOf(next));
+  }
+  const marks = marksOf(monthOf(first));
   const monthName = t('calendar.months', {returnObjects: true})[
     first.slice(5, 7) - 1
   ];
@@ -60,7 +81,7 @@ export default function MonthCalendar({startAt, today, marksOf, onPick}) {
           icon="chevron-left"
           color="link"
           label={t('calendar.previous')}
-          onPress={() => setFirst(addMonths(first, -1))}
+          onPress={() => turn(-1)}
         />
         <Text
           aria-live="polite"
@@ -73,7 +94,7 @@ export default function MonthCalendar({startAt, today, marksOf, onPick}) {
           icon="chevron-right"
           color="link"
           label={t('calendar.next')}
-          onPress={() => setFirst(addMonths(first, 1))}
+          onPress={() => turn(1)}
         />
       </Row>
       <Row aria-hidden pb="xs">
