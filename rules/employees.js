@@ -15,16 +15,44 @@ export const defaultRetirementDate = dateOfBirth =>
 export const defaultPensionScheme = joiningDate =>
   joiningDate < NPS_START ? 'ops' : 'nps';
 
-export const withEmployeeDefaults = employee => ({
-  ...employee,
-  email: employee.email ?? null,
-  role: employee.role ?? 'employee',
-  status: employee.status ?? 'active',
-  retirementDate:
-    employee.retirementDate ?? defaultRetirementDate(employee.dateOfBirth),
-  pensionScheme:
-    employee.pensionScheme ?? defaultPensionScheme(employee.joiningDate),
-});
+export function withEmployeeDefaults(employee, today) {
+  const retirementDate =
+    employee.retirementDate ?? defaultRetirementDate(employee.dateOfBirth);
+  return {
+    ...employee,
+    email: employee.email ?? null,
+    role: employee.role ?? 'employee',
+    status: retirementDate < today ? 'retired' : (employee.status ?? 'active'),
+    retirementDate,
+    pensionScheme:
+      employee.pensionScheme ?? defaultPensionScheme(employee.joiningDate),
+  };
+}
+
+/** All that anyone may change in their own record. */
+export const CONTACT_FIELDS = ['mobile', 'email'];
+
+/**
+ * The record after an edit. A retirement date or a scheme that was the default
+ * follows the date it came from, and the status follows the retirement date.
+ */
+export function withEdits(employee, edits, today) {
+  const {dateOfBirth, joiningDate, retirementDate, pensionScheme} = employee;
+  return withEmployeeDefaults(
+    {
+      ...employee,
+      ...(retirementDate === defaultRetirementDate(dateOfBirth) && {
+        retirementDate: null,
+      }),
+      ...(pensionScheme === defaultPensionScheme(joiningDate) && {
+        pensionScheme: null,
+      }),
+      ...(retirementDate < today && {status: null}),
+      ...edits,
+    },
+    today,
+  );
+}
 
 /** The latest retirement date for which pension papers may be started today. */
 export const pensionHorizon = today => addMonths(today, PENSION_WINDOW_MONTHS);

@@ -31,7 +31,31 @@ function retiresAfterJoining(
   return (retirementDate ?? defaultRetirementDate(dateOfBirth)) > joiningDate;
 }
 
+/** An administrator says why a record changes. */
+export const withReason = schema =>
+  schema.shape({reason: text(500).required()});
+
+/** The changed fields of a record, with the reason. One that is needed cannot be emptied. */
+export const editOf = schema =>
+  withReason(
+    form(
+      Object.fromEntries(
+        Object.entries(schema.fields).map(([name, field]) => [
+          name,
+          field.optional(),
+        ]),
+      ),
+    ),
+  );
+
+export const reasonForm = withReason(form({}));
+
 export const officeForm = form({name: text().required(), parentOfficeId: id()});
+
+export const postForm = form({
+  officeId: id().required(),
+  title: text().required(),
+});
 
 export const employeeForm = form({
   employeeCode: text(40)

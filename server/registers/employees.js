@@ -1,6 +1,8 @@
-import {maySeeRecords} from '@sevabahi/rules/access.js';
+import {actingRole, maySeeRecords} from '@sevabahi/rules/access.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
-import {columns, sql} from '../db/sql.js';
+import {refuseAt} from '../db/constraints.js';
+import {assignments, columns, sql} from '../db/sql.js';
+import {recordAudit} from './audit.js';
 
 /** An Employee with the name of their office, selected from `employees e`. */
 export const EMPLOYEE = sql`
@@ -39,4 +41,45 @@ export function lockOtherEmployee(context, id) {
     throw new Refusal('own_record');
   }
   return lockEmployee(context, id);
+}
+
+/** For `.catch()`, on writing an employee's row. */
+export const refuseEmployeeRow = refuseAt({
+  employee_code_taken: 'employeeCode',
+  unknown_office: 'officeId',
+});
+
+/** Refuses to take this employee's powers away if no other administrator would be left. */
+export async function keepAnAdministrator({db}, employee) {
+  if (actingRole(employee) !== 'admin') {
+    return;
+  }
+  // Two administrators removing each other at once take turns.
+  await db.run(sql`select pg_advisory_xact_lock(hashtext('sevabahi.admins'))`);
+  const hasAnother = await db.value(sql`
+    select exists (select from employees where role = 'admin' and status = 'active' and id <> ${employee.id})`);
+  if (!hasAnother) {
+    throw new Refusal('last_administrator');
+  }
+}
+
+/** Writes and audits `changes`. The caller holds the employee's lock. */
+export async function updateEmployee(context, employee, changes, reason) {
+  if (Object.keys(changes).length === 0) {
+    return employee;
+  }
+  const updated = await context.db
+    .one(
+      sql`update employees e set ${assignments(changes)} where id = ${employee.id} returning ${EMPLOYEE}`,
+    )
+    .catch(refuseEmployeeRow);
+  await recordAudit(context, {
+    entity: 'employee',
+    entityId: employee.id,
+    employeeId: employee.id,
+    before: employee,
+    after: updated,
+    reason,
+  });
+  return updated;
 }

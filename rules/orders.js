@@ -1,0 +1,136 @@
+import {addDays} from './dates.js';
+import {Refusal} from './Refusal.js';
+import {followsDecision, POSTING_TYPES} from './serviceBook.js';
+
+const NOTES = ['orderNumber', 'remarks'];
+const POSTING = ['designation', 'officeId', 'postId', 'basicPay', 'toDate'];
+const PERIOD = ['kind', 'toDate', 'qualifying'];
+
+const DETAILS_OF_TYPE = {
+  joining: POSTING,
+  promotion: POSTING,
+  transfer: POSTING,
+  payRevision: ['basicPay', 'toDate'],
+  // A penalty may lower pay or rank.
+  disciplinary: [...PERIOD, 'designation', 'basicPay'],
+  other: PERIOD,
+  leave: ['toDate', 'qualifying'],
+  loan: [],
+};
+
+export const ORDER_TYPES = [
+  ...POSTING_TYPES,
+  'payRevision',
+  'disciplinary',
+  'other',
+];
+
+/** The details that an order of this type carries. */
+export const detailsOfType = type => [...DETAILS_OF_TYPE[type], ...NOTES];
+
+/** What a correction may touch where the ledgers hold the rest. */
+export const detailsBesideDecision = type =>
+  type === 'leave' ? ['qualifying', ...NOTES] : NOTES;
+
+export const isSuspension = ({type, details}) =>
+  type === 'disciplinary' && details.kind === 'suspension';
+
+/** Refuses an order, or a corrected event, whose dates do not fit the employee's. */
+export function checkEventDates(event, employee) {
+  const {type, effectiveDate, details, source} = event;
+  const {dateOfBirth, joiningDate, retirementDate} = employee;
+  const refuse = (code, values) =>
+    new Refusal(code, {field: 'effectiveDate', values});
+  if (details.toDate < effectiveDate) {
+    throw new Refusal('end_before_start', {field: 'details.toDate'});
+  }
+  // A paper book may start with service elsewhere.
+  if (source === 'legacy' || followsDecision(event)) {
+    if (effectiveDate < dateOfBirth) {
+      throw refuse('event_before_birth', {dateOfBirth});
+    }
+  } else if (effectiveDate < joiningDate) {
+    throw refuse('order_before_joining', {joiningDate});
+  } else if (effectiveDate > retirementDate && POSTING_TYPES.includes(type)) {
+    throw refuse('order_after_retirement', {retirementDate});
+  }
+}
+
+/** The next day after `today` on which an order changes the employee's record, if any. */
+export function nextDueDay(event, today) {
+  if (event.struckOut || event.source !== 'live' || followsDecision(event)) {
+    return null;
+  }
+  if (event.effectiveDate > today) {
+    return event.effectiveDate;
+  }
+  const {toDate} = event.details;
+  return isSuspension(event) && toDate >= today ? addDays(toDate, 1) : null;
+}
+
+const STATUS_OF_KIND = {suspension: 'suspended', reinstatement: 'active'};
+
+// What an event says of a field on a day: nothing (undefined), or its value.
+// Null stands for an office that a paper book names and these records lack.
+const SAYS = {
+  designation: ({type, details}) =>
+    DETAILS_OF_TYPE[type].includes('designation')
+      ? details.designation
+      : undefined,
+  officeId: ({type, details}) =>
+    POSTING_TYPES.includes(type) && (details.officeId || details.office)
+      ? (details.officeId ?? null)
+      : undefined,
+  status: (event, day) =>
+    event.type !== 'disciplinary' ||
+    (isSuspension(event) && event.details.toDate < day)
+      ? undefined
+      : STATUS_OF_KIND[event.details.kind],
+};
+
+/** The latest event in force that sets the field, as {id, value, source}. */
+function findRuling(book, field, today) {
+  const says = event => {
+    // An order that is due counts as it stood before that day, until it is applied.
+    const day = event.dueOn <= today ? addDays(event.dueOn, -1) : today;
+    return event.struckOut || event.effectiveDate > day
+      ? undefined
+      : SAYS[field](event, day);
+  };
+  const event = book.findLast(one => says(one) !== undefined);
+  return event
+    ? {id: event.id, value: says(event), source: event.source}
+    : {id: 'record'};
+}
+
+/**
+ * The changes that bring an employee's designation, office and status into line
+ * when their book, oldest first, goes from `before` to `after` by the event `changedId`.
+ *
+ * A value that an administrator typed stands until an order replaces it. It is then
+ * kept in `enteredValues`, and comes back if that order is struck out.
+ */
+export function followBook(employee, {before, after, changedId, today}) {
+  const enteredValues = {...employee.enteredValues};
+  const changes = {};
+  for (const field of Object.keys(SAYS)) {
+    const current = employee[field];
+    const was = findRuling(before, field, today);
+    const is = findRuling(after, field, today);
+    const takesOver = is.id === changedId && is.id !== was.id;
+    let value;
+    if (takesOver && is.source === 'live') {
+      enteredValues[`${field} ${was.id}`] =
+        current === was.value ? undefined : current;
+      value = is.value;
+    } else if (current === was.value) {
+      const comesBack = is.id !== was.id && !takesOver;
+      value = (comesBack && enteredValues[`${field} ${is.id}`]) || is.value;
+    }
+    const isFinal = field === 'status' && [current, value].includes('retired');
+    if (value && value !== current && !isFinal) {
+      changes[field] = value;
+    }
+  }
+  return {changes, enteredValues};
+}
