@@ -33,6 +33,25 @@ export const refusals = {
     422,
     'Enter the days to add, or to take away with a minus sign.',
   ],
+  no_leave_to_give_back: [
+    409,
+    'This leave has no sanctioned days left to give back.',
+  ],
+  already_giving_back: [
+    409,
+    'A joining report or withdrawal for this leave is already waiting for a decision.',
+  ],
+  rejoining_outside_leave: [
+    422,
+    'Choose a day after {{fromDate, date}}, up to {{toDate, date}}. To give back every day, withdraw the leave.',
+  ],
+  invalid_leave_code: [400, 'Use letters and digits only, such as SCL.'],
+  leave_code_taken: [409, 'Another leave type has this code.'],
+  leave_name_taken: [409, 'Another leave type has this name.'],
+  leave_type_in_use: [
+    409,
+    'This cannot change, because records already depend on it. Add a new leave type instead.',
+  ],
 };
 
 export const notices = {
@@ -43,4 +62,48 @@ export const notices = {
   leave_sanctioned: 'Your leave from {{fromDate, date}} was sanctioned',
   leave_rejected: 'Your leave from {{fromDate, date}} was rejected',
   leave_returned: 'Your leave from {{fromDate, date}} was returned for changes',
+  joiningReport_submitted:
+    '{{fullName}} sent a joining report for {{fromDate, date}}',
+  joiningReport_resubmitted:
+    '{{fullName}} resubmitted the joining report for {{fromDate, date}}',
+  joiningReport_cancelled:
+    '{{fullName}} cancelled the joining report for {{fromDate, date}}',
+  joiningReport_sanctioned:
+    'Your joining report for {{fromDate, date}} was accepted',
+  joiningReport_rejected:
+    'Your joining report for {{fromDate, date}} was rejected',
+  joiningReport_returned:
+    'Your joining report for {{fromDate, date}} was returned for changes',
+  leaveWithdrawal_submitted:
+    '{{fullName}} asked to withdraw leave from {{fromDate, date}}',
+  leaveWithdrawal_resubmitted:
+    '{{fullName}} asked again to withdraw leave from {{fromDate, date}}',
+  leaveWithdrawal_cancelled:
+    '{{fullName}} cancelled the withdrawal of leave from {{fromDate, date}}',
+  leaveWithdrawal_sanctioned:
+    'Your withdrawal of leave from {{fromDate, date}} was accepted',
+  leaveWithdrawal_rejected:
+    'Your withdrawal of leave from {{fromDate, date}} was rejected',
+  leaveWithdrawal_returned:
+    'Your withdrawal of leave from {{fromDate, date}} was returned for changes',
+};
+
+/** A ledger line's explanation code → English text */
+export const LEDGER_TEXTS = {
+  joining:
+    'Credit on joining. Completed months up to {{toDate, date}}: {{months}}',
+  credit: 'For {{fromDate, date}} to {{toDate, date}}',
+  creditCut:
+    'For {{fromDate, date}} to {{toDate, date}}, less a tenth of the days of unpaid leave ({{unpaidDays}})',
+  lastCredit:
+    'Completed months up to retirement on {{toDate, date}}: {{months}}',
+  lastCreditCut:
+    'Completed months up to retirement on {{toDate, date}}: {{months}}, less a tenth of the days of unpaid leave ({{unpaidDays}})',
+  afterRetirement: 'Not due after retirement on {{toDate, date}}',
+  lapseOverLimit: 'Above the limit of {{limit}} days',
+  lapseUnused: 'Not used by {{toDate, date}}',
+  lapseUndone: 'Needed for leave or an entry dated up to {{toDate, date}}',
+  leave: '{{leaveName}}, {{fromDate, date}} to {{toDate, date}}',
+  leaveMultiple:
+    '{{leaveName}}, {{fromDate, date}} to {{toDate, date}}, at {{factor}} days for each day',
 };

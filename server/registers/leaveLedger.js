@@ -1,4 +1,6 @@
-import {columns, sql, valuesOf} from '../db/sql.js';
+import {fillText} from '@sevabahi/rules/texts/fillText.js';
+import {LEDGER_TEXTS} from '@sevabahi/rules/texts/leave.js';
+import {columns, sql, valuesOf, when} from '../db/sql.js';
 
 export const LEDGER_ENTRY = columns([
   'id',
@@ -9,17 +11,49 @@ export const LEDGER_ENTRY = columns([
   'change',
   'kind',
   'reason',
+  'explanation',
   'applicationId',
 ]);
 
-/** The caller holds the employee's lock. */
+export const LEDGER_ORDER = ['date', 'turn', 'seq'];
+
+/** A line with a reason in a person's own words. The caller holds the employee's lock. */
 export const addLedgerEntry = (
   {db, now},
-  {id, employeeId, leaveCode, date, change, kind, reason, applicationId},
+  {id, employeeId, leaveCode, date, change, kind, reason},
 ) =>
   db.one(sql`
-    insert into leave_ledger ${valuesOf({id, employeeId, leaveCode, date, change, kind, reason, applicationId, createdAt: now})}
+    insert into leave_ledger ${valuesOf({id, employeeId, leaveCode, date, change, kind, reason, createdAt: now})}
     returning ${LEDGER_ENTRY}`);
+
+/** Lines that the rules made, each with its `explanation`. The caller holds the employees' locks. */
+export async function addExplainedLines({db, now}, lines) {
+  if (lines.length === 0) {
+    return;
+  }
+  const rows = lines.map(line => ({
+    ...line,
+    reason: fillText(
+      LEDGER_TEXTS[line.explanation.code],
+      line.explanation.values,
+    ),
+  }));
+  await db.run(sql`
+    insert into leave_ledger (employee_id, leave_code, date, change, kind, reason, explanation, application_id, created_at)
+    select *, ${now} from jsonb_to_recordset(${JSON.stringify(rows)}) as line (
+      "employeeId" uuid, "leaveCode" text, date date, change numeric, kind text, reason text,
+      explanation jsonb, "applicationId" uuid)`);
+}
+
+/** Selects an employee's lines, each with the running balance of its account. */
+export const ledgerOf = (employeeId, leaveCode) => sql`
+  select ${LEDGER_ENTRY}, turn,
+    sum(change) over (partition by leave_code order by ${columns(LEDGER_ORDER)}) as balance
+  from leave_ledger
+  where employee_id = ${employeeId} ${when(leaveCode, sql`and leave_code = ${leaveCode}`)}`;
+
+export const readLeaveLedger = ({db}, employeeId) =>
+  db.all(sql`${ledgerOf(employeeId)} order by ${columns(LEDGER_ORDER)}`);
 
 /** One JSON value: each account's balance, and what submitted applications reserve of it. */
 export const leaveBalancesOf = employeeId => sql`(

@@ -17,6 +17,7 @@ const standing = (available, heldSpans = []) => ({
   types: [EL],
   balances: [{leaveCode: 'EL', available}],
   heldSpans,
+  periods: {},
   careerDays: {},
   joiningDate: '2005-07-01',
   retirementDate: '2040-01-31',

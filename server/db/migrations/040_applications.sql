@@ -1,9 +1,14 @@
 create table leave_types (
-  code text primary key,
+  code text constraint leave_code_taken primary key,
   seq int generated always as identity,
   name text not null,
-  annual_credit numeric(4, 1) not null default 0,
+  annual_credit int not null default 0,
+  credits_per_year int not null default 2 check (credits_per_year in (1, 2)),
   max_accumulation int,
+  lapses_yearly boolean not null default false,
+  cut_by_unpaid_leave boolean not null default false,
+  -- The five settings above as they stood `until` each change, oldest first.
+  earlier_terms jsonb not null default '[]',
   -- The account that this leave is charged to: its own, another type's, or none.
   account_code text references leave_types,
   debit_factor int not null default 1,
@@ -11,17 +16,18 @@ create table leave_types (
   max_days_in_career int,
   pay_percent int not null default 100 check (pay_percent between 0 and 100)
 );
-insert into leave_types (code, name, annual_credit, max_accumulation, account_code,
-  debit_factor, max_days_at_a_time, max_days_in_career, pay_percent)
+create unique index leave_name_taken on leave_types (lower(name));
+insert into leave_types (code, name, annual_credit, credits_per_year, max_accumulation, lapses_yearly,
+  cut_by_unpaid_leave, account_code, debit_factor, max_days_at_a_time, max_days_in_career, pay_percent)
 values
-  ('EL', 'Earned leave', 30, 300, 'EL', 1, 180, null, 100),
-  ('HPL', 'Half pay leave', 20, null, 'HPL', 1, null, null, 50),
-  ('CL', 'Casual leave', 8, 8, 'CL', 1, null, null, 100),
-  ('COM', 'Commuted leave', 0, null, 'HPL', 2, null, null, 100),
-  ('ML', 'Maternity leave', 0, null, null, 1, 180, null, 100),
-  ('PL', 'Paternity leave', 0, null, null, 1, 15, null, 100),
-  ('CCL', 'Child care leave', 0, null, null, 1, null, 730, 100),
-  ('EOL', 'Extraordinary leave', 0, null, null, 1, null, null, 0);
+  ('EL', 'Earned leave', 30, 2, 300, false, true, 'EL', 1, 180, null, 100),
+  ('HPL', 'Half pay leave', 20, 2, null, false, false, 'HPL', 1, null, null, 50),
+  ('CL', 'Casual leave', 8, 1, 8, true, false, 'CL', 1, null, null, 100),
+  ('COM', 'Commuted leave', 0, 2, null, false, false, 'HPL', 2, null, null, 100),
+  ('ML', 'Maternity leave', 0, 2, null, false, false, null, 1, 180, null, 100),
+  ('PL', 'Paternity leave', 0, 2, null, false, false, null, 1, 15, null, 100),
+  ('CCL', 'Child care leave', 0, 2, null, false, false, null, 1, null, 730, 100),
+  ('EOL', 'Extraordinary leave', 0, 2, null, false, false, null, 1, null, null, 0);
 
 create table applications (
   id uuid constraint id_reused primary key,
@@ -91,12 +97,18 @@ create table leave_ledger (
   -- What made the line: opening, adjustment, leave and so on.
   kind text not null,
   reason text not null,
+  -- The reason as {code, values}, for the app to translate. Null when a person wrote it.
+  explanation jsonb,
+  -- A line's place among those of its date, whenever each was written.
+  turn int not null generated always as (
+    case kind when 'opening' then 0 when 'credit' then 1 when 'lapse' then 3 else 2 end) stored,
   application_id uuid references applications,
   created_at timestamptz not null
 );
 create index on leave_ledger (employee_id, leave_code, date, seq) include (change);
 create unique index one_opening_balance on leave_ledger (employee_id, leave_code) where kind = 'opening';
 create unique index one_debit on leave_ledger (application_id, date) where kind = 'leave';
+create unique index one_credit on leave_ledger (employee_id, leave_code, date) where kind = 'credit';
 create trigger keep_history before update or delete or truncate on leave_ledger
   execute function refuse_rewrite();
 

@@ -1,19 +1,22 @@
-import {laterOf} from '@sevabahi/rules/dates.js';
-import {leaveForm} from '@sevabahi/rules/forms/leave.js';
-import {assessLeave} from '@sevabahi/rules/leave.js';
-import {Refusal} from '@sevabahi/rules/Refusal.js';
-import {fillText} from '@sevabahi/rules/texts/fillText.js';
 import {
-  addLedgerEntry,
-  findLeaveBalance,
-  readLeaveBalances,
-} from '../../registers/leaveLedger.js';
+  joiningReportForm,
+  leaveForm,
+  leaveWithdrawalForm,
+} from '@sevabahi/rules/forms/leave.js';
+import {assessLeave} from '@sevabahi/rules/leave.js';
+import {isUnpaid} from '@sevabahi/rules/leavePeriods.js';
+import {sql} from '../../db/sql.js';
+import {readLeaveBalances} from '../../registers/leaveLedger.js';
 import {addServiceEvent} from '../../registers/serviceBook.js';
-import {readStanding} from './queries.js';
+import {settleEmployee} from '../leaveYear/settle.js';
+import {debitLeave} from './charges.js';
+import {givingBack} from './givingBack.js';
+import {findHeldLeave, readStanding} from './queries.js';
+import {findLeaveType} from './types.js';
 
 async function assess(context, applicant, input) {
   const {leaveCode, fromDate, toDate, reason} = input;
-  const standing = await readStanding(context, applicant, {fromDate, toDate});
+  const standing = await readStanding(context, applicant, {toDate});
   const {type, days, accountDays, refusal} = assessLeave(input, standing);
   if (refusal) {
     throw refusal;
@@ -34,43 +37,45 @@ async function assess(context, applicant, input) {
   };
 }
 
-async function debitAccount(
-  context,
-  {id, employeeId, accountCode, accountDays, particulars},
-) {
-  // An administrator may have lowered the balance since the days were reserved.
-  const {balance = 0, openedOn} =
-    (await findLeaveBalance(context, employeeId, accountCode)) ?? {};
-  if (balance < accountDays) {
-    throw new Refusal('insufficient_balance', {values: {available: balance}});
-  }
-  await addLedgerEntry(context, {
-    employeeId,
-    leaveCode: accountCode,
-    date: laterOf(particulars.fromDate, openedOn),
-    change: -accountDays,
-    kind: 'leave',
-    reason: fillText(
-      '{{leaveName}}, {{fromDate, date}} to {{toDate, date}}',
-      particulars,
-    ),
-    applicationId: id,
-  });
-}
-
-async function sanction(context, applicant, application) {
+async function sanction(context, applicant, application, {medical = false}) {
   if (application.accountCode) {
-    await debitAccount(context, application);
+    await debitLeave(context, application);
   }
   const {leaveCode, leaveName, fromDate, toDate, days} =
     application.particulars;
+  // Leave without pay counts towards a pension only when it is sanctioned as medical.
+  const forPension = isUnpaid(await findLeaveType(context, leaveCode)) && {
+    medical,
+    qualifying: medical,
+  };
   await addServiceEvent(context, {
     employeeId: applicant.id,
     type: 'leave',
     effectiveDate: fromDate,
-    details: {leaveCode, leaveName, toDate, days},
+    details: {leaveCode, leaveName, toDate, days, ...forPension},
     sourceRef: application.id,
   });
+}
+
+async function background(context, applicant, application) {
+  const {id, accountCode, accountDays, particulars} = application;
+  const [leaveBalances, type, held, qualifying] = await Promise.all([
+    readLeaveBalances(context, applicant.id),
+    findLeaveType(context, particulars.leaveCode),
+    findHeldLeave(context, applicant.id, id),
+    context.db.value(sql`
+      select details -> 'qualifying' from service_events
+      where employee_id = ${applicant.id} and source_ref = ${id} and not struck_out`),
+  ]);
+  return {
+    accountCode,
+    accountDays,
+    leaveBalances,
+    unpaid: isUnpaid(type),
+    qualifying: qualifying ?? null,
+    heldSpan: held?.heldSpan ?? null,
+    givingBackId: held?.givingBackId ?? null,
+  };
 }
 
 export default {
@@ -79,11 +84,11 @@ export default {
     remarkField: 'officerRemark',
     assess,
     sanction,
-    background: async (context, applicant, {accountCode, accountDays}) => ({
-      accountCode,
-      accountDays,
-      leaveBalances: await readLeaveBalances(context, applicant.id),
-    }),
+    // Days reserved, taken or released in a period that has ended change what lapsed in it.
+    afterChange: settleEmployee,
+    background,
     noticeValues: ({fromDate}) => ({fromDate}),
   },
+  joiningReport: givingBack(joiningReportForm),
+  leaveWithdrawal: givingBack(leaveWithdrawalForm),
 };

@@ -9,6 +9,7 @@ import {
   findLeaveBalance,
   LEDGER_ENTRY,
 } from '../../registers/leaveLedger.js';
+import {settleEmployee} from '../leaveYear/settle.js';
 
 function checkEntry({date, change}, account, {joiningDate}, today) {
   if (!account) {
@@ -65,5 +66,6 @@ export const enterLeave = transactional(async (context, employeeId, input) => {
     after: {leaveCode, date, change, balance: account.balance + change},
     reason,
   });
+  await settleEmployee(context, employee);
   return entry;
 });

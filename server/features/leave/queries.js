@@ -1,45 +1,100 @@
+import {
+  addYears,
+  countDays,
+  earlierOf,
+  isDate,
+  laterOf,
+} from '@sevabahi/rules/dates.js';
+import {outlookOf, workOutPeriods} from '@sevabahi/rules/leaveYear.js';
 import {readPage} from '../../db/paging.js';
-import {sql, when} from '../../db/sql.js';
-import {leaveBalancesOf, LEDGER_ENTRY} from '../../registers/leaveLedger.js';
+import {sql} from '../../db/sql.js';
+import {
+  leaveBalancesOf,
+  LEDGER_ORDER,
+  ledgerOf,
+} from '../../registers/leaveLedger.js';
+import {HELD_SPAN, readAccounts} from '../leaveYear/accounts.js';
+import {readLeaveTypes} from './types.js';
 
-const LEAVE_TYPES = sql`(
-  select json_agg(json_build_object(
-    'code', code, 'name', name, 'annualCredit', annual_credit, 'maxAccumulation', max_accumulation,
-    'accountCode', account_code, 'debitFactor', debit_factor, 'payPercent', pay_percent,
-    'maxDaysAtATime', max_days_at_a_time, 'maxDaysInCareer', max_days_in_career) order by seq)
-  from leave_types)`;
+/** An imported event may give its days in place of a last day, or neither for a single day. */
+const daysOf = ({fromDate, toDate, days}) =>
+  Math.max(isDate(toDate) ? countDays(fromDate, toDate) : Number(days) || 0, 1);
 
-const holdingLeave = employeeId => sql`
-  employee_id = ${employeeId} and state in ('submitted', 'sanctioned') and held_dates is not null`;
+const countCareerDays = (types, spans) =>
+  Object.fromEntries(
+    types
+      .filter(type => type.maxDaysInCareer !== null)
+      .map(({code}) => [
+        code,
+        spans
+          .filter(({leaveCode}) => leaveCode === code)
+          .reduce((sum, span) => sum + daysOf(span), 0),
+      ]),
+  );
 
-/** What `assessLeave` needs to know. Given dates, it leaves out held spans that can't matter. */
-export async function readStanding(
-  {db},
-  employee,
-  {fromDate = null, toDate = null} = {},
-) {
-  const standing = await db.one(sql`
-    select ${LEAVE_TYPES} as types, ${leaveBalancesOf(employee.id)} as balances,
-      (select coalesce(json_agg(json_build_object('fromDate', lower(held_dates), 'toDate', upper(held_dates) - 1)), '[]')
+/**
+ * What `assessLeave` needs to know, and each account's outlook. Its periods reach
+ * a year ahead, and past any leave that is held or that ends on `toDate`.
+ */
+export async function readStanding(context, employee, {toDate} = {}) {
+  const {db, today} = context;
+  const {id, joiningDate, retirementDate} = employee;
+  const types = await readLeaveTypes(context);
+  const accounts = await readAccounts(context, types, [{id, retirementDate}]);
+  const {balances, heldSpans, legacySpans} = await db.one(sql`
+    select ${leaveBalancesOf(id)} as balances,
+      (select coalesce(json_agg(json_build_object(${HELD_SPAN}, 'leaveCode', leave_code, 'state', state)), '[]')
         from applications
-        where ${holdingLeave(employee.id)} and held_dates && daterange(${fromDate}, ${toDate}, '[]')) as held_spans,
-      (select coalesce(json_object_agg(t.code, (
-          select coalesce(sum(upper(held_dates) - lower(held_dates)), 0) from applications
-          where ${holdingLeave(employee.id)} and leave_code = t.code)), '{}')
-        from leave_types t where max_days_in_career is not null) as career_days`);
+        where employee_id = ${id} and kind = 'leave' and state in ('submitted', 'sanctioned')
+          and not isempty(held_dates)) as held_spans,
+      (select coalesce(json_agg(json_build_object('leaveCode', t.code, 'fromDate', effective_date,
+          'toDate', details ->> 'toDate', 'days', details ->> 'days')), '[]')
+        from service_events join leave_types t on t.code = upper(details ->> 'leaveCode')
+        where employee_id = ${id} and type = 'leave' and source = 'legacy' and not struck_out
+          and t.max_days_in_career is not null) as legacy_spans`);
+  const horizon = heldSpans
+    .map(span => span.toDate)
+    .reduce(
+      laterOf,
+      laterOf(addYears(today, 1), earlierOf(toDate ?? today, retirementDate)),
+    );
+  const byAccount = describe =>
+    Object.fromEntries(
+      accounts.map(account => [account.type.code, describe(account)]),
+    );
   return {
-    ...standing,
-    joiningDate: employee.joiningDate,
-    retirementDate: employee.retirementDate,
+    types,
+    balances,
+    heldSpans,
+    careerDays: countCareerDays(types, [...heldSpans, ...legacySpans]),
+    periods: byAccount(account =>
+      workOutPeriods(account, horizon).map(period => ({
+        fromDate: period.fromDate,
+        toDate: period.toDate,
+        change: period.change,
+        limit: period.limit,
+      })),
+    ),
+    outlooks: byAccount(account => outlookOf(account, today)),
+    joiningDate,
+    retirementDate,
   };
 }
 
 export const listLedger = ({db}, employee, {leaveCode, order, ...page}) =>
-  readPage(
-    db,
-    sql`
-      select ${LEDGER_ENTRY}, sum(change) over (partition by leave_code order by date, seq) as balance
-      from leave_ledger
-      where employee_id = ${employee.id} ${when(leaveCode, sql`and leave_code = ${leaveCode}`)}`,
-    {...page, by: ['date', 'seq'], descending: order === 'newest'},
-  );
+  readPage(db, ledgerOf(employee.id, leaveCode), {
+    ...page,
+    by: LEDGER_ORDER,
+    descending: order === 'newest',
+  });
+
+/** An employee's sanctioned leave with the dates that it still holds, unless all were given back. */
+export const findHeldLeave = ({db}, employeeId, id) =>
+  db.one(sql`
+    select id, employee_id, particulars, account_code, account_days, json_build_object(${HELD_SPAN}) as held_span,
+      (select id from applications
+        where kind in ('joiningReport', 'leaveWithdrawal') and state = 'submitted'
+          and particulars ->> 'leaveApplicationId' = a.id::text) as giving_back_id
+    from applications a
+    where id = ${id} and employee_id = ${employeeId} and kind = 'leave' and state = 'sanctioned'
+      and not isempty(held_dates)`);

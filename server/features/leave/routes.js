@@ -1,12 +1,31 @@
-import {choice, text, withSenderId} from '@sevabahi/rules/forms/fields.js';
-import {leaveEntryForm, leaveForm} from '@sevabahi/rules/forms/leave.js';
+import {
+  choice,
+  form,
+  text,
+  withSenderId,
+} from '@sevabahi/rules/forms/fields.js';
+import {
+  leaveEntryForm,
+  leaveTypeChangeForm,
+  leaveTypeForm,
+} from '@sevabahi/rules/forms/leave.js';
 import {listQuery} from '../../db/paging.js';
 import {SIGNED_IN} from '../../http/access.js';
 import {registerRoutes} from '../../http/registerRoutes.js';
 import {submitApplication} from '../applications/actions.js';
 import {listApplications} from '../applications/queries.js';
+import leaveKinds from './applicationKinds.js';
 import {enterLeave} from './entries.js';
 import {listLedger, readStanding} from './queries.js';
+import {changeLeaveType, createLeaveType, readLeaveTypes} from './types.js';
+
+const applyRoute = (path, kind) => ({
+  route: `POST ${path}`,
+  access: SIGNED_IN,
+  body: withSenderId(leaveKinds[kind].form),
+  status: 201,
+  handle: (context, {body}) => submitApplication(context, kind, body),
+});
 
 export default [
   ...registerRoutes('/leave/standing', {read: readStanding}),
@@ -20,20 +39,39 @@ export default [
   ...registerRoutes('/leave-applications', {
     query: listQuery(),
     read: (context, employee, page) =>
-      listApplications(context, employee, ['leave'], page),
+      listApplications(context, employee, Object.keys(leaveKinds), page),
   }),
-  {
-    route: 'POST /leave-applications',
-    access: SIGNED_IN,
-    body: withSenderId(leaveForm),
-    status: 201,
-    handle: (context, {body}) => submitApplication(context, 'leave', body),
-  },
+  applyRoute('/leave-applications', 'leave'),
+  applyRoute('/joining-reports', 'joiningReport'),
+  applyRoute('/leave-withdrawals', 'leaveWithdrawal'),
   {
     route: 'POST /admin/employees/:id/leave-entries',
     access: ['admin'],
     body: withSenderId(leaveEntryForm),
     status: 201,
     handle: (context, {params, body}) => enterLeave(context, params.id, body),
+  },
+  {
+    route: 'GET /admin/leave-types',
+    access: ['admin'],
+    handle: async context => ({
+      items: await readLeaveTypes(context),
+      next: null,
+    }),
+  },
+  {
+    route: 'POST /admin/leave-types',
+    access: ['admin'],
+    body: withSenderId(leaveTypeForm),
+    status: 201,
+    handle: (context, {body}) => createLeaveType(context, body),
+  },
+  {
+    route: 'PATCH /admin/leave-types/:code',
+    access: ['admin'],
+    params: form({code: text(10).required()}),
+    body: leaveTypeChangeForm,
+    handle: (context, {params, body}) =>
+      changeLeaveType(context, params.code, body),
   },
 ];

@@ -1,6 +1,7 @@
 import {addDays} from '@sevabahi/rules/dates.js';
-import {decide, leaveFields} from '../leave.js';
+import {applyLeave, decide, leaveFields} from '../leave.js';
 import {
+  ADMINS,
   ADMINS_FOR_OTHERS,
   DECIDING_OFFICER,
   EVERYONE,
@@ -35,6 +36,25 @@ const onSubmitted = (allow, suffix, body) => ({
   }),
 });
 
+const givingBack = fields => ({
+  allow: OWNER,
+  async request({subject, subjectsOfficer}) {
+    const leave = await applyLeave(subject, '2027-01-11', '2027-01-15', {
+      leaveCode: 'EOL',
+    });
+    await decide(subjectsOfficer, leave, 'sanction');
+    return {
+      body: {leaveApplicationId: leave.id, reason: 'Plans changed', ...fields},
+    };
+  },
+});
+
+let typesAdded = 0;
+const freshType = () => ({
+  code: `T${++typesAdded}`,
+  name: `Special leave ${typesAdded}`,
+});
+
 export default {
   ...registerCases('/leave/standing'),
   ...registerCases('/leave/ledger'),
@@ -55,6 +75,20 @@ export default {
     request: async cast => ({
       url: `/applications/${(await decidedLeave(cast, 'return')).id}/resubmit`,
       body: freshLeave(),
+    }),
+  },
+  'POST /joining-reports': givingBack({rejoinedOn: '2027-01-13'}),
+  'POST /leave-withdrawals': givingBack(),
+  'GET /admin/leave-types': {allow: ADMINS},
+  'POST /admin/leave-types': {
+    allow: ADMINS,
+    request: () => ({body: freshType()}),
+  },
+  'PATCH /admin/leave-types/:code': {
+    allow: ADMINS,
+    request: async ({world}) => ({
+      url: `/admin/leave-types/${(await world.admin.post('/admin/leave-types', freshType())).code}`,
+      body: {annualCredit: 12, reason: 'State rules'},
     }),
   },
   'POST /admin/employees/:id/leave-entries': {

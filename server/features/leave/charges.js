@@ -1,0 +1,53 @@
+import {laterOf} from '@sevabahi/rules/dates.js';
+import {lengthOf, splitByPeriod} from '@sevabahi/rules/leavePeriods.js';
+import {Refusal} from '@sevabahi/rules/Refusal.js';
+import {
+  addExplainedLines,
+  findLeaveBalance,
+} from '../../registers/leaveLedger.js';
+import {findLeaveType} from './types.js';
+
+/** One line for each period that the application's dates fall in, at the rate of `leave`. */
+async function enterDays(context, leave, application, {kind, sign, openedOn}) {
+  const {employeeId, accountCode, accountDays} = leave;
+  const {leaveCode, leaveName, days} = leave.particulars;
+  const factor = accountDays / days;
+  const type = await findLeaveType(context, accountCode);
+  await addExplainedLines(
+    context,
+    splitByPeriod(type, application.particulars).map(part => ({
+      employeeId,
+      leaveCode: accountCode,
+      date: laterOf(part.fromDate, openedOn),
+      change: sign * factor * lengthOf(part),
+      kind,
+      explanation: {
+        code: factor === 1 ? 'leave' : 'leaveMultiple',
+        values: {leaveCode, leaveName, factor, ...part},
+      },
+      applicationId: application.id,
+    })),
+  );
+}
+
+const accountOf = (context, {employeeId, accountCode}) =>
+  findLeaveBalance(context, employeeId, accountCode);
+
+export async function debitLeave(context, leave) {
+  // An administrator may have lowered the balance since the days were reserved.
+  const {balance = 0, openedOn} = (await accountOf(context, leave)) ?? {};
+  if (balance < leave.accountDays) {
+    throw new Refusal('insufficient_balance', {values: {available: balance}});
+  }
+  await enterDays(context, leave, leave, {kind: 'leave', sign: -1, openedOn});
+}
+
+/** `request` is the joining report or the withdrawal that gives days of `leave` back. */
+export async function creditBack(context, leave, request) {
+  const {openedOn} = await accountOf(context, leave);
+  await enterDays(context, leave, request, {
+    kind: 'givenBack',
+    sign: 1,
+    openedOn,
+  });
+}

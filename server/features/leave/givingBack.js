@@ -1,0 +1,75 @@
+import {assessGivingBack} from '@sevabahi/rules/leave.js';
+import {Refusal} from '@sevabahi/rules/Refusal.js';
+import {sql} from '../../db/sql.js';
+import {addServiceEvent} from '../../registers/serviceBook.js';
+import {settleEmployee} from '../leaveYear/settle.js';
+import {creditBack} from './charges.js';
+import {findHeldLeave} from './queries.js';
+
+async function assess(context, applicant, input) {
+  const {leaveApplicationId, rejoinedOn, reason} = input;
+  const leave = await findHeldLeave(context, applicant.id, leaveApplicationId);
+  if (!leave) {
+    const isOwn = await context.db.run(
+      sql`select from applications where id = ${leaveApplicationId} and employee_id = ${applicant.id}`,
+    );
+    throw new Refusal(isOwn ? 'no_leave_to_give_back' : 'not_found');
+  }
+  // With one request at a time, the dates worked out here still hold when it is decided.
+  if (leave.givingBackId) {
+    throw new Refusal('already_giving_back');
+  }
+  const {refusal, ...givenBack} = assessGivingBack(leave.heldSpan, rejoinedOn);
+  if (refusal) {
+    throw refusal;
+  }
+  const {leaveCode, leaveName} = leave.particulars;
+  return {
+    particulars: {
+      leaveApplicationId,
+      leaveCode,
+      leaveName,
+      heldSpan: leave.heldSpan,
+      rejoinedOn,
+      ...givenBack,
+      reason,
+    },
+  };
+}
+
+async function sanction(context, applicant, request) {
+  const {leaveApplicationId, leaveCode, leaveName, fromDate, toDate, days} =
+    request.particulars;
+  const leave = await findHeldLeave(context, applicant.id, leaveApplicationId);
+  await context.db.run(sql`
+    update applications set held_dates = daterange(lower(held_dates), ${fromDate})
+    where id = ${leaveApplicationId}`);
+  if (leave.accountCode) {
+    await creditBack(context, leave, request);
+  }
+  await addServiceEvent(context, {
+    employeeId: applicant.id,
+    type: 'leave',
+    effectiveDate: fromDate,
+    details: {
+      kind: 'leaveGivenBack',
+      leaveCode,
+      leaveName,
+      toDate,
+      days,
+      leaveApplicationId,
+    },
+    sourceRef: request.id,
+  });
+  await settleEmployee(context, applicant);
+}
+
+/** A kind of application that gives sanctioned leave back. Its `form` says whether all of it goes. */
+export const givingBack = form => ({
+  form,
+  remarkField: 'officerRemark',
+  assess,
+  sanction,
+  background: () => ({}),
+  noticeValues: ({fromDate}) => ({fromDate}),
+});

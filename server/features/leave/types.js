@@ -1,0 +1,123 @@
+import {keepsAccount, TERMS} from '@sevabahi/rules/leavePeriods.js';
+import {Refusal} from '@sevabahi/rules/Refusal.js';
+import {refuseAt} from '../../db/constraints.js';
+import {transactional} from '../../db/database.js';
+import {isRepeat} from '../../db/receipts.js';
+import {assignments, columns, sql, valuesOf} from '../../db/sql.js';
+import {recordAudit} from '../../registers/audit.js';
+
+const SETTINGS = [
+  'name',
+  'accountCode',
+  'debitFactor',
+  'payPercent',
+  ...TERMS,
+  'maxDaysAtATime',
+  'maxDaysInCareer',
+];
+const LEAVE_TYPE = columns(['code', ...SETTINGS, 'earlierTerms']);
+
+const refuseTaken = refuseAt({
+  leave_code_taken: 'code',
+  leave_name_taken: 'name',
+});
+
+const pick = (record, fields) =>
+  Object.fromEntries(fields.map(field => [field, record[field]]));
+
+export const readLeaveTypes = ({db}) =>
+  db.all(sql`select ${LEAVE_TYPE} from leave_types order by seq`);
+
+export const findLeaveType = ({db}, code) =>
+  db.one(sql`select ${LEAVE_TYPE} from leave_types where code = ${code}`);
+
+// One type can depend on another, so administrators change them in turn.
+const lockTypes = ({db}) =>
+  db.run(sql`lock table leave_types in share row exclusive mode`);
+
+async function checkAccount(context, type) {
+  if (type.accountCode && !keepsAccount(type)) {
+    const charged = await findLeaveType(context, type.accountCode);
+    if (!charged || !keepsAccount(charged)) {
+      throw new Refusal('no_leave_account', {field: 'accountCode'});
+    }
+  }
+}
+
+export const createLeaveType = transactional(async (context, input) => {
+  if (await isRepeat(context, 'create leave type', input)) {
+    return findLeaveType(context, input.code);
+  }
+  await lockTypes(context);
+  const fields = pick(input, ['code', ...SETTINGS]);
+  if (fields.accountCode === undefined) {
+    fields.accountCode = fields.code;
+  }
+  await checkAccount(context, fields);
+  const type = await context.db
+    .one(
+      sql`insert into leave_types ${valuesOf(fields)} returning ${LEAVE_TYPE}`,
+    )
+    .catch(refuseTaken);
+  await recordAudit(context, {
+    entity: 'leaveType',
+    entityId: type.code,
+    after: pick(type, ['code', ...SETTINGS]),
+  });
+  return type;
+});
+
+const readUse = ({db}, code) =>
+  db.one(sql`
+    select exists (select from leave_ledger where leave_code = ${code} and kind = 'opening') as has_accounts,
+      exists (select from applications where leave_code = ${code} and state in ('submitted', 'sanctioned')) as has_leave,
+      exists (select from leave_types where account_code = ${code} and code <> ${code}) as pays_for_others`);
+
+/** These two would change what past leave paid, or where it was charged. */
+function checkUse(changed, {hasAccounts, hasLeave, paysForOthers}) {
+  const fixed = {
+    payPercent: hasLeave,
+    accountCode: hasLeave || hasAccounts || paysForOthers,
+  };
+  const field = changed.find(name => fixed[name]);
+  if (field) {
+    throw new Refusal('leave_type_in_use', {field});
+  }
+}
+
+export const changeLeaveType = transactional(async (context, code, input) => {
+  await lockTypes(context);
+  const before = await findLeaveType(context, code);
+  if (!before) {
+    throw new Refusal('not_found');
+  }
+  const changed = SETTINGS.filter(
+    field => input[field] !== undefined && input[field] !== before[field],
+  );
+  if (changed.length === 0) {
+    return before;
+  }
+  const changes = pick(input, changed);
+  const use = await readUse(context, code);
+  checkUse(changed, use);
+  await checkAccount(context, {...before, ...changes});
+  if (use.hasAccounts && changed.some(field => TERMS.includes(field))) {
+    changes.earlierTerms = JSON.stringify([
+      ...before.earlierTerms,
+      {until: context.today, ...pick(before, TERMS)},
+    ]);
+  }
+  const after = await context.db
+    .one(
+      sql`update leave_types set ${assignments(changes)} where code = ${code} returning ${LEAVE_TYPE}`,
+    )
+    .catch(refuseTaken);
+  await recordAudit(context, {
+    entity: 'leaveType',
+    entityId: code,
+    before: pick(before, ['code', ...SETTINGS]),
+    after: pick(after, ['code', ...SETTINGS]),
+    reason: input.reason,
+  });
+  return after;
+});

@@ -1,0 +1,63 @@
+import {halfYearOf} from '@sevabahi/rules/dates.js';
+import {startOfYear} from '@sevabahi/rules/leavePeriods.js';
+import {linesDue} from '@sevabahi/rules/leaveYear.js';
+import {transactional} from '../../db/database.js';
+import {sql} from '../../db/sql.js';
+import {addExplainedLines} from '../../registers/leaveLedger.js';
+import {readLeaveTypes} from '../leave/types.js';
+import {readAccounts} from './accounts.js';
+
+// Each of these people waits for the batch if they apply for leave while it runs.
+const BATCH_SIZE = 500;
+
+async function settle(context, employees) {
+  const {db, today} = context;
+  // First, so that an account imported meanwhile either is read below or marks its owner as due again.
+  await db.run(sql`
+    update leave_years set settled_on = ${today}
+    where employee_id = any (${employees.map(({id}) => id)})`);
+  const types = await readLeaveTypes(context);
+  const accounts = await readAccounts(context, types, employees);
+  await addExplainedLines(
+    context,
+    accounts.flatMap(account =>
+      linesDue(account, today).map(line => ({
+        employeeId: account.employeeId,
+        leaveCode: account.type.code,
+        ...line,
+      })),
+    ),
+  );
+}
+
+/** Writes the credits and lapses that one employee's accounts lack. The caller holds their lock. */
+export const settleEmployee = (context, {id, retirementDate}) =>
+  settle(context, [{id, retirementDate}]);
+
+const settleBatch = transactional(async context => {
+  // Servers share the work. Someone whose record is busy is left to the next run.
+  const due = await context.db.all(sql`
+    select e.id, e.retirement_date, y.settled_on
+    from leave_years y join employees e on e.id = y.employee_id
+    where y.settled_on < ${halfYearOf(context.today).fromDate}
+    order by y.settled_on, y.employee_id limit ${BATCH_SIZE}
+    for no key update skip locked`);
+  if (due.length > 0) {
+    await settle(
+      context,
+      due.map(({settledOn, ...employee}) => ({
+        ...employee,
+        since: startOfYear(settledOn),
+      })),
+    );
+  }
+  return due.length;
+});
+
+/** Settles everyone who has not been since the half-year began. */
+export async function settleEveryone(context) {
+  let settled;
+  do {
+    settled = await settleBatch(context);
+  } while (settled > 0);
+}
