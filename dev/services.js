@@ -23,6 +23,7 @@ export function createDevServices(
     db: openDatabase(settings, log),
     clock: systemClock,
     sms: createMessageBox(onMessage),
+    mail: createMessageBox(onMessage),
     ...overrides,
   };
 }

@@ -3,6 +3,7 @@ import {once} from 'node:events';
 import {systemClock} from './context.js';
 import {openDatabase} from './db/database.js';
 import {migrate} from './db/migrate.js';
+import {createMailGateway} from './gateways/mail.js';
 import {createSmsGateway} from './gateways/sms.js';
 import {createLog} from './log.js';
 import {serve, stopOnSignal} from './serve.js';
@@ -56,6 +57,7 @@ async function start() {
     db,
     clock: systemClock,
     sms: createSmsGateway(settings),
+    mail: settings.smtpUrl && createMailGateway(settings),
     settings,
     log,
   });

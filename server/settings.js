@@ -1,4 +1,4 @@
-import {availableParallelism} from 'node:os';
+import {availableParallelism, hostname} from 'node:os';
 import * as yup from 'yup';
 
 const address = (...protocols) =>
@@ -52,6 +52,8 @@ const ENVIRONMENT = yup.object({
     .string()
     .oneOf(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
+  GOVERNMENT_NAME: yup.string().trim().max(200).default('Government of India'),
+  EVENT_COVER_MONTHS: count(1, 120).default(18),
   SMS_GATEWAY_URL: address('http', 'https'),
   SMS_GATEWAY_METHOD: yup
     .string()
@@ -64,6 +66,8 @@ const ENVIRONMENT = yup.object({
   SMS_GATEWAY_TO_FIELD: yup.string().default('to'),
   SMS_GATEWAY_TEXT_FIELD: yup.string().default('text'),
   SMS_GATEWAY_TO_PREFIX: yup.string().default(''),
+  SMTP_URL: address('smtp', 'smtps'),
+  MAIL_FROM: yup.string().default(`Sevabahi <no-reply@${hostname()}>`),
 });
 
 export class SettingsError extends Error {}

@@ -1,29 +1,77 @@
-import {sql} from '../db/sql.js';
+import {empty, sql} from '../db/sql.js';
 
-/**
- * `recipients` selects employee ids. `key` names a text in rules/texts, and is
- * stored with its `values` so that each reader gets it in their own language.
- */
-const notifyAll = (
+/** PostgreSQL announces each recipient's id here, when the transaction commits. */
+export const NOTIFICATION_CHANNEL = 'notifications';
+
+/** The targets whose news also goes by SMS and e-mail, in words that give nothing away. */
+export const RELAYED_TEXTS = {
+  application: 'There is a decision on your application.',
+  pensionCase: 'There is a decision on your pension papers.',
+  submission: 'There is an answer to your submission.',
+};
+
+// The waits between tries grow, and add up to about 16 hours.
+const RELAY_ATTEMPTS = 12;
+// After all other work, so that a dead gateway holds up no import or pay run.
+const RELAY_PRIORITY = 10;
+
+const relayJob = name => sql`
+  (graphile_worker.add_job(${name}, json_build_object('notificationId', added.id),
+    max_attempts => ${RELAY_ATTEMPTS}, priority => ${RELAY_PRIORITY})).id`;
+
+const relayJobs = ({mail}) => sql`, ${relayJob('relaySms')},
+  (select ${relayJob('relayMail')} from employees
+    where ${Boolean(mail)} and id = added.user_id and email is not null)`;
+
+// One statement writes, announces and queues, so a decision pays one round trip for all three.
+const addNotifications = (
   {db, now},
   recipients,
-  {key, values = {}, targetType, targetId},
+  {key, values = {}, targetType, targetId = null},
+  jobs,
 ) =>
   db.run(sql`
-    insert into notifications (user_id, text_key, text_values, target_type, target_id, created_at)
-    select user_id, ${key}, ${values}, ${targetType}, ${targetId}, ${now}
-    from (${recipients}) recipients (user_id)`);
+    with added as (
+      insert into notifications (user_id, text_key, text_values, target_type, target_id, created_at)
+      select user_id, ${key}, ${values}, ${targetType}, coalesce(${targetId}::uuid, user_id), ${now}
+      from (${recipients}) recipients (user_id)
+      returning id, user_id)
+    select pg_notify(${NOTIFICATION_CHANNEL}, user_id::text) ${jobs} from added`);
 
+/**
+ * Tells people in the app, and gives how many they are. `recipients` selects
+ * employee ids. The notice's `key` names a text in rules/texts, and is stored
+ * with its `values` so that each reader gets it in their own language. A notice
+ * with no `targetId` points at each recipient.
+ */
+export const notifyAll = (context, recipients, notice) =>
+  addNotifications(context, recipients, notice, empty);
+
+/** Tells an employee about their own record. A decision or a reply also goes by SMS and e-mail. */
 export const notify = (context, employeeId, notice) =>
-  notifyAll(context, sql`select ${employeeId}::uuid`, notice);
+  addNotifications(
+    context,
+    sql`select ${employeeId}::uuid`,
+    notice,
+    notice.targetType in RELAYED_TEXTS ? relayJobs(context) : empty,
+  );
 
-/** Tells whoever decides this employee's items, and gives how many they are. */
-export const notifyDeciders = (context, employeeId, notice) =>
+/** Tells an office's officers about an employee, who may be one of them and is left out. */
+export const notifyOfficers = (context, officeId, employeeId, notice) =>
   notifyAll(
     context,
     sql`
       select officer_id
-      from deciding_office(${employeeId}, ${context.today}) office, office_officers(office, ${context.today})
+      from cast(${officeId} as uuid) office, office_officers(office, ${context.today})
       where officer_id <> ${employeeId}`,
+    notice,
+  );
+
+/** Tells whoever decides this employee's items, and gives how many they are. */
+export const notifyDeciders = (context, employeeId, notice) =>
+  notifyOfficers(
+    context,
+    sql`deciding_office(${employeeId}, ${context.today})`,
+    employeeId,
     notice,
   );

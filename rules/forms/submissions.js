@@ -1,0 +1,16 @@
+import {SUBMISSION_KINDS} from '../submissions.js';
+import {choice, form, id, rule, text} from './fields.js';
+
+const body = text(5000).required();
+
+export const submissionForm = form({
+  kind: choice(SUBMISSION_KINDS).required(),
+  subject: text(200).required(),
+  body,
+  // The sender's own Service Book event that a request asks to have corrected.
+  eventId: id().test(
+    rule('correction_is_a_request', (_, {kind}) => kind === 'request'),
+  ),
+});
+
+export const replyForm = form({body});

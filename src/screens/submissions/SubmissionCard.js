@@ -1,0 +1,31 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import RecordCard from '../../components/cards/RecordCard';
+import {useText} from '../../translations/useText';
+import {submissionCard} from './cards';
+
+/** One's own submission, or one that names its sender in `fullName`. */
+export default memo(function SubmissionCard({submission}) {
+  const navigation = useNavigation();
+  const text = useText();
+  const {t, format} = text;
+  const {id, state, fullName, unreadReplies, updatedAt} = submission;
+  const {facts, ...card} = submissionCard(submission, text);
+  return (
+    <RecordCard
+      {...card}
+      state={state}
+      facts={[
+        fullName
+          ? {icon: 'account-outline', value: fullName}
+          : unreadReplies > 0 && {
+              icon: 'message-badge-outline',
+              value: t('submissions.newReplies', {count: unreadReplies}),
+            },
+        ...facts,
+        {icon: 'clock-outline', value: format.time(updatedAt)},
+      ]}
+      onPress={() => navigation.navigate('Submission', {id})}
+    />
+  );
+});
