@@ -15,6 +15,8 @@ export const STATE_LOOKS = Object.fromEntries([
   ...look('violet', 'undo-variant', 'returned'),
   ...look('sky', 'information-outline', 'replied', 'live'),
   ...look('slate', 'minus-circle-outline', 'cancelled', 'closed', 'retired'),
+  ...look('sky', 'lock-open-variant-outline', 'reopened'),
+  ...look('coral', 'flag-outline', 'flagged'),
   ...look('yellow', 'cloud-upload-outline', 'waiting'),
   ...look('mist', 'file-outline', 'draft', 'legacy'),
 ]);

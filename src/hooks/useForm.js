@@ -60,6 +60,8 @@ export function useForm({schema, initialValues, initialFailure, onSubmit}) {
     busy: isSubmitting,
     dirty: formik.dirty,
     valid: !problems,
+    problems,
+    touch: names => names.forEach(name => formik.setFieldTouched(name)),
     failure: atAField ? {code: 'check_fields', refused: true} : failure,
   };
 }

@@ -1,4 +1,6 @@
 import {NOTICES, REFUSALS} from '@sevabahi/rules/texts/index.js';
+import {LEDGER_TEXTS} from '@sevabahi/rules/texts/leave.js';
+import {PENSION_SHEET} from '@sevabahi/rules/texts/pensionSheet.js';
 import applications from './applications.json';
 import attachments from './attachments.json';
 import audit from './audit.json';
@@ -28,6 +30,8 @@ const shared = {
     Object.entries(REFUSALS).map(([code, [, text]]) => [code, text]),
   ),
   notice: NOTICES,
+  ledger: LEDGER_TEXTS,
+  pensionSheet: PENSION_SHEET,
 };
 
 export default [
