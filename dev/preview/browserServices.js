@@ -1,4 +1,8 @@
+import {browserFiles} from './browserFiles.js';
+
 const storage = {
+  getAllKeys: async () => Object.keys(localStorage),
+  removeItem: async key => localStorage.removeItem(key),
   getItem: async key => localStorage.getItem(key),
   setItem: async (key, value) => localStorage.setItem(key, value),
 };
@@ -23,6 +27,7 @@ const locale = {
 export const createBrowserServices = serverUrl => ({
   serverUrl,
   storage,
+  files: browserFiles,
   connectivity,
   locale,
 });

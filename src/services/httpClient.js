@@ -38,6 +38,10 @@ export function createHttpClient({serverUrl, getToken, onSessionEnded}) {
       if (config.token) {
         config.headers.Authorization = `Bearer ${config.token}`;
       }
+      // What the user did not ask for must not keep their session alive.
+      if (config.background) {
+        config.headers['X-Background'] = '1';
+      }
       return config;
     },
     null,
@@ -58,7 +62,11 @@ export function createHttpClient({serverUrl, getToken, onSessionEnded}) {
         ? data
         : Promise.reject(failureOf(status));
     },
-    ({config, response, code}) => {
+    error => {
+      const {config, response, code} = error;
+      if (error.refused) {
+        return Promise.reject(error);
+      }
       if (config && isLate(config)) {
         return late();
       }

@@ -5,7 +5,13 @@ import Spinner from '../basics/Spinner';
 import LinkButton from '../buttons/LinkButton';
 
 /** Says that the server is out of reach, how old the screen is, and what waits to be sent. */
-export default function SyncBar({waiting, asOf, onRetry}) {
+export default function SyncBar({
+  reachable,
+  waiting,
+  asOf,
+  retry: again,
+  onRetry = again,
+}) {
   const {t} = useText();
   const [retrying, setRetrying] = useState(false);
   async function retry() {
@@ -13,7 +19,7 @@ export default function SyncBar({waiting, asOf, onRetry}) {
     await onRetry();
     setRetrying(false);
   }
-  return (
+  return reachable ? null : (
     <Row
       role="status"
       bg={waiting ? 'amber' : 'coral'}

@@ -1,6 +1,34 @@
+import {fileAdapter} from '../../services/fileAdapter';
 import {recordsChanged} from '../slices/connection';
 import {itemRefused, itemRemoved, selectWaitingItems} from '../slices/outbox';
 import {callServer} from './callServer';
+
+const sendItem =
+  item =>
+  async (dispatch, getState, {services}) => {
+    const staged = (item.body.attachmentIds ?? []).flatMap(
+      id => getState().outbox.files[id] ?? [],
+    );
+    for (const file of staged) {
+      const adapter = fileAdapter(services.files, {
+        file,
+        fields: {id: file.id, name: file.name},
+      });
+      const upload = await dispatch(
+        callServer({method: 'POST', url: '/attachments', adapter}),
+      );
+      if (upload.error) {
+        return upload;
+      }
+    }
+    return dispatch(
+      callServer({
+        method: 'POST',
+        url: item.url,
+        data: {...item.body, id: item.id},
+      }),
+    );
+  };
 
 async function sendWaitingItems(dispatch, getState) {
   for (;;) {
@@ -8,13 +36,7 @@ async function sendWaitingItems(dispatch, getState) {
     if (!item) {
       return;
     }
-    const {error} = await dispatch(
-      callServer({
-        method: 'POST',
-        url: item.url,
-        data: {...item.body, id: item.id},
-      }),
-    );
+    const {error} = await dispatch(sendItem(item));
     if (error && !error.refused) {
       // It may have arrived. Its id makes sending it again harmless.
       return;

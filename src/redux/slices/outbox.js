@@ -7,8 +7,11 @@ import {createSelector, createSlice} from '@reduxjs/toolkit';
  */
 export const outboxSlice = createSlice({
   name: 'outbox',
-  initialState: {version: 1, items: []},
+  initialState: {version: 1, items: [], files: {}},
   reducers: {
+    fileStaged(state, {payload: file}) {
+      state.files[file.id] = file;
+    },
     itemSaved(state, {payload: item}) {
       state.items = [...state.items.filter(({id}) => id !== item.id), item];
     },
@@ -24,7 +27,8 @@ export const outboxSlice = createSlice({
   },
 });
 
-export const {itemSaved, itemRefused, itemRemoved} = outboxSlice.actions;
+export const {fileStaged, itemSaved, itemRefused, itemRemoved} =
+  outboxSlice.actions;
 
 export const selectOwnItems = createSelector(
   [state => state.outbox.items, state => state.session.employeeId],

@@ -1,0 +1,21 @@
+import {Refusal} from '@sevabahi/rules/Refusal.js';
+import {sql} from '../../db/sql.js';
+
+/** Makes `ids`, which must be the actor's own uploads, the files that a record carries. Call it in the record's transaction. */
+export async function attachFiles({db, actor}, {type, id}, ids = []) {
+  await db.run(sql`
+    delete from attachment_carriers c using attachments a
+    where c.carrier_id = ${id} and c.carrier_type = ${type}
+      and a.id = c.attachment_id and a.owner_id = ${actor.id}`);
+  if (ids.length === 0) {
+    return;
+  }
+  const attached = await db.run(sql`
+    with own as (
+      update attachments set unattached_since = null
+      where id = any(${ids}::uuid[]) and owner_id = ${actor.id} returning id)
+    insert into attachment_carriers select id, ${type}, ${id} from own`);
+  if (attached < ids.length) {
+    throw new Refusal('attachment_missing', {field: 'attachmentIds'});
+  }
+}

@@ -1,0 +1,116 @@
+import {useEffect, useState} from 'react';
+import {useDispatch} from 'react-redux';
+import {Box, Icon, Row, Text} from '../../components/basics';
+import Spinner from '../../components/basics/Spinner';
+import IconButton from '../../components/buttons/IconButton';
+import SmallButton from '../../components/buttons/SmallButton';
+import Card from '../../components/cards/Card';
+import Field from '../../components/inputs/Field';
+import {useFiles} from '../../hooks/useFiles';
+import {useServices} from '../../providers/services';
+import {fileStaged} from '../../redux/slices/outbox';
+import {describeFailure} from '../../translations/describeFailure';
+import {useText} from '../../translations/useText';
+import FileRow, {isPicture} from './FileRow';
+import {useAttachment} from './useAttachment';
+
+// These are buttons and not a sheet: on iOS a picker opened while a sheet closes never appears.
+const SOURCES = [
+  {source: 'camera', icon: 'camera-outline'},
+  {source: 'gallery', icon: 'image-outline'},
+  {source: 'pdf', icon: 'file-document-outline'},
+];
+
+function ChosenFile({id, disabled, onRemove}) {
+  const {t} = useText();
+  const {files} = useServices();
+  const {file, staged} = useAttachment(id);
+  const [thumbnail, setThumbnail] = useState();
+  const hasThumbnail = staged && isPicture(file);
+  useEffect(() => {
+    if (hasThumbnail) {
+      files.stagedUri(id).then(setThumbnail, () => setThumbnail(undefined));
+    }
+  }, [files, hasThumbnail, id]);
+  return (
+    <Card p="s" pl="m">
+      <FileRow file={file} thumbnail={thumbnail}>
+        <IconButton
+          icon="close"
+          label={t('attachments.remove', {name: file.name})}
+          disabled={disabled}
+          onPress={onRemove}
+        />
+      </FileRow>
+    </Card>
+  );
+}
+
+/** A queued form's `attachmentIds`. Chosen files stay on the phone until the outbox sends the form. */
+export default function AttachmentsField({value, onChange, error, most}) {
+  const dispatch = useDispatch();
+  const {t} = useText();
+  const {pickAttachment, busy, failure, clearFailure} = useFiles();
+  const picking = Boolean(busy);
+
+  async function attach(source) {
+    const file = await pickAttachment(source);
+    if (file) {
+      dispatch(fileStaged(file));
+      onChange([...value, file.id]);
+    }
+  }
+  function remove(id) {
+    clearFailure();
+    onChange(value.filter(other => other !== id));
+  }
+  return (
+    <Field
+      label={t('attachments.title', {count: most})}
+      error={failure ? describeFailure(t, failure) : error}>
+      <Box gap="s">
+        {value.map(id => (
+          <ChosenFile
+            key={id}
+            id={id}
+            disabled={picking}
+            onRemove={() => remove(id)}
+          />
+        ))}
+        {value.length < most && (
+          <Box
+            alignItems="center"
+            gap="xs"
+            p="m"
+            borderRadius="m"
+            borderWidth={2}
+            borderStyle="dashed"
+            borderColor="outline">
+            {picking ? (
+              <Spinner />
+            ) : (
+              <Icon name="cloud-upload-outline" color="link" />
+            )}
+            <Text variant="label" textAlign="center">
+              {t('attachments.add')}
+            </Text>
+            <Text variant="caption" textAlign="center">
+              {t('attachments.hint', {count: most})}
+            </Text>
+            <Row flexWrap="wrap" justifyContent="center" columnGap="s">
+              {SOURCES.map(({source, icon}) => (
+                <SmallButton
+                  key={source}
+                  icon={icon}
+                  label={t(`attachments.source.${source}`)}
+                  disabled={picking}
+                  onPress={() => attach(source)}
+                />
+              ))}
+            </Row>
+          </Box>
+        )}
+      </Box>
+    </Field>
+  );
+}
