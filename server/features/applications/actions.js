@@ -8,7 +8,7 @@ import {isRepeat} from '../../db/receipts.js';
 import {assignments, sql, valuesOf} from '../../db/sql.js';
 import {lockEmployee} from '../../registers/employees.js';
 import {notify, notifyDeciders} from '../../registers/notifications.js';
-import {recordStateChange} from '../../registers/stateChanges.js';
+import {stateChangeOf} from '../../registers/stateChanges.js';
 import {KINDS} from './kinds.js';
 import {
   APPLICATION,
@@ -16,6 +16,7 @@ import {
   partyTo,
   presentApplication,
 } from './queries.js';
+import {issueSanctionOrder} from './sanctionOrders.js';
 
 const noticeOf = ({id, kind, particulars}, applicant, happened) => ({
   key: `${kind}_${happened}`,
@@ -41,11 +42,12 @@ async function lockApplication(context, id, neededParty) {
   return {application, applicant};
 }
 
-async function changeState(context, id, changes) {
-  await recordStateChange(context, id, changes.state, changes.remark);
-  return context.db.one(
-    sql`update applications a set ${assignments(changes)} where id = ${id} returning ${APPLICATION}`,
-  );
+async function changeState(context, applicant, id, changes) {
+  const changed = await context.db.one(sql`
+    with history as (${stateChangeOf(context, id, changes.state, changes.remark)})
+    update applications a set ${assignments(changes)} where id = ${id} returning ${APPLICATION}`);
+  await KINDS[changed.kind].afterChange?.(context, applicant, changed);
+  return changed;
 }
 
 export const submitApplication = transactional(async (context, kind, input) => {
@@ -60,6 +62,7 @@ export const submitApplication = transactional(async (context, kind, input) => {
   requireInService(applicant);
   const id = input.id ?? randomUUID();
   const application = await context.db.one(sql`
+    with history as (${stateChangeOf(context, id, 'submitted')})
     insert into applications as a ${valuesOf({
       id,
       kind,
@@ -69,7 +72,7 @@ export const submitApplication = transactional(async (context, kind, input) => {
       submittedAt: context.now,
       ...(await KINDS[kind].assess(context, applicant, input, id)),
     })} returning ${APPLICATION}`);
-  await recordStateChange(context, id, 'submitted');
+  await KINDS[kind].afterChange?.(context, applicant, application);
   const told = await notifyDeciders(
     context,
     applicant.id,
@@ -90,7 +93,7 @@ export const resubmitApplication = transactional(async (context, id, body) => {
   if (input.id !== id && (await isRepeat(context, `resubmit ${id}`, input))) {
     return presentApplication(application);
   }
-  const resubmitted = await changeState(context, id, {
+  const resubmitted = await changeState(context, applicant, id, {
     state: nextState(application.state, 'resubmit', {applicant}),
     revision: application.revision + 1,
     submittedAt: context.now,
@@ -113,7 +116,7 @@ export const cancelApplication = transactional(async (context, id) => {
     id,
     'applicant',
   );
-  const cancelled = await changeState(context, id, {
+  const cancelled = await changeState(context, applicant, id, {
     state: nextState(application.state, 'cancel', {applicant}),
   });
   if (application.state === 'submitted') {
@@ -126,6 +129,23 @@ export const cancelApplication = transactional(async (context, id) => {
   return presentApplication(cancelled);
 });
 
+/** Writes the registers, and gives what a sanction changes in the application besides its state. */
+async function sanction(context, applicant, application, input) {
+  const written = await KINDS[application.kind].sanction(
+    context,
+    applicant,
+    application,
+    input,
+  );
+  return {
+    particulars: written?.particulars && {
+      ...application.particulars,
+      ...written.particulars,
+    },
+    sanctionOrder: issueSanctionOrder(context, applicant, application),
+  };
+}
+
 export const decideApplication = transactional(async (context, id, input) => {
   const {decision, remark = null, revision} = input;
   const {application, applicant} = await lockApplication(
@@ -137,19 +157,13 @@ export const decideApplication = transactional(async (context, id, input) => {
     throw new Refusal('state_conflict');
   }
   const state = nextState(application.state, decision, {applicant, remark});
-  if (state === 'sanctioned') {
-    await KINDS[application.kind].sanction(
-      context,
-      applicant,
-      application,
-      input,
-    );
-  }
-  const decided = await changeState(context, id, {
+  const decided = await changeState(context, applicant, id, {
     state,
     remark,
     decidedBy: context.actor.id,
     decidedAt: context.now,
+    ...(state === 'sanctioned' &&
+      (await sanction(context, applicant, application, input))),
   });
   await notify(context, applicant.id, noticeOf(decided, applicant, state));
   return presentApplication(decided);

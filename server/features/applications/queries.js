@@ -5,6 +5,7 @@ import {readPage} from '../../db/paging.js';
 import {columns, join, sql} from '../../db/sql.js';
 import {findEmployee} from '../../registers/employees.js';
 import {readHistory} from '../../registers/stateChanges.js';
+import {readOthersAway} from '../inbox/absences.js';
 import {KINDS} from './kinds.js';
 
 /** Selected from `applications a`. */
@@ -52,7 +53,8 @@ export async function listApplications({db}, employee, kinds, page) {
 
 export async function findApplication({db, today}, id) {
   const application = await db.one(sql`
-    select ${APPLICATION}, account_code, account_days, deciding_office(employee_id, ${today}) as deciding_office_id
+    select ${APPLICATION}, account_code, account_days, sanction_order,
+      deciding_office(employee_id, ${today}) as deciding_office_id
     from applications a where id = ${id}`);
   if (!application) {
     throw new Refusal('not_found');
@@ -81,18 +83,30 @@ export async function readApplication(context, id) {
   const application = await findApplication(context, id);
   const applicant = await findEmployee(context, application.employeeId);
   const party = partyTo(context, application, applicant);
-  const [history, background] = await Promise.all([
+  const [history, background, othersAway] = await Promise.all([
     readHistory(context, id),
     KINDS[application.kind].background(context, applicant, application),
+    party === 'officer'
+      ? readOthersAway(context, applicant, application)
+      : undefined,
   ]);
   const {fullName, employeeCode, designation, officeName, status} = applicant;
   return {
     ...presentApplication(application),
     ...background,
-    applicant: {fullName, employeeCode, designation, officeName, status},
+    applicant: {
+      fullName,
+      employeeCode,
+      designation,
+      officeName,
+      status,
+      inReach: maySeeRecords(context.actor, applicant, context.today),
+    },
     party,
     actions: allowedActions(application.state, party, applicant),
     hasDecider: application.decidingOfficeId !== null,
     history,
+    othersAway,
+    sanctionOrderNumber: application.sanctionOrder?.number,
   };
 }
