@@ -1,36 +1,91 @@
+import {SUBMISSION_KINDS} from '@sevabahi/rules/submissions.js';
 import {readPage} from '../../db/paging.js';
-import {sql, when} from '../../db/sql.js';
+import {containing, empty, join, sql, when} from '../../db/sql.js';
 
-/** Items from an office's own staff, as a condition on `pending_items p`. */
-export const fromOwnStaff = ({actor}) =>
-  sql`p.office_id = ${actor.officeId} and p.employee_id <> ${actor.id}`;
+/** The `pending_items` of an office's own staff. */
+export const fromOwnStaff = ({actor}, officeId) => sql`
+  select * from pending_items
+  where office_id = ${officeId} and employee_id <> ${actor.id} and sent_up_to is null`;
 
-/** Items from officers below, whose own offices have nobody else to decide. */
-export const referredUp = ({actor, today}) => sql`
-  p.employee_id = any (array(
-    with recursive below as (
-      select id from offices where parent_office_id = ${actor.officeId}
-      union
-      select o.id from offices o join below on o.parent_office_id = below.id)
-    select e.id from below join employees e on e.office_id = below.id
-    where e.role = 'officer' and e.id <> ${actor.id}))
-  and deciding_office(p.employee_id, ${today}) = ${actor.officeId}`;
+// "offset 0" makes the cheap test run first, and leaves few for deciding_office.
+const loneOfficersUnder = (officeId, today) => sql`
+  select employee_id from (
+    select employee_id from waiting_officers w
+    where office_above = ${officeId} and not exists (
+      select from employees
+      where office_id = w.office_below and role = 'officer' and status = 'active' and id <> w.employee_id
+      offset 0)
+    offset 0) likely
+  where deciding_office(employee_id, ${today}) = ${officeId}`;
 
-export async function listPending({db}, scope, {kind, ...page}) {
-  const select = sql`
-    select p.id, p.seq, p.kind, p.state, p.employee_id, p.waiting_since, p.particulars,
-      e.full_name, e.employee_code, e.designation
-    from pending_items p join employees e on e.id = p.employee_id
-    where ${scope} ${when(kind, sql`and p.kind = ${kind}`)}`;
-  const {items, next} = await readPage(db, select, {
-    ...page,
-    by: ['waitingSince', 'seq'],
-  });
+/** The `pending_items` of officers below who have nobody else to decide, and grievances sent up. */
+export const referredUp = ({actor, today}, officeId) => sql`
+  select * from (
+    select * from pending_items
+    where employee_id = any (array(${loneOfficersUnder(officeId, today)})) and sent_up_to is null
+    union all
+    select * from pending_items where sent_up_to = ${officeId}) referred
+  where employee_id <> ${actor.id}`;
+
+/** One page of `items` with their senders. `q` searches names, codes and the `searched` SQL values. */
+async function listItems({db}, items, {kind, q, searched, ...page}) {
+  const matching = q
+    ? sql`and concat_ws(' ', e.full_name, e.employee_code, ${searched}) ilike ${containing(q)}`
+    : empty;
+  const found = await readPage(
+    db,
+    sql`
+      select i.*, e.full_name, e.employee_code, e.designation
+      from (${items}) i join employees e on e.id = i.employee_id
+        ${when(kind, sql`and i.kind = ${kind}`)} ${matching}`,
+    page,
+  );
   return {
-    items: items.map(({particulars, seq, ...item}) => ({
-      ...item,
-      ...particulars,
-    })),
-    next,
+    ...found,
+    items: found.items.map(({particulars, seq, ...item}) =>
+      Object.assign(particulars, item),
+    ),
   };
+}
+
+const SUBJECT = sql`i.particulars ->> 'subject'`;
+
+export const listPending = (context, pending, {since, ...query}) =>
+  listItems(
+    context,
+    sql`
+      select id, seq, kind, state, employee_id, waiting_since, particulars,
+        ${context.today}::date - (waiting_since at time zone ${context.settings.timeZone})::date as days_waiting
+      from (${pending}) pending ${when(since, sql`where waiting_since >= ${since}`)}`,
+    {...query, searched: SUBJECT, by: ['waitingSince', 'seq']},
+  );
+
+/** Whether the officer may still open a row of `decided_items d`, which a transfer can change. */
+const stillInReach = ({actor, today}) => sql`
+  d.employee_id <> ${actor.id} and case
+    when d.kind in (${join(SUBMISSION_KINDS)}) then
+      (select answering_office(s, ${today}) from submissions s where s.id = d.id) = any (${actor.officerOf})
+    else d.decided_by = ${actor.id}
+      or (select office_id from employees where id = d.employee_id) = any (${actor.officerOf}) end`;
+
+/** An office's past decisions, newest first. The officer's own office also lists what they decided elsewhere. */
+export function listDecided(context, officeId, query) {
+  const {actor} = context;
+  const elsewhere = when(
+    officeId === actor.officeId,
+    sql`or d.decided_by = ${actor.id} and d.office_id <> all (${actor.officerOf})`,
+  );
+  return listItems(
+    context,
+    sql`
+      select id, seq, kind, state, employee_id, decided_at, particulars, sanction_order_number,
+        (select full_name from employees where id = d.decided_by) as decided_by_name
+      from decided_items d where (d.office_id = ${officeId} ${elsewhere}) and ${stillInReach(context)}`,
+    {
+      ...query,
+      searched: sql`${SUBJECT}, i.sanction_order_number`,
+      by: ['decidedAt', 'seq'],
+      descending: true,
+    },
+  );
 }

@@ -1,16 +1,59 @@
-import {choice} from '@sevabahi/rules/forms/fields.js';
+import {isOfficerOf} from '@sevabahi/rules/access.js';
+import {
+  choice,
+  date,
+  form,
+  id,
+  month,
+  rule,
+  text,
+} from '@sevabahi/rules/forms/fields.js';
+import {Refusal} from '@sevabahi/rules/Refusal.js';
+import {SUBMISSION_KINDS} from '@sevabahi/rules/submissions.js';
 import {listQuery} from '../../db/paging.js';
 import {KINDS} from '../applications/kinds.js';
-import {fromOwnStaff, listPending, referredUp} from './queries.js';
+import {countAbsences, listAbsences} from './absences.js';
+import {fromOwnStaff, listDecided, listPending, referredUp} from './queries.js';
 
-const pendingList = (route, scope) => ({
+const FILTERS = {
+  kind: choice([...Object.keys(KINDS), ...SUBMISSION_KINDS]),
+  q: text(),
+};
+
+const instant = text().test(
+  rule('invalid_value', value => new Date(value).toJSON() === value),
+);
+
+/** A read of the officer's own office, or of the `officeId` that they hold in additional charge. */
+const atDesk = (route, query, read) => ({
   route,
   access: ['officer'],
-  query: listQuery({kind: choice(Object.keys(KINDS))}),
-  handle: (context, {query}) => listPending(context, scope(context), query),
+  query: query.shape({officeId: id()}),
+  handle(context, {query: {officeId, ...asked}}) {
+    const office = officeId ?? context.actor.officeId;
+    if (!isOfficerOf(context.actor, office)) {
+      throw new Refusal('not_found');
+    }
+    return read(context, office, asked);
+  },
 });
+
+const pendingList = (route, scope) =>
+  atDesk(
+    route,
+    listQuery({...FILTERS, since: instant}),
+    (context, office, query) =>
+      listPending(context, scope(context, office), query),
+  );
 
 export default [
   pendingList('GET /inbox', fromOwnStaff),
   pendingList('GET /inbox/referred', referredUp),
+  atDesk('GET /inbox/decided', listQuery(FILTERS), listDecided),
+  atDesk('GET /absences', listQuery({date: date().required()}), listAbsences),
+  atDesk(
+    'GET /absences/calendar',
+    form({month: month().required()}),
+    countAbsences,
+  ),
 ];

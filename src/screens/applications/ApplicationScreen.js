@@ -1,21 +1,34 @@
+import {useNavigation} from '@react-navigation/native';
 import HistoryCard from '../../components/cards/HistoryCard';
 import Note from '../../components/cards/Note';
 import PersonCard from '../../components/cards/PersonCard';
 import {useRecord} from '../../hooks/useRead';
 import {useText} from '../../translations/useText';
 import RecordScreen from '../frames/RecordScreen';
+import OthersAway from '../inbox/OthersAway';
 import ApplicantActions from './ApplicantActions';
 import DecisionActions from './DecisionActions';
 import {KINDS} from './kinds';
+import SanctionOrder from './SanctionOrder';
 
 function ApplicationBody({application}) {
   const {t} = useText();
-  const {Details} = KINDS[application.kind];
+  const navigation = useNavigation();
+  const {Details, Actions} = KINDS[application.kind];
   const {state, party, applicant, hasDecider, history} = application;
   const latest = history.at(-1);
   return (
     <>
-      {party !== 'applicant' && <PersonCard person={applicant} />}
+      {party !== 'applicant' && (
+        <PersonCard
+          person={applicant}
+          onPress={
+            applicant.inReach
+              ? () => navigation.push('Employee', {id: application.employeeId})
+              : undefined
+          }
+        />
+      )}
       {latest.remark && (
         <Note
           title={t('application.remarkBy', {name: latest.actorName})}
@@ -26,6 +39,11 @@ function ApplicationBody({application}) {
         <Note tone="problem" text={t('application.noDecider')} />
       )}
       <Details application={application} />
+      {application.othersAway && <OthersAway application={application} />}
+      {application.sanctionOrderNumber && (
+        <SanctionOrder application={application} />
+      )}
+      {Actions && <Actions application={application} />}
       <HistoryCard history={history} />
     </>
   );

@@ -36,7 +36,7 @@ export default function DecisionActions({application}) {
         <DecisionDialog
           application={application}
           decision={decision}
-          onCancel={() => setDecision(null)}
+          onClose={() => setDecision(null)}
         />
       )}
     </>

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {needsRemark} from '@sevabahi/rules/applications.js';
 import {decisionForm} from '@sevabahi/rules/forms/applications.js';
 import {useDispatch} from 'react-redux';
@@ -8,21 +7,25 @@ import {useOnlineForm} from '../../hooks/useOnlineForm';
 import {useToast} from '../../providers/ToastProvider';
 import {recordsChanged} from '../../redux/slices/connection';
 import {useText} from '../../translations/useText';
+import {useNextItem} from '../inbox/useNextItem';
+import {KINDS} from './kinds';
 
 const ICONS = {sanction: 'check', reject: 'close', return: 'undo-variant'};
 
-export default function DecisionDialog({application, decision, onCancel}) {
-  const navigation = useNavigation();
+export default function DecisionDialog({application, decision, onClose}) {
+  const openNext = useNextItem();
   const dispatch = useDispatch();
   const {t} = useText();
   const confirm = useToast();
+  const {SanctionFields} = KINDS[application.kind];
   const form = useOnlineForm({
     url: `/applications/${application.id}/decision`,
     schema: decisionForm,
     initialValues: {decision, remark: '', revision: application.revision},
     onDone() {
       confirm(t(`decision.${decision}.done`));
-      navigation.goBack();
+      onClose();
+      openNext();
     },
   });
   function cancel() {
@@ -30,7 +33,7 @@ export default function DecisionDialog({application, decision, onCancel}) {
     if (form.failure?.refused) {
       dispatch(recordsChanged());
     }
-    onCancel();
+    onClose();
   }
   const required = needsRemark(decision);
   return (
@@ -46,6 +49,9 @@ export default function DecisionDialog({application, decision, onCancel}) {
       failure={form.failure}
       onConfirm={form.submit}
       onCancel={cancel}>
+      {decision === 'sanction' && SanctionFields && (
+        <SanctionFields application={application} form={form} />
+      )}
       <TextField
         {...form.field('remark')}
         label={t('application.remark')}

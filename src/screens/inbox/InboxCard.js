@@ -3,26 +3,53 @@ import {memo} from 'react';
 import RecordCard from '../../components/cards/RecordCard';
 import {useText} from '../../translations/useText';
 import {KINDS} from '../applications/kinds';
+import {submissionCard} from '../submissions/cards';
+import {isSubmission, screenOf} from './itemKinds';
+import {inQueue} from './useNextItem';
 
-export default memo(function InboxCard({item}) {
+const LONG_WAIT_DAYS = 7;
+
+function waitingParts({daysWaiting}, {t}) {
+  const waited = daysWaiting
+    ? t('inbox.daysWaiting', {count: daysWaiting})
+    : t('inbox.cameToday');
+  return daysWaiting >= LONG_WAIT_DAYS
+    ? {state: 'submitted', stateLabel: waited}
+    : {fact: {icon: 'clock-outline', value: waited}};
+}
+
+const decidedParts = ({state, decidedAt, decidedByName}, {format}) => ({
+  state,
+  fact: {
+    icon: 'account-check-outline',
+    value: `${decidedByName} · ${format.time(decidedAt)}`,
+  },
+});
+
+/** An item that waits in the Inbox `list`, or without one, an item already decided. */
+export default memo(function InboxCard({item, list}) {
   const navigation = useNavigation();
   const text = useText();
-  const {t, format} = text;
-  const {icon, title, facts} = KINDS[item.kind].card(item, text);
+  const describe = isSubmission(item) ? submissionCard : KINDS[item.kind].card;
+  const {icon, title, subtitle, facts} = describe(item, text);
+  const {fact, ...chip} = (list ? waitingParts : decidedParts)(item, text);
   return (
     <RecordCard
+      {...chip}
       icon={icon}
       title={item.fullName}
       subtitle={`${title} · ${item.designation}`}
       facts={[
+        isSubmission(item) && {icon: 'text', value: subtitle},
         ...facts,
-        {
-          icon: 'clock-outline',
-          label: t('inbox.received'),
-          value: format.time(item.waitingSince),
-        },
+        fact,
       ]}
-      onPress={() => navigation.navigate('Application', {id: item.id})}
+      onPress={() =>
+        navigation.navigate(
+          screenOf(item),
+          list ? inQueue(item, list) : {id: item.id},
+        )
+      }
     />
   );
 });

@@ -1,16 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import WorkCard from '../../components/cards/WorkCard';
-import {useMe} from '../../hooks/useMe';
 import {useText} from '../../translations/useText';
+import {useDesks, waitingAt} from './desks';
 
 export default function OfficerWork() {
   const navigation = useNavigation();
   const {t} = useText();
-  const {inboxCount, referredCount} = useMe();
+  const desks = useDesks();
   return (
     <WorkCard
       icon="inbox-outline"
-      count={inboxCount + referredCount}
+      count={waitingAt(...desks)}
       label={t('inbox.waiting')}
       action={t('inbox.open')}
       onPress={() => navigation.navigate('Inbox')}

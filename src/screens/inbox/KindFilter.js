@@ -1,0 +1,36 @@
+import {SUBMISSION_KINDS} from '@sevabahi/rules/submissions.js';
+import {Row, Text} from '../../components/basics';
+import FilterButton from '../../components/buttons/FilterButton';
+import {useText} from '../../translations/useText';
+import {KINDS} from '../applications/kinds';
+
+/** Filters by kind. Given `counts`, it says how many of each are waiting. */
+export default function KindFilter({counts, value, onChange}) {
+  const {t} = useText();
+  const options = [...Object.keys(KINDS), ...SUBMISSION_KINDS].map(kind => ({
+    value: kind,
+    label: t(`inbox.kind.${kind}`),
+    description: counts && t('inbox.kindWaiting', {total: counts[kind] ?? 0}),
+  }));
+  const waiting = options.filter(option => counts?.[option.value]);
+  return (
+    <Row gap="s">
+      <Row flex={1} flexWrap="wrap" columnGap="m">
+        {waiting.map(option => (
+          <Text key={option.value} variant="subtitle">
+            {option.label} <Text variant="strong">{counts[option.value]}</Text>
+          </Text>
+        ))}
+      </Row>
+      <Row maxWidth="55%">
+        <FilterButton
+          title={t('inbox.filter')}
+          allLabel={t('inbox.allKinds')}
+          options={options}
+          value={value}
+          onChange={onChange}
+        />
+      </Row>
+    </Row>
+  );
+}

@@ -1,0 +1,16 @@
+import {useMe} from '../../hooks/useMe';
+
+export const totalOf = counts =>
+  Object.values(counts).reduce((total, count) => total + count, 0);
+
+export const waitingAt = (...desks) =>
+  totalOf(desks.map(desk => totalOf(desk.inbox) + totalOf(desk.referred)));
+
+/** The offices that the officer runs today, their own first. Someone who is no longer an officer has none. */
+export const useDesks = () => useMe().desks ?? [];
+
+/** The desk of this office, or the officer's own once their charge of it has ended. */
+export function useDesk(officeId) {
+  const desks = useDesks();
+  return desks.find(desk => desk.officeId === officeId) ?? desks[0];
+}

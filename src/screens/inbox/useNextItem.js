@@ -1,0 +1,31 @@
+import {useNavigation, useRoute} from '@react-navigation/native';
+import {useDispatch} from 'react-redux';
+import {callServer} from '../../redux/api/callServer';
+import {screenOf} from './itemKinds';
+
+/** The parameters that open an item, and remember its place in the Inbox `list`, {url, params}. */
+export const inQueue = ({id, waitingSince}, {url, params}) => ({
+  id,
+  queue: {url, params: {...params, since: waitingSince, limit: 1}},
+});
+
+/**
+ * Gives what to call once the officer has dealt with the item on screen. If it was
+ * opened from the Inbox, the next one under the same filters takes its place.
+ */
+export function useNextItem() {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const {queue} = useRoute().params;
+  return async function openNext() {
+    const next = queue && (await dispatch(callServer(queue))).data?.items[0];
+    if (!navigation.isFocused()) {
+      return;
+    }
+    if (next) {
+      navigation.replace(screenOf(next), inQueue(next, queue));
+    } else {
+      navigation.goBack();
+    }
+  };
+}
