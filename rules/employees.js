@@ -4,6 +4,15 @@ export const ROLES = ['employee', 'officer', 'pensionAuthority', 'admin'];
 export const STATUSES = ['active', 'retired', 'suspended'];
 export const PENSION_SCHEMES = ['ops', 'nps', 'ups'];
 
+/** What the administrator's Home counts, each as far as the limit. */
+export const ATTENTION_KINDS = [
+  'withoutOfficer',
+  'withoutBalance',
+  'withoutBasicPay',
+  'doubtfulDates',
+];
+export const ATTENTION_COUNT_LIMIT = 1000;
+
 const RETIREMENT_AGE = 60;
 const PENSION_WINDOW_MONTHS = 24;
 const NPS_START = '2004-01-01';
@@ -34,7 +43,7 @@ export const CONTACT_FIELDS = ['mobile', 'email'];
 
 /**
  * The record after an edit. A retirement date or a scheme that was the default
- * follows the date it came from, and the status follows the retirement date.
+ * follows the date it came from, and status and retirement date follow each other.
  */
 export function withEdits(employee, edits, today) {
   const {dateOfBirth, joiningDate, retirementDate, pensionScheme} = employee;
@@ -47,7 +56,9 @@ export function withEdits(employee, edits, today) {
       ...(pensionScheme === defaultPensionScheme(joiningDate) && {
         pensionScheme: null,
       }),
-      ...(retirementDate < today && {status: null}),
+      ...(retirementDate < today
+        ? {status: null}
+        : edits.status === 'retired' && {retirementDate: addDays(today, -1)}),
       ...edits,
     },
     today,

@@ -1,8 +1,9 @@
+import {actingRole, isOfficerOf} from './access.js';
 import {addDays} from './dates.js';
 import {Refusal} from './Refusal.js';
 import {followsDecision, POSTING_TYPES} from './serviceBook.js';
 
-const NOTES = ['orderNumber', 'remarks'];
+export const NOTES = ['orderNumber', 'remarks'];
 const POSTING = ['designation', 'officeId', 'postId', 'basicPay', 'toDate'];
 const PERIOD = ['kind', 'toDate', 'qualifying'];
 
@@ -28,9 +29,14 @@ export const ORDER_TYPES = [
 /** The details that an order of this type carries. */
 export const detailsOfType = type => [...DETAILS_OF_TYPE[type], ...NOTES];
 
-/** What a correction may touch where the ledgers hold the rest. */
-export const detailsBesideDecision = type =>
-  type === 'leave' ? ['qualifying', ...NOTES] : NOTES;
+/** The types of event that can set an employee's designation, office or status. */
+export const TYPES_WITH_EFFECT = [...POSTING_TYPES, 'disciplinary'];
+
+export const runsOffice = (actor, officeId) =>
+  actingRole(actor) === 'admin' || isOfficerOf(actor, officeId);
+
+export const mayRecordOrders = (actor, employee) =>
+  actor.id !== employee.id && runsOffice(actor, employee.officeId);
 
 export const isSuspension = ({type, details}) =>
   type === 'disciplinary' && details.kind === 'suspension';
@@ -58,7 +64,11 @@ export function checkEventDates(event, employee) {
 
 /** The next day after `today` on which an order changes the employee's record, if any. */
 export function nextDueDay(event, today) {
-  if (event.struckOut || event.source !== 'live' || followsDecision(event)) {
+  if (
+    event.struckOut ||
+    event.source !== 'live' ||
+    !TYPES_WITH_EFFECT.includes(event.type)
+  ) {
     return null;
   }
   if (event.effectiveDate > today) {

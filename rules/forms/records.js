@@ -8,6 +8,7 @@ import {
 import {
   choice,
   date,
+  endDate,
   form,
   id,
   rule,
@@ -36,7 +37,7 @@ export const withReason = schema =>
   schema.shape({reason: text(500).required()});
 
 /** The changed fields of a record, with the reason. One that is needed cannot be emptied. */
-export const editOf = schema =>
+const editOf = schema =>
   withReason(
     form(
       Object.fromEntries(
@@ -88,4 +89,17 @@ export const employeeForm = form({
   role: choice(ROLES),
   status: choice(STATUSES),
   pensionScheme: choice(PENSION_SCHEMES),
+});
+
+export const officeEditForm = editOf(officeForm);
+export const employeeEditForm = editOf(employeeForm);
+export const postEditForm = withReason(postForm.pick(['title']));
+
+export const auditFilterForm = form({
+  entity: text(),
+  entityId: text(),
+  employeeId: id(),
+  actorId: id(),
+  fromDate: date(),
+  toDate: endDate('fromDate'),
 });

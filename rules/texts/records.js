@@ -33,6 +33,10 @@ export const refusals = {
     409,
     'This employee holds the post of {{title}}. Record an order, or correct the one that gave it.',
   ],
+  not_yet_retired: [
+    422,
+    'Someone who has retired needs a retirement date before today.',
+  ],
   past_retirement: [
     422,
     'This employee retired on {{retirementDate, date}}. Change that date first.',

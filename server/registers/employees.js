@@ -83,3 +83,16 @@ export async function updateEmployee(context, employee, changes, reason) {
   });
   return updated;
 }
+
+/** Retires and audits up to `most` people whose retirement date has passed, and gives how many. */
+export const retireSomeDue = ({db, today, now}, most) =>
+  db.run(sql`
+    with due as (
+      select id, status from employees where status <> 'retired' and retirement_date < ${today}
+      order by retirement_date limit ${most} for no key update skip locked),
+    retired as (
+      update employees e set status = 'retired' from due where e.id = due.id
+      returning e.id, due.status as earlier_status)
+    insert into audit_entries (entity, entity_id, employee_id, before, after, at)
+    select 'employee', id, id, jsonb_build_object('status', earlier_status), '{"status": "retired"}', ${now}
+    from retired`);

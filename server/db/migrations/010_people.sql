@@ -85,7 +85,7 @@ end $$;
 
 create table audit_entries (
   id uuid primary key default gen_random_uuid(),
-  seq bigint generated always as identity unique,
+  seq bigint generated always as identity,
   -- Null when a server command or a scheduled job made the change.
   actor_id uuid references employees,
   entity text not null,
@@ -97,8 +97,11 @@ create table audit_entries (
   reason text,
   at timestamptz not null
 );
-create index on audit_entries (entity_id, seq);
-create index on audit_entries (employee_id, seq);
+create index on audit_entries (at, seq);
+create index on audit_entries (entity_id);
+create index on audit_entries (employee_id);
+create index on audit_entries (actor_id, at, seq);
+create index on audit_entries (entity, at, seq);
 create trigger keep_history before update or delete or truncate on audit_entries
   execute function refuse_rewrite();
 
@@ -109,20 +112,6 @@ begin
 end $$;
 create trigger mark_audited after insert on audit_entries
   for each row execute function mark_audited();
-
-create table notifications (
-  id uuid primary key default gen_random_uuid(),
-  seq bigint generated always as identity,
-  user_id uuid not null references employees,
-  text_key text not null,
-  text_values jsonb not null,
-  target_type text not null,
-  target_id uuid not null,
-  read boolean not null default false,
-  created_at timestamptz not null
-);
-create index on notifications (user_id, seq);
-create index unread_notifications on notifications (user_id) where not read;
 
 -- One row for each request that carried its sender's id, so that a repeat changes nothing.
 create table receipts (

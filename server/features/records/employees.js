@@ -1,48 +1,40 @@
-import {withEmployeeDefaults} from '@sevabahi/rules/employees.js';
-import {refuseAt} from '../../db/constraints.js';
+import {actingRole} from '@sevabahi/rules/access.js';
+import {
+  CONTACT_FIELDS,
+  withEdits,
+  withEmployeeDefaults,
+} from '@sevabahi/rules/employees.js';
+import {readForm} from '@sevabahi/rules/forms/checkForm.js';
+import {employeeForm} from '@sevabahi/rules/forms/records.js';
+import {Refusal} from '@sevabahi/rules/Refusal.js';
 import {transactional} from '../../db/database.js';
-import {readPage} from '../../db/paging.js';
 import {isRepeat} from '../../db/receipts.js';
-import {containing, empty, sql, valuesOf} from '../../db/sql.js';
+import {sql, valuesOf} from '../../db/sql.js';
 import {recordAudit} from '../../registers/audit.js';
 import {
   EMPLOYEE,
   findEmployee,
-  findEmployeeInReach,
+  keepAnAdministrator,
+  lockEmployee,
+  refuseEmployeeRow,
+  updateEmployee,
 } from '../../registers/employees.js';
-import {readLeaveBalances} from '../../registers/leaveLedger.js';
-
-export function listEmployees({db}, {q, ...page}) {
-  const matching = q
-    ? sql`where full_name || ' ' || employee_code || ' ' || mobile ilike ${containing(q)}`
-    : empty;
-  return readPage(db, sql`select ${EMPLOYEE} from employees e ${matching}`, {
-    ...page,
-    by: ['fullName', 'id'],
-  });
-}
-
-export async function readEmployee(context, id) {
-  const employee = await findEmployeeInReach(context, id);
-  return {...employee, leaveBalances: await readLeaveBalances(context, id)};
-}
+import {findHeldPost} from '../../registers/incumbency.js';
+import {notify} from '../../registers/notifications.js';
+import {guardChangedMobile} from './accounts.js';
 
 /** Writes no event and no credit: those come from orders and opening balances. */
 export const createEmployee = transactional(async (context, input) => {
+  const {db, today} = context;
   if (await isRepeat(context, 'create employee', input)) {
     return findEmployee(context, input.id);
   }
-  const record = {...withEmployeeDefaults(input), recordedOn: context.today};
-  const employee = await context.db
+  const record = {...withEmployeeDefaults(input, today), recordedOn: today};
+  const employee = await db
     .one(
       sql`insert into employees as e ${valuesOf(record)} returning ${EMPLOYEE}`,
     )
-    .catch(
-      refuseAt({
-        employee_code_taken: 'employeeCode',
-        unknown_office: 'officeId',
-      }),
-    );
+    .catch(refuseEmployeeRow);
   await recordAudit(context, {
     entity: 'employee',
     entityId: employee.id,
@@ -51,3 +43,59 @@ export const createEmployee = transactional(async (context, input) => {
   });
   return employee;
 });
+
+function findChanges(employee, edits, today) {
+  const edited = readForm(employeeForm, withEdits(employee, edits, today));
+  if (edits.status && edits.status !== edited.status) {
+    throw new Refusal('past_retirement', {
+      field: 'status',
+      values: {retirementDate: edited.retirementDate},
+    });
+  }
+  if (edits.status === 'retired' && edited.retirementDate >= today) {
+    throw new Refusal('not_yet_retired', {field: 'retirementDate'});
+  }
+  return Object.fromEntries(
+    Object.entries(edited).filter(([name, value]) => value !== employee[name]),
+  );
+}
+
+// The chart needs the day on which a holder left, and a plain edit has none.
+async function keepInPost(context, employee, {officeId}) {
+  const post = officeId && (await findHeldPost(context, employee.id));
+  if (post && post.officeId !== officeId) {
+    throw new Refusal('holds_post', {
+      field: 'officeId',
+      values: {title: post.title},
+    });
+  }
+}
+
+export const editEmployee = transactional(
+  async (context, id, {reason, ...edits}) => {
+    const employee = await lockEmployee(context, id);
+    const changes = findChanges(employee, edits, context.today);
+    const changesService = Object.keys(changes).some(
+      name => !CONTACT_FIELDS.includes(name),
+    );
+    if (changesService && id === context.actor.id) {
+      throw new Refusal('own_record');
+    }
+    await keepInPost(context, employee, changes);
+    const edited = await updateEmployee(context, employee, changes, reason);
+    if (actingRole(edited) !== 'admin') {
+      await keepAnAdministrator(context, employee);
+    }
+    const tell = (key, values) =>
+      notify(context, id, {key, values, targetType: 'profile', targetId: id});
+    if (changes.mobile) {
+      const values = {ending: changes.mobile.slice(-4)};
+      await guardChangedMobile(context, employee, values);
+      await tell('mobile_changed', values);
+    }
+    if (changesService) {
+      await tell('record_changed');
+    }
+    return edited;
+  },
+);

@@ -21,5 +21,10 @@ export async function readServiceEvent(context, id) {
     throw new Refusal('not_found');
   }
   const employee = await findEmployeeInReach(context, event.employeeId);
-  return {...event, employeeName: employee.fullName};
+  const corrections = await context.db.all(sql`
+    select a.at, a.reason, a.before, a.after, e.full_name as actor_name
+    from audit_entries a join employees e on e.id = a.actor_id
+    where a.entity_id = ${id} and a.entity = 'serviceEvent' and a.before is not null
+    order by a.at desc, a.seq desc`);
+  return {...event, employeeName: employee.fullName, corrections};
 }

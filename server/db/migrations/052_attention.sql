@@ -1,0 +1,39 @@
+-- Employees whose records may lack an opening balance or basic pay. An hourly job
+-- drops those that are complete, so the administrator's Home never reads the whole state.
+create table records_to_check (employee_id uuid primary key);
+
+create function check_new_employees() returns trigger language plpgsql as $$
+begin
+  insert into records_to_check select id from added;
+  return null;
+end $$;
+create trigger check_new_employees after insert on employees
+  referencing new table as added execute function check_new_employees();
+
+create function check_corrected_books() returns trigger language plpgsql as $$
+begin
+  insert into records_to_check select distinct employee_id from earlier where details ? 'basicPay'
+  on conflict do nothing;
+  return null;
+end $$;
+create trigger check_corrected_books after update on service_events
+  referencing old table as earlier execute function check_corrected_books();
+
+create function check_everyone() returns trigger language plpgsql as $$
+begin
+  insert into records_to_check select id from employees where status <> 'retired'
+  on conflict do nothing;
+  return null;
+end $$;
+create trigger check_everyone after insert on leave_types
+  for each row when (new.account_code = new.code) execute function check_everyone();
+
+create function doubtful_date(born date, joins date, retires date) returns text
+language sql immutable as $$
+  select case
+    when joins < born + interval '18 years' then 'joiningDate'
+    when retires > born + interval '66 years' then 'retirementDate'
+  end
+$$;
+create index doubtful_records on employees (id)
+  where doubtful_date(date_of_birth, joining_date, retirement_date) is not null;

@@ -1,0 +1,58 @@
+import {ATTENTION_COUNT_LIMIT} from '@sevabahi/rules/employees.js';
+import {readPage} from '../../db/paging.js';
+import {join, raw, sql, toColumn} from '../../db/sql.js';
+import {EMPLOYEE} from '../../registers/employees.js';
+import {DOUBTFUL_DATE, LACKS_BALANCE, LACKS_BASIC_PAY} from './leftToSetUp.js';
+import {OFFICE} from './offices.js';
+
+const unfinished = lack => sql`
+  select ${EMPLOYEE} from records_to_check r join employees e on e.id = r.employee_id
+  where e.status <> 'retired' and ${lack}`;
+
+// An office with staff and no officer, or one whose only officer waits with nobody above.
+const undecided = today => sql`
+  select ${OFFICE} from offices o
+  where o.id in (
+    select id from (
+      select id from offices
+      except
+      select office_id from employees where role = 'officer' and status = 'active') unheaded
+    where exists (select from employees where office_id = unheaded.id and status <> 'retired' offset 0)
+      and not exists (select from office_officers(unheaded.id, ${today}))
+    union
+    select office_id from (
+      select distinct p.office_id, p.employee_id from pending_items p
+      where not exists (
+        select from employees e
+        where e.office_id = p.office_id and e.role = 'officer' and e.status = 'active' and e.id <> p.employee_id)
+      offset 0) unheard
+    where deciding_office(employee_id, ${today}) is null)`;
+
+const listsOf = ({today}) => ({
+  withoutOfficer: undecided(today),
+  withoutBalance: unfinished(LACKS_BALANCE),
+  withoutBasicPay: unfinished(LACKS_BASIC_PAY),
+  doubtfulDates: sql`
+    select ${EMPLOYEE} from employees e where ${DOUBTFUL_DATE} is not null and e.status <> 'retired'`,
+});
+
+export const countAttention = context =>
+  context.db.one(
+    sql`select ${join(
+      Object.entries(listsOf(context)).map(
+        ([kind, list]) => sql`
+          (select count(*) from (${list} limit ${raw(String(ATTENTION_COUNT_LIMIT))}) listed) as ${raw(toColumn(kind))}`,
+      ),
+    )}`,
+  );
+
+export const listAttention = (context, kind, page) =>
+  readPage(context.db, listsOf(context)[kind], {
+    ...page,
+    by: [kind === 'withoutOfficer' ? 'name' : 'fullName', 'id'],
+  });
+
+export const dropCompleteRecords = ({db}) =>
+  db.run(sql`
+    delete from records_to_check r using employees e
+    where e.id = r.employee_id and (e.status = 'retired' or not (${LACKS_BALANCE} or ${LACKS_BASIC_PAY}))`);

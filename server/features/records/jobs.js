@@ -1,0 +1,6 @@
+import {dropCompleteRecords} from './attention.js';
+
+export default {
+  warnOldMobile: {run: ({sms}, message) => sms.send(message)},
+  dropCompleteRecords: {schedule: '40 * * * *', run: dropCompleteRecords},
+};
