@@ -12,6 +12,7 @@ import RecordScreen from '../frames/RecordScreen';
 import OfficerWork from '../inbox/OfficerWork';
 import BalanceCards from '../leave/BalanceCards';
 import {TILES} from '../links';
+import UnreadReplies from '../submissions/UnreadReplies';
 import HomeHeader from './HomeHeader';
 import Tiles from './Tiles';
 
@@ -47,6 +48,7 @@ export default function HomeScreen({navigation}) {
               navigation.navigate('LeaveAccount', {leaveCode})
             }
           />
+          <UnreadReplies />
           <Tiles tiles={TILES} />
           <SectionHeading
             icon="file-clock-outline"
