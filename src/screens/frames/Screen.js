@@ -31,7 +31,7 @@ export default function Screen({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
-  const {reachable, waiting, retry} = useContext(SyncContext);
+  const sync = useContext(SyncContext);
   return (
     <KeyboardAvoidingView behavior="padding" style={FILL}>
       <Box
@@ -54,9 +54,7 @@ export default function Screen({
             }
           />
         )}
-        {!reachable && (
-          <SyncBar waiting={waiting} asOf={asOf} onRetry={retry} />
-        )}
+        <SyncBar {...sync} asOf={asOf} />
         {top}
         <Box flex={1} bg={white ? 'card' : 'page'}>
           {children}
