@@ -1,3 +1,4 @@
+import {attachmentIds} from './attachments.js';
 import {
   date,
   endDate,
@@ -13,11 +14,15 @@ import {
 
 const leaveCode = text(10).required();
 
+// A medical certificate can run to several photographs.
+export const MOST_LEAVE_ATTACHMENTS = 3;
+
 export const leaveForm = form({
   leaveCode,
   fromDate: date().required(),
   toDate: endDate('fromDate').required(),
   reason: text(1000).required(),
+  attachmentIds: attachmentIds(MOST_LEAVE_ATTACHMENTS),
 });
 
 export const leaveWithdrawalForm = form({

@@ -22,3 +22,41 @@ export async function balanceOf(person, code = 'EL') {
   );
   return {balance, reserved, available};
 }
+
+/** An account's lines in order, each as "date kind change = balance". */
+export async function ledgerOf(person, code = 'EL') {
+  const {items} = await person.get(`/leave/ledger?leaveCode=${code}&limit=200`);
+  return items.map(
+    ({date, kind, change, balance}) => `${date} ${kind} ${change} = ${balance}`,
+  );
+}
+
+/** For tests that move a world through the leave year. */
+export function leaveYearOf(world) {
+  const setDate = date => world.clock.set(`${date}T00:30:00+05:30`);
+  return {
+    setDate,
+    async liveUntil(date) {
+      setDate(date);
+      await world.runJob('settleLeaveYear');
+    },
+    recordJoining: ({id, joiningDate, designation, officeId}) =>
+      world.admin.post(`/employees/${id}/service-events`, {
+        type: 'joining',
+        effectiveDate: joiningDate,
+        details: {
+          orderNumber: 'Estt/1',
+          designation,
+          officeId,
+          basicPay: 25500,
+        },
+      }),
+    takeLeave: async (...leave) =>
+      decide(world.officer, await applyLeave(...leave), 'sanction'),
+  };
+}
+
+export const giveBackRequest = (leave, rejoinedOn) => [
+  rejoinedOn ? '/joining-reports' : '/leave-withdrawals',
+  {leaveApplicationId: leave.id, rejoinedOn, reason: 'Plans changed'},
+];

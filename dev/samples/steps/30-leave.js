@@ -1,10 +1,11 @@
-import {addDays} from '@sevabahi/rules/dates.js';
+import {addDays, halfYearOf} from '@sevabahi/rules/dates.js';
 import {
   cancelApplication,
   decideApplication,
   submitApplication,
 } from '../../../server/features/applications/actions.js';
 import {enterLeave} from '../../../server/features/leave/entries.js';
+import {settleEveryone} from '../../../server/features/leaveYear/settle.js';
 
 // With the leave sanctioned below, E401 is left with 10 days.
 const EARNED_LEAVE = {E401: 14, E402: 2};
@@ -33,6 +34,9 @@ const APPLICATIONS = [
     'Get well soon.',
   ],
   ['E413', 'EL', -30, 5, 'Harvest at the family farm', 'sanction', 'O302'],
+  ['E415', 'EOL', -200, 15, 'Building the family house', 'sanction', 'O302'],
+  ['E419', 'COM', -50, 7, 'Knee operation', 'sanction', 'O302'],
+  ['E428', 'ML', -45, 180, 'Birth of my first child', 'sanction', 'O306'],
   ['E412', 'CL', -12, 2, 'Personal work', 'cancel'],
   [
     'E403',
@@ -54,28 +58,50 @@ const APPLICATIONS = [
   ['E429', 'CL', 11, 2, 'Village fair duties at home'],
 ];
 
+const OPENED_DAYS_AGO = 230;
+
 async function openAccounts({today, people, as}) {
-  // The start of this half-year, so that no credit has fallen due since.
-  const date = today.slice(0, 5) + (today.slice(5) < '07' ? '01-01' : '07-01');
+  const year = Number(today.slice(0, 4));
   for (const [index, {id, employeeCode, joiningDate}] of Object.values(
     people,
   ).entries()) {
-    const years = today.slice(0, 4) - joiningDate.slice(0, 4);
+    const years = year - joiningDate.slice(0, 4);
     const balances = {
       EL: EARNED_LEAVE[employeeCode] ?? Math.min(years * 8 + index, 290),
       HPL: years * 11 + (index % 9),
-      CL: 8,
+      CL: 1 + (index % 7),
     };
     for (const [leaveCode, change] of Object.entries(balances)) {
-      const admin = as(employeeCode === 'A101' ? 'A102' : 'A101');
+      // A fixed balance opens with this half-year, so that no credit has fallen due since.
+      const isFixed = leaveCode === 'EL' && employeeCode in EARNED_LEAVE;
+      const admin = as(
+        employeeCode === 'A101' ? 'A102' : 'A101',
+        isFixed ? 0 : OPENED_DAYS_AGO,
+      );
       await enterLeave(admin, id, {
         leaveCode,
-        date,
+        date: isFixed ? halfYearOf(today).fromDate : `${year - 2}-10-01`,
         change,
         reason: 'Brought forward from the paper leave account',
       });
     }
   }
+}
+
+async function returnEarly({today, as}) {
+  const leave = await submitApplication(as('E422', 50), 'leave', {
+    leaveCode: 'EL',
+    fromDate: addDays(today, -35),
+    toDate: addDays(today, -21),
+    reason: 'Looking after my mother',
+  });
+  await decideApplication(as('O303', 49), leave.id, {decision: 'sanction'});
+  const report = await submitApplication(as('E422', 25), 'joiningReport', {
+    leaveApplicationId: leave.id,
+    rejoinedOn: addDays(today, -25),
+    reason: 'She recovered sooner than expected',
+  });
+  await decideApplication(as('O303', 24), report.id, {decision: 'sanction'});
 }
 
 export default async function addLeave(department) {
@@ -115,4 +141,7 @@ export default async function addLeave(department) {
     reason: 'Cataract operation',
   });
   await decideApplication(as('O301', 8), march.id, {decision: 'sanction'});
+
+  await returnEarly(department);
+  await settleEveryone(as(null));
 }

@@ -1,3 +1,4 @@
+import {halfYearOf} from '@sevabahi/rules/dates.js';
 import {
   joiningReportForm,
   leaveForm,
@@ -5,22 +6,23 @@ import {
 } from '@sevabahi/rules/forms/leave.js';
 import {assessLeave} from '@sevabahi/rules/leave.js';
 import {isUnpaid} from '@sevabahi/rules/leavePeriods.js';
-import {sql} from '../../db/sql.js';
 import {readLeaveBalances} from '../../registers/leaveLedger.js';
 import {addServiceEvent} from '../../registers/serviceBook.js';
+import {attachFiles} from '../attachments/attachFiles.js';
 import {settleEmployee} from '../leaveYear/settle.js';
 import {debitLeave} from './charges.js';
 import {givingBack} from './givingBack.js';
-import {findHeldLeave, readStanding} from './queries.js';
+import {findSanctionedLeave, readStanding} from './queries.js';
 import {findLeaveType} from './types.js';
 
-async function assess(context, applicant, input) {
-  const {leaveCode, fromDate, toDate, reason} = input;
+async function assess(context, applicant, input, id) {
+  const {leaveCode, fromDate, toDate, reason, attachmentIds = []} = input;
   const standing = await readStanding(context, applicant, {toDate});
   const {type, days, accountDays, refusal} = assessLeave(input, standing);
   if (refusal) {
     throw refusal;
   }
+  await attachFiles(context, {type: 'application', id}, attachmentIds);
   return {
     particulars: {
       leaveCode,
@@ -29,7 +31,7 @@ async function assess(context, applicant, input) {
       toDate,
       days,
       reason,
-      attachmentIds: [],
+      attachmentIds,
     },
     heldDates: `[${fromDate},${toDate}]`,
     accountCode: type.accountCode,
@@ -43,38 +45,49 @@ async function sanction(context, applicant, application, {medical = false}) {
   }
   const {leaveCode, leaveName, fromDate, toDate, days} =
     application.particulars;
-  // Leave without pay counts towards a pension only when it is sanctioned as medical.
-  const forPension = isUnpaid(await findLeaveType(context, leaveCode)) && {
-    medical,
-    qualifying: medical,
-  };
+  const unpaid = isUnpaid(await findLeaveType(context, leaveCode));
   await addServiceEvent(context, {
     employeeId: applicant.id,
     type: 'leave',
     effectiveDate: fromDate,
-    details: {leaveCode, leaveName, toDate, days, ...forPension},
+    details: {
+      leaveCode,
+      leaveName,
+      toDate,
+      days,
+      // Leave without pay counts towards a pension only when it is sanctioned as medical.
+      ...(unpaid && {medical, qualifying: medical}),
+    },
     sourceRef: application.id,
   });
+  return unpaid ? {particulars: {medical}} : {};
+}
+
+async function afterChange(context, applicant, {particulars}) {
+  // Days reserved, taken or released in a period that has ended change its lapse and the next credit.
+  if (particulars.fromDate < halfYearOf(context.today).fromDate) {
+    await settleEmployee(context, applicant);
+  }
 }
 
 async function background(context, applicant, application) {
-  const {id, accountCode, accountDays, particulars} = application;
-  const [leaveBalances, type, held, qualifying] = await Promise.all([
+  const {id, state, accountCode, accountDays, particulars} = application;
+  const [leaveBalances, type, held] = await Promise.all([
     readLeaveBalances(context, applicant.id),
     findLeaveType(context, particulars.leaveCode),
-    findHeldLeave(context, applicant.id, id),
-    context.db.value(sql`
-      select details -> 'qualifying' from service_events
-      where employee_id = ${applicant.id} and source_ref = ${id} and not struck_out`),
+    state === 'sanctioned'
+      ? findSanctionedLeave(context, applicant.id, id)
+      : {},
   ]);
+  const {heldSpan, daysGivenBack, givingBackId} = held;
   return {
     accountCode,
     accountDays,
     leaveBalances,
     unpaid: isUnpaid(type),
-    qualifying: qualifying ?? null,
-    heldSpan: held?.heldSpan ?? null,
-    givingBackId: held?.givingBackId ?? null,
+    heldSpan,
+    daysGivenBack,
+    givingBackId,
   };
 }
 
@@ -84,8 +97,7 @@ export default {
     remarkField: 'officerRemark',
     assess,
     sanction,
-    // Days reserved, taken or released in a period that has ended change what lapsed in it.
-    afterChange: settleEmployee,
+    afterChange,
     background,
     noticeValues: ({fromDate}) => ({fromDate}),
   },

@@ -4,16 +4,17 @@ import {sql} from '../../db/sql.js';
 import {addServiceEvent} from '../../registers/serviceBook.js';
 import {settleEmployee} from '../leaveYear/settle.js';
 import {creditBack} from './charges.js';
-import {findHeldLeave} from './queries.js';
+import {findSanctionedLeave} from './queries.js';
 
 async function assess(context, applicant, input) {
   const {leaveApplicationId, rejoinedOn, reason} = input;
-  const leave = await findHeldLeave(context, applicant.id, leaveApplicationId);
-  if (!leave) {
-    const isOwn = await context.db.run(
-      sql`select from applications where id = ${leaveApplicationId} and employee_id = ${applicant.id}`,
-    );
-    throw new Refusal(isOwn ? 'no_leave_to_give_back' : 'not_found');
+  const leave = await findSanctionedLeave(
+    context,
+    applicant.id,
+    leaveApplicationId,
+  );
+  if (!leave?.heldSpan) {
+    throw new Refusal(leave ? 'no_leave_to_give_back' : 'not_found');
   }
   // With one request at a time, the dates worked out here still hold when it is decided.
   if (leave.givingBackId) {
@@ -40,7 +41,11 @@ async function assess(context, applicant, input) {
 async function sanction(context, applicant, request) {
   const {leaveApplicationId, leaveCode, leaveName, fromDate, toDate, days} =
     request.particulars;
-  const leave = await findHeldLeave(context, applicant.id, leaveApplicationId);
+  const leave = await findSanctionedLeave(
+    context,
+    applicant.id,
+    leaveApplicationId,
+  );
   await context.db.run(sql`
     update applications set held_dates = daterange(lower(held_dates), ${fromDate})
     where id = ${leaveApplicationId}`);

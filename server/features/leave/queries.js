@@ -88,13 +88,27 @@ export const listLedger = ({db}, employee, {leaveCode, order, ...page}) =>
     descending: order === 'newest',
   });
 
-/** An employee's sanctioned leave with the dates that it still holds, unless all were given back. */
-export const findHeldLeave = ({db}, employeeId, id) =>
+const DAYS_GIVEN_BACK = sql`
+  (particulars ->> 'days')::int - coalesce(upper(held_dates) - lower(held_dates), 0)`;
+
+/** A page of applications, in which sanctioned leave says how many of its days went back. */
+export async function withDaysGivenBack({db}, {items, next}) {
+  const givenBack = await db.value(sql`
+    select coalesce(json_object_agg(id, ${DAYS_GIVEN_BACK}), '{}') from applications
+    where id = any (${items.map(({id}) => id)}) and kind = 'leave' and state = 'sanctioned'`);
+  return {
+    items: items.map(item => ({...item, daysGivenBack: givenBack[item.id]})),
+    next,
+  };
+}
+
+/** An employee's sanctioned leave, with the dates that it still holds and any request to give them back. */
+export const findSanctionedLeave = ({db}, employeeId, id) =>
   db.one(sql`
-    select id, employee_id, particulars, account_code, account_days, json_build_object(${HELD_SPAN}) as held_span,
+    select id, employee_id, particulars, account_code, account_days, ${DAYS_GIVEN_BACK} as days_given_back,
+      case when not isempty(held_dates) then json_build_object(${HELD_SPAN}) end as held_span,
       (select id from applications
         where kind in ('joiningReport', 'leaveWithdrawal') and state = 'submitted'
           and particulars ->> 'leaveApplicationId' = a.id::text) as giving_back_id
     from applications a
-    where id = ${id} and employee_id = ${employeeId} and kind = 'leave' and state = 'sanctioned'
-      and not isempty(held_dates)`);
+    where id = ${id} and employee_id = ${employeeId} and kind = 'leave' and state = 'sanctioned'`);

@@ -1,6 +1,11 @@
 import {countDays} from '@sevabahi/rules/dates.js';
-import {leaveForm} from '@sevabahi/rules/forms/leave.js';
+import {
+  leaveForm,
+  MOST_LEAVE_ATTACHMENTS,
+} from '@sevabahi/rules/forms/leave.js';
 import {assessLeave} from '@sevabahi/rules/leave.js';
+import {isUnpaid} from '@sevabahi/rules/leavePeriods.js';
+import {Text} from '../../components/basics';
 import Note from '../../components/cards/Note';
 import DateRangeField from '../../components/inputs/DateRangeField';
 import SelectField from '../../components/inputs/SelectField';
@@ -10,20 +15,28 @@ import {useRecord} from '../../hooks/useRead';
 import {describeFailure} from '../../translations/describeFailure';
 import {useText} from '../../translations/useText';
 import {useApplicationForm} from '../applications/useApplicationForm';
+import AttachmentsField from '../attachments/AttachmentsField';
 import FormScreen from '../frames/FormScreen';
+import {describeCharge} from './describeCharge';
 import {leaveName} from './leaveName';
 
-function describeType(t, {code, accountCode, debitFactor}, balances) {
-  const account = balances.find(({leaveCode}) => leaveCode === accountCode);
-  if (!account) {
-    return t('leave.noAccount');
+function describeType(t, type, {types, balances, careerDays}) {
+  const account = balances.find(({leaveCode}) => leaveCode === type.code);
+  if (account) {
+    return t('leave.daysAvailable', {available: account.available});
   }
-  return accountCode === code
-    ? t('leave.daysAvailable', {available: account.available})
-    : t('leave.chargedTo', {
-        factor: debitFactor,
-        name: leaveName(t, accountCode, account.name),
-      });
+  const limits = [
+    isUnpaid(type) && t('leaveTypes.unpaid'),
+    type.maxDaysAtATime &&
+      t('leaveTypes.atATime', {count: type.maxDaysAtATime}),
+    type.maxDaysInCareer &&
+      t('leave.leftInCareer', {
+        count: Math.max(type.maxDaysInCareer - careerDays[type.code], 0),
+      }),
+  ].filter(Boolean);
+  return type.accountCode || limits.length === 0
+    ? describeCharge(t, type, types)
+    : limits.join(' · ');
 }
 
 function Assessment({days, assessment: {refusal, balanceAfter} = {}}) {
@@ -33,8 +46,11 @@ function Assessment({days, assessment: {refusal, balanceAfter} = {}}) {
       <Note
         tone="problem"
         title={format.days(days)}
-        text={describeFailure(t, refusal)}
-      />
+        text={describeFailure(t, refusal)}>
+        {refusal.values.periodEnd && (
+          <Text>{t('leave.shortInPeriod', refusal.values)}</Text>
+        )}
+      </Note>
     );
   }
   return (
@@ -54,7 +70,13 @@ export default function ApplyLeaveScreen() {
   const {form, returned, submitLabel} = useApplicationForm({
     url: '/leave-applications',
     schema: leaveForm,
-    emptyValues: {leaveCode: '', fromDate: '', toDate: '', reason: ''},
+    emptyValues: {
+      leaveCode: '',
+      fromDate: '',
+      toDate: '',
+      reason: '',
+      attachmentIds: [],
+    },
   });
   const {leaveCode, fromDate, toDate} = form.values;
   const standing = read.data;
@@ -65,7 +87,7 @@ export default function ApplyLeaveScreen() {
   const options = standing?.types.map(type => ({
     value: type.code,
     label: leaveName(t, type.code, type.name),
-    description: describeType(t, type, standing.balances),
+    description: describeType(t, type, standing),
   }));
   return (
     <FormScreen
@@ -103,6 +125,10 @@ export default function ApplyLeaveScreen() {
         label={t('leave.reason')}
         required
         multiline
+      />
+      <AttachmentsField
+        {...form.field('attachmentIds')}
+        most={MOST_LEAVE_ATTACHMENTS}
       />
     </FormScreen>
   );

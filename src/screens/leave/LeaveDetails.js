@@ -1,5 +1,6 @@
 import DetailCard from '../../components/cards/DetailCard';
 import {useText} from '../../translations/useText';
+import AttachmentList from '../attachments/AttachmentList';
 import {leaveName} from './leaveName';
 
 export default function LeaveDetails({application}) {
@@ -17,9 +18,22 @@ export default function LeaveDetails({application}) {
           {label: t('leave.from'), value: format.date(application.fromDate)},
           {label: t('leave.to'), value: format.date(application.toDate)},
           {label: t('leave.days'), value: application.days},
+          application.daysGivenBack > 0 && {
+            label: t('leave.daysGivenBack'),
+            value: application.daysGivenBack,
+          },
+          application.medical !== undefined && {
+            label: t('leave.forPension'),
+            value: t(
+              application.medical ? 'leave.counts' : 'leave.doesNotCount',
+            ),
+          },
           {label: t('leave.reason'), value: application.reason, long: true},
         ]}
       />
+      {application.party !== 'reader' && (
+        <AttachmentList ids={application.attachmentIds} />
+      )}
       {state === 'submitted' && account && (
         <DetailCard
           title={t('leave.accountOf', {

@@ -5,9 +5,11 @@ import {useList} from '../../hooks/useRead';
 import {useText} from '../../translations/useText';
 import {registerUrl} from '../../utils/registerUrl';
 import BalanceCards from './BalanceCards';
+import {describeLine} from './describeLine';
 import {leaveName} from './leaveName';
+import Outlook from './Outlook';
 
-export default function LeaveLedger({employee, balances, firstCode}) {
+export default function LeaveLedger({employee, balances, outlooks, firstCode}) {
   const {t, format} = useText();
   const [chosenCode, setChosenCode] = useState(firstCode);
   const {leaveCode, name} =
@@ -26,6 +28,7 @@ export default function LeaveLedger({employee, balances, firstCode}) {
             chosenCode={leaveCode}
             onChoose={setChosenCode}
           />
+          <Outlook {...outlooks[leaveCode]} />
           <LedgerBand
             title={t('leave.accountOf', {name: leaveName(t, leaveCode, name)})}
           />
@@ -34,7 +37,7 @@ export default function LeaveLedger({employee, balances, firstCode}) {
       renderItem={entry => (
         <LedgerRow
           title={t(`leave.entryKind.${entry.kind}`)}
-          description={entry.reason}
+          description={describeLine(t, entry)}
           date={format.date(entry.date)}
           isCredit={entry.change >= 0}
           amount={Math.abs(entry.change)}

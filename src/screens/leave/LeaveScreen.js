@@ -39,10 +39,11 @@ export default function LeaveScreen({navigation, route}) {
       top={<TabStrip tabs={tabs} value={tab} onChange={setTab} />}>
       {tab === 'account' ? (
         <Loaded read={standing}>
-          {({balances}) => (
+          {({balances, outlooks}) => (
             <LeaveLedger
               employee={employee}
               balances={balances}
+              outlooks={outlooks}
               firstCode={leaveCode}
             />
           )}
@@ -52,7 +53,7 @@ export default function LeaveScreen({navigation, route}) {
           <ApplicationList
             path="/leave-applications"
             employee={employee}
-            forms={['ApplyLeave']}
+            forms={['ApplyLeave', 'JoiningReport', 'LeaveWithdrawal']}
             empty={{
               text: t('leave.empty'),
               action: t('leave.apply'),
