@@ -67,13 +67,12 @@ function sharesAddUp(nominees) {
   );
 }
 
-export const commutePercent = (limit = 100) =>
-  wholeNumber(0, Math.floor(limit));
+export const commutationForm = (limit = 100) =>
+  form({commutePercent: wholeNumber(0, Math.floor(limit))});
 
 /** Who is a minor depends on `today`, and how much may be commuted on a dated rate. */
 export const pensionPapersForm = ({today, commutationLimit}) =>
-  form({
-    commutePercent: commutePercent(commutationLimit),
+  commutationForm(commutationLimit).shape({
     nominees: listOf(nominee(today), MOST_NOMINEES)
       .required()
       .min(1)

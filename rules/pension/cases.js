@@ -2,7 +2,8 @@ import {completedYears} from '../dates.js';
 import {isPensionEligible} from '../employees.js';
 import {Refusal} from '../Refusal.js';
 
-export const CASE_STATES = ['submitted', 'returned', 'approved'];
+/** The queue's filters. A flagged case is an approved one whose pay or service has changed since. */
+export const QUEUE_STATES = ['submitted', 'returned', 'approved', 'flagged'];
 
 /** Reminders go out by themselves this many months before retirement. */
 export const REMINDER_MONTHS = [6, 12, 24];

@@ -1,7 +1,7 @@
 import {addDays, addMonths, earlierOf, isDate, laterOf} from '../dates.js';
+import {POSTING_TYPES} from '../serviceBook.js';
 import {partsOutside} from './periods.js';
 
-const POSTINGS = ['joining', 'promotion', 'transfer'];
 const NO_END = '9999-12-31';
 
 /** The period that an event itself states, if it has an end. */
@@ -24,7 +24,7 @@ function endOfPostingOn(date, postings) {
 }
 
 function assumedPeriod({type, effectiveDate: fromDate}, postings, months) {
-  if (type !== 'payRevision' && !POSTINGS.includes(type)) {
+  if (type !== 'payRevision' && !POSTING_TYPES.includes(type)) {
     return undefined;
   }
   const toDate = addDays(addMonths(fromDate, months), -1);
@@ -42,7 +42,7 @@ export function findGaps(employee, events, coverMonths) {
     ({type, struckOut}) => !struckOut && type !== 'loan',
   );
   const postings = covering
-    .filter(({type}) => POSTINGS.includes(type))
+    .filter(({type}) => POSTING_TYPES.includes(type))
     .map(
       event =>
         statedPeriod(event) ?? {fromDate: event.effectiveDate, toDate: NO_END},

@@ -1,0 +1,67 @@
+import {addMonths} from '@sevabahi/rules/dates.js';
+import {pensionHorizon} from '@sevabahi/rules/employees.js';
+import {readPage} from '../../db/paging.js';
+import {containing, sql, when} from '../../db/sql.js';
+import {gapsOf, readCareers} from './summary.js';
+
+// Someone who retires without submitting stays on the list this long.
+const OVERDUE_MONTHS = 24;
+
+const PERSON = sql`
+  e.full_name, e.employee_code, e.designation, e.status, e.pension_scheme,
+  (select name from offices where id = e.office_id) as office_name`;
+
+const matching = q =>
+  when(
+    q,
+    sql`and (e.full_name || ' ' || e.employee_code || ' ' || e.mobile) ilike ${q && containing(q)}`,
+  );
+
+/** The cases in a state, or the `flagged` ones, that the caller may decide: a condition on `pension_cases c`. */
+export const inQueue = ({actor, today}, state) => sql`
+  ${state === 'flagged' ? sql`c.flagged` : sql`c.state = ${state}`}
+  and c.retirement_date <= ${pensionHorizon(today)} and c.employee_id <> ${actor.id}`;
+
+/** A condition on `employees e`. */
+export const HAS_NOT_SUBMITTED = sql`
+  e.retirement_date >= e.recorded_on
+  and not exists (select from pension_cases where employee_id = e.id and state <> 'returned')`;
+
+export function listQueue(context, {state, q, ...page}) {
+  const {db, today, settings} = context;
+  const select = sql`
+    select c.id, c.seq, c.employee_id, c.state, c.flagged, c.retirement_date, c.submitted_at, c.updated_at, ${PERSON},
+      case when c.state <> 'approved'
+        then ${today}::date - (c.updated_at at time zone ${settings.timeZone})::date end as days_waiting
+    from pension_cases c join employees e on e.id = c.employee_id
+    where ${inQueue(context, state ?? 'submitted')} ${matching(q)}`;
+  return readPage(db, select, {
+    ...page,
+    by: ['retirementDate', 'seq'],
+    // Approved cases gather for years, and the latest are the ones looked for.
+    descending: state === 'approved',
+  });
+}
+
+export async function listRetiringSoon(context, {q, ...page}) {
+  const {db, actor, today} = context;
+  const select = sql`
+    select e.id, e.joining_date, e.retirement_date, e.recorded_on, ${PERSON},
+      (select id from pension_cases where employee_id = e.id) as returned_case_id,
+      (select reminded_on from pension_reminders where employee_id = e.id)
+    from employees e
+    where e.retirement_date between ${addMonths(today, -OVERDUE_MONTHS)} and ${pensionHorizon(today)}
+      and ${HAS_NOT_SUBMITTED} and e.id <> ${actor.id} ${matching(q)}`;
+  const {items, next} = await readPage(db, select, {
+    ...page,
+    by: ['retirementDate', 'id'],
+  });
+  const careers = await readCareers(context, items);
+  return {
+    items: items.map(person => ({
+      ...person,
+      gaps: gapsOf(context, person, careers.get(person.id)),
+    })),
+    next,
+  };
+}
