@@ -2,6 +2,7 @@ import {addDays} from './dates.js';
 import {Refusal} from './Refusal.js';
 
 export const SUBMISSION_KINDS = ['report', 'request', 'grievance'];
+export const MOST_ATTACHMENTS = 3;
 export const MOST_REPLIES = 500;
 
 const DAYS_TO_ANSWER = 21;

@@ -1,3 +1,4 @@
+import {createPollingNotifier} from '../standIns/pollingNotifier.js';
 import {browserFiles} from './browserFiles.js';
 
 const storage = {
@@ -30,4 +31,5 @@ export const createBrowserServices = serverUrl => ({
   files: browserFiles,
   connectivity,
   locale,
+  notifier: createPollingNotifier(),
 });

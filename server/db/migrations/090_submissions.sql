@@ -81,11 +81,16 @@ create trigger move_open_submissions after update of office_id on employees
   for each row when (old.office_id <> new.office_id) execute function move_open_submissions();
 
 -- Everything that waits for an officer. An item with `sent_up_to` waits for that office, not its own.
+-- The filter stands outside the union, or PostgreSQL could not read its branches in index order.
 create or replace view pending_items as
-  select id, seq, kind, state, employee_id, office_id, submitted_at as waiting_since, particulars,
-    null::uuid as sent_up_to
-  from applications where state = 'submitted'
-  union all
-  select id, seq, kind, state, employee_id, office_id, waiting_since,
-    jsonb_build_object('subject', subject, 'about', about, 'sentUp', sent_up_to is not null), sent_up_to
-  from submissions where state = 'open';
+  select id, seq, kind, state, employee_id, office_id, waiting_since, particulars, sent_up_to
+  from (
+    select id, seq, kind, state, employee_id, office_id, submitted_at as waiting_since, particulars,
+      null::uuid as sent_up_to, state = 'submitted' as waits
+    from applications
+    union all
+    select id, seq, kind, state, employee_id, office_id, waiting_since,
+      jsonb_build_object('subject', subject, 'about', about, 'sentUp', sent_up_to is not null),
+      sent_up_to, state = 'open'
+    from submissions) items
+  where waits;

@@ -1,26 +1,10 @@
+import {form, text} from '@sevabahi/rules/forms/fields.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
-import {fillText} from '@sevabahi/rules/texts/fillText.js';
-import {NOTICES} from '@sevabahi/rules/texts/index.js';
-import {listQuery, readPage} from '../../db/paging.js';
-import {columns, sql} from '../../db/sql.js';
+import {listQuery} from '../../db/paging.js';
+import {sql} from '../../db/sql.js';
 import {SIGNED_IN} from '../../http/access.js';
-
-const NOTIFICATION = columns([
-  'id',
-  'seq',
-  'userId',
-  'textKey',
-  'textValues',
-  'targetType',
-  'targetId',
-  'read',
-  'createdAt',
-]);
-
-const withTitle = notification => ({
-  ...notification,
-  title: fillText(NOTICES[notification.textKey], notification.textValues),
-});
+import {listNotifications, NOTIFICATION, withTitle} from './queries.js';
+import {waitForNotifications} from './wait.js';
 
 export default [
   {
@@ -28,15 +12,16 @@ export default [
     access: SIGNED_IN,
     background: true,
     query: listQuery(),
-    async handle({db, actor}, {query}) {
-      const select = sql`select ${NOTIFICATION} from notifications where user_id = ${actor.id}`;
-      const {items, next} = await readPage(db, select, {
-        ...query,
-        by: ['seq'],
-        descending: true,
-      });
-      return {items: items.map(withTitle), next};
-    },
+    handle: (context, {query}) => listNotifications(context, query),
+  },
+  {
+    route: 'GET /notifications/wait',
+    access: SIGNED_IN,
+    background: true,
+    query: form({after: text(8000)}),
+    // Every open app calls it twice a minute, which would drown the log.
+    options: {logLevel: 'error'},
+    handle: waitForNotifications,
   },
   {
     route: 'POST /notifications/:id/read',

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
 import {nextSubmissionState} from '@sevabahi/rules/submissions.js';
 import {transactional} from '../../db/database.js';
@@ -9,6 +10,7 @@ import {
   notifyDeciders,
   notifyOfficers,
 } from '../../registers/notifications.js';
+import {attachFiles} from '../attachments/attachFiles.js';
 import {findSubmission, REPLY, SUBMISSION} from './queries.js';
 
 const noticeOf = ({actor}, {id, kind}, happened) => ({
@@ -56,13 +58,13 @@ export const sendSubmission = transactional(async (context, input) => {
       sql`select ${SUBMISSION} from submissions s where id = ${input.id}`,
     );
   }
-  const {id, kind, subject, body, eventId} = input;
+  const {id = randomUUID(), eventId, attachmentIds = [], ...fields} = input;
   const sender = await lockEmployee(context, context.actor.id);
+  await attachFiles(context, {type: 'submission', id}, attachmentIds);
   return addSubmission(context, sender, {
+    ...fields,
     id,
-    kind,
-    subject,
-    body,
+    attachmentIds,
     about: eventId && (await aboutOwnEvent(context, eventId)),
   });
 });

@@ -1,14 +1,18 @@
 import {submissionForm} from '@sevabahi/rules/forms/submissions.js';
-import {SUBMISSION_KINDS} from '@sevabahi/rules/submissions.js';
+import {
+  MOST_ATTACHMENTS,
+  SUBMISSION_KINDS,
+} from '@sevabahi/rules/submissions.js';
 import Note from '../../components/cards/Note';
 import SelectField from '../../components/inputs/SelectField';
 import TextField from '../../components/inputs/TextField';
 import {useQueuedForm} from '../../hooks/useQueuedForm';
 import {useText} from '../../translations/useText';
+import AttachmentsField from '../attachments/AttachmentsField';
 import FormScreen from '../frames/FormScreen';
 import {KIND_ICONS} from './cards';
 
-const EMPTY = {kind: '', subject: '', body: ''};
+const EMPTY = {kind: '', subject: '', body: '', attachmentIds: []};
 
 const correctionOf = ({id, type, effectiveDate}, t) => ({
   kind: 'request',
@@ -59,6 +63,10 @@ export default function ComposeSubmissionScreen({route}) {
         label={t('submissions.body')}
         required
         multiline
+      />
+      <AttachmentsField
+        {...form.field('attachmentIds')}
+        most={MOST_ATTACHMENTS}
       />
     </FormScreen>
   );

@@ -4,28 +4,25 @@ import RecordCard from '../../components/cards/RecordCard';
 import {useText} from '../../translations/useText';
 import {submissionCard} from './cards';
 
-/** One's own submission, or one that names its sender in `fullName`. */
 export default memo(function SubmissionCard({submission}) {
   const navigation = useNavigation();
   const text = useText();
   const {t, format} = text;
-  const {id, state, fullName, unreadReplies, updatedAt} = submission;
+  const {id, state, unreadReplies, updatedAt} = submission;
   const {facts, ...card} = submissionCard(submission, text);
   return (
     <RecordCard
       {...card}
       state={state}
       facts={[
-        fullName
-          ? {icon: 'account-outline', value: fullName}
-          : unreadReplies > 0 && {
-              icon: 'message-badge-outline',
-              value: t('submissions.newReplies', {count: unreadReplies}),
-            },
+        unreadReplies > 0 && {
+          icon: 'message-badge-outline',
+          value: t('submissions.newReplies', {count: unreadReplies}),
+        },
         ...facts,
         {icon: 'clock-outline', value: format.time(updatedAt)},
       ]}
-      onPress={() => navigation.navigate('Submission', {id})}
+      onPress={() => navigation.navigate('Submission', {id, own: true})}
     />
   );
 });

@@ -3,6 +3,7 @@ import {EVERYONE, OWNER} from './reach.js';
 
 export default {
   'GET /notifications': {allow: EVERYONE},
+  'GET /notifications/wait': {allow: EVERYONE},
   'POST /notifications/read': {allow: EVERYONE},
   'POST /notifications/:id/read': {
     allow: OWNER,

@@ -1,0 +1,55 @@
+import {fillText} from '@sevabahi/rules/texts/fillText.js';
+import {NOTICES} from '@sevabahi/rules/texts/index.js';
+import {readPage} from '../../db/paging.js';
+import {columns, sql} from '../../db/sql.js';
+
+// More than a phone's tray will show. The list has any others.
+const MOST_AT_ONCE = 200;
+
+export const NOTIFICATION = columns([
+  'id',
+  'seq',
+  'userId',
+  'textKey',
+  'textValues',
+  'targetType',
+  'targetId',
+  'read',
+  'createdAt',
+]);
+
+export const withTitle = notification => ({
+  ...notification,
+  title: fillText(NOTICES[notification.textKey], notification.textValues),
+});
+
+export async function listNotifications({db, actor}, page) {
+  const {items, next} = await readPage(
+    db,
+    sql`select ${NOTIFICATION} from notifications where user_id = ${actor.id}`,
+    {...page, by: ['createdAt', 'seq'], descending: true},
+  );
+  return {items: items.map(withTitle), next};
+}
+
+/**
+ * The unread notifications committed since `after`, oldest first, and none without it.
+ * The cursor is the statement's own snapshot, so each row falls between exactly
+ * one pair of cursors, in whatever order transactions commit.
+ */
+export async function readNewNotifications({db, actor}, after = null) {
+  const rows = await db.all(sql`
+    select pg_current_snapshot()::text as next, latest.*
+    from cast(${after} as pg_snapshot) seen left join lateral (
+      select ${NOTIFICATION} from notifications
+      where user_id = ${actor.id} and not read
+        and written_in >= pg_snapshot_xmin(seen) and not pg_visible_in_snapshot(written_in, seen)
+        -- Rows restored from a dump may name transactions that this server has yet to reach.
+        and written_in < pg_snapshot_xmax(pg_current_snapshot())
+      order by seq desc limit ${MOST_AT_ONCE}) latest on true
+    order by seq`);
+  return {
+    items: rows.filter(({id}) => id).map(({next, ...row}) => withTitle(row)),
+    next: rows[0].next,
+  };
+}

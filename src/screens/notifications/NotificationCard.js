@@ -1,0 +1,31 @@
+import {Box, Text} from '../../components/basics';
+import Card from '../../components/cards/Card';
+import IconDisc from '../../components/cards/IconDisc';
+import {describeNotification} from '../../translations/describeNotification';
+import {useText} from '../../translations/useText';
+import {TARGETS} from '../links';
+
+export default function NotificationCard({notification, ...card}) {
+  const {t, format} = useText();
+  const {targetType, read, createdAt} = notification;
+  const {icon = 'bell-outline', fill} = TARGETS[targetType] ?? {};
+  return (
+    <Card
+      flexDirection="row"
+      alignItems="center"
+      borderRadius="l"
+      bg={read ? 'card' : 'successTint'}
+      {...card}>
+      <IconDisc icon={icon} fill={fill} size={44} />
+      <Box flex={1} gap="xs">
+        <Text variant={read ? undefined : 'strong'}>
+          {describeNotification(t, notification)}
+        </Text>
+        <Text variant="caption">
+          {read ? '' : `${t('notifications.unread')} · `}
+          {format.time(createdAt)}
+        </Text>
+      </Box>
+    </Card>
+  );
+}

@@ -1,0 +1,89 @@
+import {replyForm} from '@sevabahi/rules/forms/submissions.js';
+import {useTheme} from '@shopify/restyle';
+import {useState} from 'react';
+import {TextInput} from 'react-native';
+import {Box, Row} from '../../components/basics';
+import IconButton from '../../components/buttons/IconButton';
+import Field, {fieldBox} from '../../components/inputs/Field';
+import {useQueuedForm} from '../../hooks/useQueuedForm';
+import {describeFailure} from '../../translations/describeFailure';
+import {useText} from '../../translations/useText';
+
+const TALLEST = 120;
+
+function ReplyForm({id, draftId, onDone}) {
+  const {t} = useText();
+  const {colors, spacing, textVariants} = useTheme();
+  const [focused, setFocused] = useState(false);
+  const form = useQueuedForm({
+    url: `/submissions/${id}/replies`,
+    schema: replyForm,
+    initialValues: {body: ''},
+    sentMessage: t('submissions.replySent'),
+    draftId,
+    onDone,
+  });
+  const field = form.field('body');
+  const error =
+    field.error ?? (form.failure && describeFailure(t, form.failure));
+  const {fontFamily, fontSize} = textVariants.defaults;
+  return (
+    <Field error={error}>
+      <Row alignItems="flex-end" gap="s">
+        <Box {...fieldBox({error, focused})} flex={1} borderRadius="sheet">
+          <TextInput
+            aria-label={t('submissions.yourReply')}
+            aria-invalid={Boolean(error)}
+            multiline
+            readOnly={form.busy}
+            value={field.value}
+            onChangeText={field.onChange}
+            onFocus={() => setFocused(true)}
+            onBlur={() => setFocused(false)}
+            placeholder={t('submissions.writeReply')}
+            placeholderTextColor={colors.placeholder}
+            style={{
+              flex: 1,
+              minWidth: 0,
+              maxHeight: TALLEST,
+              paddingHorizontal: spacing.l,
+              paddingVertical: spacing.m,
+              color: colors.text,
+              fontFamily,
+              fontSize,
+              outlineStyle: 'solid',
+              outlineWidth: 0,
+            }}
+          />
+        </Box>
+        <IconButton
+          icon="send"
+          color="white"
+          label={t('submissions.sendReply')}
+          aria-busy={form.busy}
+          disabled={form.busy || !field.value.trim()}
+          onPress={form.submit}
+          borderRadius="round"
+          bg="primary"
+        />
+      </Row>
+    </Field>
+  );
+}
+
+/** Where a reply is typed. Each reply is one item of the outbox, so the form starts afresh after it. */
+export default function ReplyBox({id, draft, onSent}) {
+  const [sentCount, setSentCount] = useState(0);
+  function startAfresh() {
+    setSentCount(count => count + 1);
+    onSent();
+  }
+  return (
+    <ReplyForm
+      key={sentCount}
+      id={id}
+      draftId={draft?.id}
+      onDone={startAfresh}
+    />
+  );
+}
