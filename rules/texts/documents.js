@@ -1,1 +1,6 @@
-export const refusals = {};
+export const refusals = {
+  no_sanction_order: [
+    404,
+    'Only sanctioned leave or a sanctioned loan has an order.',
+  ],
+};

@@ -78,11 +78,19 @@ export function partyTo({actor, today}, application, applicant) {
   throw new Refusal('not_found');
 }
 
-/** Everything that the application's screen shows, with the actions that the caller may take. */
-export async function readApplication(context, id) {
+export async function findApplicationInReach(context, id) {
   const application = await findApplication(context, id);
   const applicant = await findEmployee(context, application.employeeId);
   const party = partyTo(context, application, applicant);
+  return {application, applicant, party};
+}
+
+/** Everything that the application's screen shows, with the actions that the caller may take. */
+export async function readApplication(context, id) {
+  const {application, applicant, party} = await findApplicationInReach(
+    context,
+    id,
+  );
   const [history, background, othersAway] = await Promise.all([
     readHistory(context, id),
     KINDS[application.kind].background(context, applicant, application),
