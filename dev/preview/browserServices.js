@@ -1,4 +1,5 @@
 import {createPollingNotifier} from '../standIns/pollingNotifier.js';
+import {isAirplaneMode, onAirplaneMode} from './airplaneMode.js';
 import {browserFiles} from './browserFiles.js';
 
 const storage = {
@@ -10,12 +11,15 @@ const storage = {
 
 const connectivity = {
   subscribe(onChange) {
+    const report = () =>
+      onChange(navigator.onLine && !isAirplaneMode(document.cookie));
     const listening = new AbortController();
     for (const event of ['online', 'offline']) {
-      addEventListener(event, () => onChange(navigator.onLine), {
-        signal: listening.signal,
-      });
+      addEventListener(event, report, {signal: listening.signal});
     }
+    listening.signal.onabort = onAirplaneMode(report);
+    // As on a phone, a listener hears the present state first.
+    report();
     return () => listening.abort();
   },
 };

@@ -12,6 +12,10 @@
     <details id="panel">
       <summary aria-label="Sample accounts and messages"></summary>
       <h1>Sevabahi preview</h1>
+      <label
+        ><input id="airplane" type="checkbox" role="switch" /> Airplane
+        mode</label
+      >
       <h2>SMS messages</h2>
       <ul id="messages"></ul>
       <h2>Sample accounts</h2>

@@ -95,6 +95,19 @@ body {
   padding: 0;
   list-style: none;
 }
+#panel label {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  padding: 8px 0;
+  font: 15px Poppins-Medium;
+  cursor: pointer;
+}
+#panel input {
+  width: 20px;
+  height: 20px;
+  margin: 0;
+}
 #panel li {
   padding: 6px 0;
   border-bottom: 1px solid #8884;

@@ -1,3 +1,5 @@
+import {isAirplaneMode, setAirplaneMode} from './airplaneMode.js';
+
 const REFRESH_MS = 1000;
 
 function fillList(id, entries) {
@@ -31,6 +33,10 @@ function draw({logins, messages}) {
 }
 
 export function showPanel() {
+  const airplane = document.getElementById('airplane');
+  airplane.checked = isAirplaneMode(document.cookie);
+  airplane.onchange = () => setAirplaneMode(airplane.checked);
+
   let shown;
   async function refresh() {
     const latest = await fetch('/panel-data').then(

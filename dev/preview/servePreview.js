@@ -1,9 +1,13 @@
 import {build, createServer, mergeConfig, preview} from 'vite';
+import {isAirplaneMode} from './airplaneMode.js';
 import {viteConfig} from './viteConfig.js';
 
-/** Gives the page its sample logins and the latest messages. */
+/** Gives the page its sample logins and the latest messages, and works its airplane-mode switch. */
 function panelData({sms, logins}) {
   const add = ({middlewares}) => {
+    middlewares.use('/api/', (request, response, next) =>
+      isAirplaneMode(request.headers.cookie) ? response.destroy() : next(),
+    );
     middlewares.use('/panel-data', (request, response) => {
       response.setHeader('content-type', 'application/json');
       response.end(

@@ -1,19 +1,26 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 import {useToast} from '../providers/ToastProvider';
-import {sendOutbox} from '../redux/api/sendOutbox';
+import {submitItem} from '../redux/api/submitItem';
 import {itemSaved, selectOwnItem} from '../redux/slices/outbox';
 import {newId} from '../utils/newId';
 import {useForm} from './useForm';
 
+const WAITING_FOR = {
+  connection: 'outbox.queued',
+  server: 'outbox.queuedForServer',
+  signIn: 'outbox.queuedForSignIn',
+};
+
 /**
  * An employee's form. It is a draft in the outbox while it is typed, and is sent
- * from there: at once, or when the connection returns. The screen's `draftId`
- * parameter reopens a draft.
+ * from there: at once, or when the connection returns. `draftId`, by default the
+ * screen's parameter, reopens a draft. Once the form is sent or safely waiting it
+ * says so and goes back, unless `onDone` is given.
  */
-export function useQueuedForm({url, schema, initialValues, sentMessage}) {
+export function useQueuedForm({url, sentMessage, onDone, ...options}) {
   const store = useStore();
   const navigation = useNavigation();
   const route = useRoute();
@@ -22,55 +29,60 @@ export function useQueuedForm({url, schema, initialValues, sentMessage}) {
   const {draftId, ...params} = route.params ?? {};
   const [draft] = useState(
     () =>
-      selectOwnItem(store.getState(), draftId) ?? {
+      selectOwnItem(store.getState(), options.draftId ?? draftId) ?? {
         id: newId(),
         ownerId: store.getState().session.employeeId,
       },
   );
   const {id, ownerId} = draft;
-  const savedItem = () =>
-    store.getState().outbox.items.find(item => item.id === id);
-  const save = fields =>
-    store.dispatch(
-      itemSaved({
-        id,
-        ownerId,
-        form: route.name,
-        params,
-        url,
-        savedAt: Date.now(),
-        ...fields,
-      }),
-    );
+  const handedOver = useRef(false);
+  const itemOf = values => ({
+    id,
+    ownerId,
+    form: route.name,
+    params,
+    url,
+    values,
+    savedAt: Date.now(),
+  });
+
+  function leave(waitingFor) {
+    confirm(waitingFor ? t(WAITING_FOR[waitingFor]) : sentMessage);
+    if (store.getState().session.token && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
 
   const form = useForm({
-    schema,
-    initialValues: {...initialValues, ...draft.values},
+    schema: options.schema,
+    initialValues: {...options.initialValues, ...draft.values},
     initialFailure: draft.refusal,
     async onSubmit(body, values) {
-      save({status: 'waiting', values, body});
-      await store.dispatch(sendOutbox());
-      const item = savedItem();
-      if (item?.refusal) {
-        return item.refusal;
+      const {failure, waitingFor} = await store.dispatch(
+        submitItem({...itemOf(values), body}),
+      );
+      if (!failure) {
+        handedOver.current = true;
+        (onDone ?? leave)(waitingFor);
       }
-      confirm(item ? t('outbox.queued') : sentMessage);
-      if (store.getState().session.token && navigation.isFocused()) {
-        navigation.goBack();
-      }
+      return failure;
     },
   });
 
   const saveDraft = useEffectEvent(values => {
-    const item = savedItem();
+    const item = selectOwnItem(store.getState(), id);
     const changed = item
       ? JSON.stringify(item.values) !== JSON.stringify(values)
       : form.dirty;
-    if (changed && item?.status !== 'waiting') {
-      save({status: 'draft', values});
+    if (changed && item?.status !== 'waiting' && !handedOver.current) {
+      store.dispatch(itemSaved({...itemOf(values), status: 'draft'}));
     }
   });
-  useEffect(() => saveDraft(form.values), [form.values]);
+  useEffect(() => {
+    if (!form.busy) {
+      saveDraft(form.values);
+    }
+  }, [form.values, form.busy]);
 
   return {...form, draftId: id};
 }

@@ -1,47 +1,67 @@
 import {useIsFocused} from '@react-navigation/native';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useEffect, useEffectEvent, useMemo} from 'react';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
+import {selectBookView} from '../redux/api/offlineReads';
 import {reads} from '../redux/api/reads';
 import {cacheKeyOf, selectKept} from '../redux/slices/cache';
 
 const FRESH_MS = 5000;
 
+/** Of the {data, asOf} at hand, the newest. When no more can be loaded, a whole list is better than a newer part of it. */
+function choose({live, kept, whole, failed}) {
+  const newest = live ?? (!kept || whole?.asOf > kept.asOf ? whole : kept);
+  return whole && failed && newest.data.pages.at(-1).next ? whole : newest;
+}
+
 /** Shows what is at hand at once, and reads again behind it, but only while the screen is in view. */
-function useCachedQuery(useQuery, url, {params, keep = false} = {}) {
+function useCachedQuery(endpoint, url, {params, keep = false} = {}) {
+  const dispatch = useDispatch();
   const request = {url, params, keep};
+  const useQuery = endpoint.useQuery ?? endpoint.useInfiniteQuery;
   const query = useQuery(url ? request : skipToken);
   const key = cacheKeyOf(request);
   const kept = useSelector(state => selectKept(state, key));
+  const whole = useSelector(state => selectBookView(state, request));
   const changedAt = useSelector(state => state.connection.changedAt);
   const focused = useIsFocused();
-  const {
-    currentData,
-    isFetching,
-    isUninitialized,
-    startedTimeStamp,
-    fulfilledTimeStamp,
-    error,
-    refetch,
-  } = query;
+  const {currentData, isFetching, isUninitialized, error} = query;
 
-  const refreshIfOlderThan = useEffectEvent(time => {
-    if (focused && !isUninitialized && !isFetching && startedTimeStamp < time) {
-      refetch();
+  const readAgain = background =>
+    url &&
+    dispatch(
+      endpoint.initiate(
+        {...request, background},
+        {forceRefetch: true, subscribe: false},
+      ),
+    );
+  const refreshIfOlderThan = useEffectEvent((time, {background}) => {
+    const stale = query.startedTimeStamp < Math.max(time, changedAt);
+    if (focused && !isUninitialized && !isFetching && stale) {
+      readAgain(background);
     }
   });
+  // Coming to a screen is the user's doing. A change that happens under it is not.
   useEffect(
-    () => refreshIfOlderThan(changedAt),
-    [changedAt, focused, isFetching, key],
+    () => refreshIfOlderThan(Date.now() - FRESH_MS, {background: false}),
+    [focused, key],
   );
-  useEffect(() => refreshIfOlderThan(Date.now() - FRESH_MS), [focused, key]);
+  useEffect(
+    () => refreshIfOlderThan(changedAt, {background: true}),
+    [changedAt, isFetching],
+  );
 
+  const live = currentData && {
+    data: currentData,
+    asOf: query.fulfilledTimeStamp,
+  };
+  const shown = choose({live, kept, whole, failed: Boolean(error)});
   return {
     query,
-    data: currentData ?? kept?.data,
-    asOf: currentData ? fulfilledTimeStamp : kept?.asOf,
+    data: shown?.data,
+    asOf: shown?.asOf,
     failure: isFetching ? undefined : error,
-    refresh: refetch,
+    refresh: () => readAgain(false),
   };
 }
 
@@ -50,14 +70,14 @@ function useCachedQuery(useQuery, url, {params, keep = false} = {}) {
  * offline and after a restart. A null `url` reads nothing.
  */
 export function useRecord(url, options) {
-  const {query, ...read} = useCachedQuery(reads.useRecordQuery, url, options);
+  const {query, ...read} = useCachedQuery(reads.endpoints.record, url, options);
   return read;
 }
 
 /** A paged list. Like `useRecord`, with the loaded items as `data`, plus `hasMore` and `loadMore`. */
 export function useList(url, options) {
   const {query, data, ...read} = useCachedQuery(
-    reads.useListInfiniteQuery,
+    reads.endpoints.list,
     url,
     options,
   );
@@ -68,11 +88,9 @@ export function useList(url, options) {
     data: items,
     hasMore,
     loadMore() {
-      if (!query.isFetching) {
+      if (hasMore && !query.isFetching) {
         // Pages shown from the offline cache have to be read again before more can follow.
-        return query.currentData
-          ? query.hasNextPage && query.fetchNextPage()
-          : hasMore && query.refetch();
+        return query.currentData ? query.fetchNextPage() : query.refetch();
       }
     },
   };

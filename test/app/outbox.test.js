@@ -24,10 +24,16 @@ test('the outbox resends a lost item under its id, and keeps a refused one as a 
     );
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  const storage = {getItem: async () => null, setItem: async () => {}};
+  const storage = {
+    getAllKeys: async () => [],
+    removeItem: async () => {},
+    getItem: async () => null,
+    setItem: async () => {},
+  };
   const store = createStore({
     serverUrl: `http://127.0.0.1:${server.address().port}`,
     storage,
+    files: {stagedIds: async () => [], clearDownloads: async () => {}},
   });
   await new Promise(restored =>
     store.subscribe(() => store.getState().restored && restored()),

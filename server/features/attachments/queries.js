@@ -2,6 +2,7 @@ import {isOfficerOf} from '@sevabahi/rules/access.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
 import {columns, sql} from '../../db/sql.js';
 import {findApplication} from '../applications/queries.js';
+import {mayAnswer} from '../submissions/queries.js';
 
 const SLICE_BYTES = 512 * 1024;
 
@@ -21,6 +22,7 @@ const MAY_DECIDE = {
       context.actor,
       (await findApplication(context, id)).decidingOfficeId,
     ),
+  submission: mayAnswer,
 };
 
 export const findAttachment = ({db}, id) =>
@@ -36,7 +38,7 @@ export async function findAttachmentInReach(context, id) {
     sql`select carrier_type, carrier_id from attachment_carriers where attachment_id = ${id}`,
   );
   for (const {carrierType, carrierId} of carriers) {
-    if (await MAY_DECIDE[carrierType]?.(context, carrierId)) {
+    if (await MAY_DECIDE[carrierType](context, carrierId)) {
       return attachment;
     }
   }

@@ -1,53 +1,92 @@
 import {useState} from 'react';
+import {inkOn} from '../../constants/theme';
+import {describeFailure} from '../../translations/describeFailure';
 import {useText} from '../../translations/useText';
 import {Box, Icon, Row, Text} from '../basics';
+import ProgressBar from '../basics/ProgressBar';
 import Spinner from '../basics/Spinner';
 import LinkButton from '../buttons/LinkButton';
 
-/** Says that the server is out of reach, how old the screen is, and what waits to be sent. */
-export default function SyncBar({
-  reachable,
-  waiting,
-  asOf,
-  retry: again,
-  onRetry = again,
-}) {
+function Bar({fill, icon, title, lines, onRetry}) {
   const {t} = useText();
   const [retrying, setRetrying] = useState(false);
+  const ink = inkOn(fill);
   async function retry() {
     setRetrying(true);
     await onRetry();
     setRetrying(false);
   }
-  return reachable ? null : (
-    <Row
-      role="status"
-      bg={waiting ? 'amber' : 'coral'}
-      minHeight={56}
-      px="l"
-      py="xs"
-      gap="m">
-      <Icon name="cloud-off-outline" size={20} color="ink" />
+  return (
+    <Row role="status" bg={fill} minHeight={56} px="l" py="xs" gap="m">
+      <Icon name={icon} size={20} color={ink} />
       <Box flex={1}>
-        <Text variant="label" color="ink">
-          {t('outbox.offline')}
+        <Text variant="label" color={ink}>
+          {title}
         </Text>
-        {waiting > 0 && (
-          <Text variant="caption" color="ink">
-            {t('outbox.waiting', {count: waiting})}
+        {lines.filter(Boolean).map(line => (
+          <Text key={line} variant="caption" color={ink}>
+            {line}
           </Text>
-        )}
-        {asOf && (
-          <Text variant="caption" color="ink">
-            {t('outbox.asOf', {asOf})}
-          </Text>
-        )}
+        ))}
       </Box>
       {retrying ? (
-        <Spinner color="ink" />
+        <Spinner color={ink} />
       ) : (
-        <LinkButton label={t('common.retry')} color="ink" onPress={retry} />
+        <LinkButton label={t('common.retry')} color={ink} onPress={retry} />
       )}
     </Row>
   );
+}
+
+function UploadBar({place, count, share}) {
+  const {t} = useText();
+  const title = t('outbox.uploading', {place, count});
+  return (
+    <Row bg="linkTint" minHeight={56} px="l" py="s" gap="m">
+      <Icon name="cloud-upload-outline" size={20} color="link" />
+      <Box flex={1} gap="xs">
+        <Text role="status" variant="label">
+          {title}
+        </Text>
+        <ProgressBar label={title} share={share} />
+      </Box>
+    </Row>
+  );
+}
+
+/** Shows the one thing about saving and sending that matters most just now. When all is well it draws nothing. */
+export default function SyncBar({
+  reachable,
+  waiting,
+  setback,
+  upload,
+  writeFailed,
+  asOf,
+  retry,
+}) {
+  const {t} = useText();
+  const waitingText = waiting > 0 && t('outbox.waiting', {count: waiting});
+  if (upload) {
+    return <UploadBar {...upload} />;
+  }
+  const bar =
+    (writeFailed && {
+      fill: 'coral',
+      icon: 'content-save-alert-outline',
+      title: t('outbox.writeFailed'),
+      lines: [t('outbox.writeFailedHelp')],
+    }) ||
+    (!reachable && {
+      fill: waiting ? 'amber' : 'coral',
+      icon: 'cloud-off-outline',
+      title: t('outbox.offline'),
+      lines: [waitingText, asOf && t('outbox.asOf', {asOf})],
+    }) ||
+    (setback && {
+      fill: 'amber',
+      icon: 'cloud-alert-outline',
+      title: waitingText,
+      lines: [setback.status && describeFailure(t, setback)],
+    });
+  return bar ? <Bar {...bar} onRetry={retry} /> : null;
 }

@@ -1,21 +1,28 @@
 import {createApi} from '@reduxjs/toolkit/query/react';
+import {cacheKeyOf} from '../slices/cache';
 import {callServer} from './callServer';
 
 /** Every screen's data is one record or one paged list, named by {url, params}. */
 export const reads = createApi({
   reducerPath: 'reads',
   baseQuery: (request, {dispatch}) => dispatch(callServer(request)),
+  // Reading it again in the `background` does not make it another read.
+  serializeQueryArgs: ({endpointName, queryArgs}) =>
+    `${endpointName} ${cacheKeyOf(queryArgs)} ${queryArgs.keep}`,
   keepUnusedDataFor: 600,
   endpoints: build => ({
-    record: build.query({query: ({url, params}) => ({url, params})}),
+    record: build.query({
+      query: ({url, params, background}) => ({url, params, background}),
+    }),
     list: build.infiniteQuery({
       infiniteQueryOptions: {
         initialPageParam: '',
         getNextPageParam: page => page.next,
       },
-      query: ({queryArg: {url, params}, pageParam}) => ({
+      query: ({queryArg: {url, params, background}, pageParam}) => ({
         url,
         params: {...params, after: pageParam || undefined},
+        background,
       }),
     }),
   }),

@@ -1,33 +1,66 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, original} from '@reduxjs/toolkit';
 import {signedIn, signedOut} from './session';
 
-const emptyCache = ownerId => ({ownerId, entries: {}});
+export const MOST_ENTRIES = 100;
+export const MOST_PAGES = 10;
+export const MOST_CHARACTERS = 2_000_000;
 
-/** The reads that stay readable offline, each with the time it was loaded. They belong to one employee. */
+export const cacheKeyOf = ({url, params = {}}) =>
+  `${url} ${JSON.stringify(params, Object.keys(params).sort())}`;
+
+// Every screen counts on Home's read.
+export const HOME_KEY = cacheKeyOf({url: '/me'});
+
+const byKey = entries =>
+  Object.fromEntries(entries.map(entry => [entry.key, entry]));
+
+/** Home, then the most recently read entries that fit. */
+function withinLimits({[HOME_KEY]: home, ...others}) {
+  const kept = home ? [home] : [];
+  let room = MOST_CHARACTERS - (home?.size ?? 0);
+  for (const entry of Object.values(others).sort((a, b) => b.asOf - a.asOf)) {
+    if (kept.length < MOST_ENTRIES && entry.size <= room) {
+      kept.push(entry);
+      room -= entry.size;
+    }
+  }
+  return byKey(kept);
+}
+
+/** The reads that stay readable offline, by key: {key, ownerId, data, asOf, size}. A list's data is {pages}. */
 export const cacheSlice = createSlice({
   name: 'cache',
-  initialState: emptyCache(null),
+  initialState: {},
   reducers: {
-    readKept(state, {payload: {key, data, asOf}}) {
-      state.entries[key] = {data, asOf};
+    readKept(state, {payload: {key, ownerId, asOf, data: read}}) {
+      const data = read.pages ? {pages: read.pages.slice(0, MOST_PAGES)} : read;
+      const size = JSON.stringify(data).length;
+      return withinLimits({
+        ...original(state),
+        [key]: {key, ownerId, asOf, data, size},
+      });
+    },
+    readRefused(state, {payload: key}) {
+      if (key !== HOME_KEY) {
+        delete state[key];
+      }
     },
   },
   extraReducers: builder =>
     builder
-      .addCase(signedOut, () => emptyCache(null))
+      .addCase(signedOut, () => ({}))
       .addCase(signedIn, (state, {payload}) =>
-        state.ownerId === payload.employeeId
-          ? state
-          : emptyCache(payload.employeeId),
+        byKey(
+          Object.values(original(state)).filter(
+            ({ownerId}) => ownerId === payload.employeeId,
+          ),
+        ),
       ),
 });
 
-export const {readKept} = cacheSlice.actions;
+export const {readKept, readRefused} = cacheSlice.actions;
 
-export const cacheKeyOf = ({url, params}) =>
-  `${url} ${JSON.stringify(params ?? {})}`;
-
-export const selectKept = (state, key) =>
-  state.cache.ownerId === state.session.employeeId
-    ? state.cache.entries[key]
-    : undefined;
+export function selectKept({cache, session}, key) {
+  const entry = cache[key];
+  return entry?.ownerId === session.employeeId ? entry : undefined;
+}

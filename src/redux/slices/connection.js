@@ -3,8 +3,12 @@ import {createSlice} from '@reduxjs/toolkit';
 export const connectionSlice = createSlice({
   name: 'connection',
   // Anything read before `changedAt` is stale, and is read again when it is next on screen.
-  initialState: {reachable: true, changedAt: 0},
+  // `sending` is the outbox item on its way, as {id, upload?: {place, count, share}}.
+  initialState: {reachable: true, changedAt: 0, sending: null},
   reducers: {
+    sendingChanged(state, {payload}) {
+      state.sending = payload;
+    },
     reachabilityLearned(state, {payload}) {
       state.reachable = payload;
     },
@@ -17,5 +21,6 @@ export const connectionSlice = createSlice({
   },
 });
 
-export const {reachabilityLearned, recordsChanged} = connectionSlice.actions;
+export const {reachabilityLearned, recordsChanged, sendingChanged} =
+  connectionSlice.actions;
 export const selectReachable = state => state.connection.reachable;

@@ -1,4 +1,4 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, isAnyOf} from '@reduxjs/toolkit';
 
 const signedOutState = {token: null, employeeId: null, expired: false};
 
@@ -17,3 +17,4 @@ export const sessionSlice = createSlice({
 });
 
 export const {signedIn, sessionExpired, signedOut} = sessionSlice.actions;
+export const changesSession = isAnyOf(signedIn, sessionExpired, signedOut);

@@ -1,9 +1,5 @@
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
-import {
-  REMEMBER_REHYDRATED,
-  rememberEnhancer,
-  rememberReducer,
-} from 'redux-remember';
+import {rememberEnhancer, rememberReducer} from 'redux-remember';
 import {createHttpClient} from '../../services/httpClient';
 import {reads} from '../api/reads';
 import {keepReads} from '../middleware/keepReads';
@@ -12,8 +8,13 @@ import {connectionSlice} from '../slices/connection';
 import {outboxSlice} from '../slices/outbox';
 import {sessionExpired, sessionSlice} from '../slices/session';
 import {settingsSlice} from '../slices/settings';
+import {CACHE_PREFIX} from '../storage/cacheRows';
+import {keepOnDisk, storageRestored} from '../storage/keepOnDisk';
+import {OUTBOX_PREFIX} from '../storage/outboxRows';
+import {createRowTable} from '../storage/rowTable';
 
-const SAVED_SLICES = ['session', 'settings', 'cache', 'outbox'];
+// Small enough to be saved whole. The outbox and the cache are saved row by row.
+const SAVED_SLICES = ['session', 'settings'];
 
 const reducer = combineSlices(
   sessionSlice,
@@ -23,8 +24,7 @@ const reducer = combineSlices(
   connectionSlice,
   reads,
   {
-    restored: (state = false, action) =>
-      state || action.type === REMEMBER_REHYDRATED,
+    restored: (state = false, action) => state || storageRestored.match(action),
   },
 );
 
@@ -34,15 +34,24 @@ export function createStore(services) {
     getToken: () => store.getState().session.token,
     onSessionEnded: () => store.dispatch(sessionExpired()),
   });
+  const extraArgument = {
+    http,
+    services,
+    runs: new Map(),
+    outboxRows: createRowTable(services.storage, OUTBOX_PREFIX),
+    cacheRows: createRowTable(services.storage, CACHE_PREFIX),
+  };
   const store = configureStore({
     reducer: rememberReducer(reducer),
     middleware: defaults =>
-      defaults({thunk: {extraArgument: {http, services}}}).concat(
+      defaults({thunk: {extraArgument}}).concat(
         reads.middleware,
         keepReads,
+        keepOnDisk(services.files),
       ),
+    // First, so that its actions pass through the middleware.
     enhancers: defaults =>
-      defaults().concat(
+      defaults().prepend(
         rememberEnhancer(services.storage, SAVED_SLICES, {prefix: 'sevabahi.'}),
       ),
   });

@@ -9,14 +9,14 @@ import {useAttachment} from './useAttachment';
 
 function Attachment({id}) {
   const {t} = useText();
-  const {file} = useAttachment(id);
+  const {file, loading} = useAttachment(id);
   const {open, busy, progress, failure} = useFiles();
   return (
     <Box gap="s">
       <Tappable
         aria-label={t('attachments.open', {name: file.name})}
         justifyContent="center"
-        disabled={Boolean(busy)}
+        disabled={loading || Boolean(busy)}
         onPress={() => open(`/attachments/${id}`, file.name)}>
         <FileRow file={file}>
           <Icon name="open-in-new" size={20} color="link" />

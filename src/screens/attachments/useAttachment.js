@@ -6,9 +6,12 @@ import {useText} from '../../translations/useText';
 export function useAttachment(id) {
   const {t} = useText();
   const staged = useSelector(state => state.outbox.files[id]);
-  const {data} = useRecord(staged ? null : `/attachments/${id}/details`);
+  const {data, failure} = useRecord(
+    staged ? null : `/attachments/${id}/details`,
+  );
   return {
     file: staged ?? data ?? {name: t('attachments.unnamed')},
+    loading: !staged && !data && !failure,
     staged: Boolean(staged),
   };
 }

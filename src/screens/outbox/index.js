@@ -1,1 +1,3 @@
-export default {};
+import DraftsScreen from './DraftsScreen';
+
+export default {Drafts: DraftsScreen};

@@ -1,1 +1,3 @@
-export default {};
+export default {
+  tools: [{icon: 'file-edit-outline', title: 'outbox.title', screen: 'Drafts'}],
+};

@@ -12,7 +12,8 @@ const partsOf = (file, fields) => [
   {name: 'file', filename: file.id, data: BlobUtil.wrap(stagedPath(file.id))},
 ];
 
-const mimeIn = headers =>
+// iOS can answer without the headers. Its viewer and share sheet go by the name's ending.
+const mimeIn = (headers = {}) =>
   Object.entries(headers)
     .find(([name]) => name.toLowerCase() === 'content-type')?.[1]
     .split(';')[0];
