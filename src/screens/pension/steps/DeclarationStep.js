@@ -1,0 +1,44 @@
+import {Text} from '../../../components/basics';
+import DetailCard from '../../../components/cards/DetailCard';
+import PersonCard from '../../../components/cards/PersonCard';
+import CheckField from '../../../components/inputs/CheckField';
+import {useMe} from '../../../hooks/useMe';
+import {useText} from '../../../translations/useText';
+import GapsRequest from '../GapsRequest';
+import PapersCards from '../PapersCards';
+import {say} from '../sheet/say';
+import ServiceCard from '../sheet/ServiceCard';
+
+export default function DeclarationStep({form, schema, summary}) {
+  const {t} = useText();
+  const me = useMe();
+  return (
+    <>
+      <PersonCard person={me} />
+      <ServiceCard summary={summary}>
+        <GapsRequest requestId={summary.gapsRequestId} />
+      </ServiceCard>
+      <DetailCard
+        title={t('pension.amounts')}
+        rows={[
+          summary.mayCommute && {
+            label: t('pensionField.commutePercent'),
+            value: `${summary.commutePercent}%`,
+          },
+          ...summary.figures.map(figure => ({
+            label: t(`pensionSheet.figure.${figure.name}`),
+            value: say(t, figure.shown),
+          })),
+        ]}
+      />
+      <PapersCards papers={schema.cast(form.values, {assert: false})} />
+      <DetailCard title={t('pensionStep.declaration.title')}>
+        <Text>{t('pensionSheet.declaration')}</Text>
+        <CheckField
+          {...form.field('declarationAccepted')}
+          label={t('pensionField.declarationAccepted')}
+        />
+      </DetailCard>
+    </>
+  );
+}

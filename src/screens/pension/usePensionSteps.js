@@ -1,0 +1,71 @@
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {BackHandler, Keyboard} from 'react-native';
+
+const FIELDS_OF_STEP = {
+  summary: /^commutePercent/,
+  family: /^(nominees|family)/,
+  bank: /^bankAccount/,
+  declaration: /^declarationAccepted/,
+};
+
+export const STEPS = Object.keys(FIELDS_OF_STEP);
+
+/** Walks the papers' form step by step. The step is one of its values, so a draft reopens where it was left. */
+export function usePensionSteps(form) {
+  const navigation = useNavigation();
+  const [stoppedAt, setStoppedAt] = useState(null);
+  const {step} = form.values;
+  const index = STEPS.indexOf(step);
+  const faultsOf = name =>
+    Object.keys(form.problems ?? {}).filter(path =>
+      FIELDS_OF_STEP[name].test(path),
+    );
+
+  function goTo(name) {
+    Keyboard.dismiss();
+    form.setValues({step: name});
+  }
+  function next() {
+    // An earlier step can have gone wrong since, as when a limit was lowered.
+    const faulty = STEPS.slice(0, index + 1).find(
+      name => faultsOf(name).length > 0,
+    );
+    setStoppedAt(faulty);
+    if (faulty) {
+      form.touch(faultsOf(faulty));
+      goTo(faulty);
+    } else if (step === STEPS.at(-1)) {
+      form.submit();
+    } else {
+      goTo(STEPS[index + 1]);
+    }
+  }
+  const back = () => (index > 0 ? goTo(STEPS[index - 1]) : navigation.goBack());
+
+  // Android's own Back goes one step back, as the header's does.
+  const onSystemBack = useEffectEvent(back);
+  const catchesBack = useIsFocused() && index > 0;
+  useEffect(() => {
+    if (catchesBack) {
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        onSystemBack();
+        return true;
+      });
+      return () => listener.remove();
+    }
+  }, [catchesBack]);
+
+  const faults = stoppedAt === step ? faultsOf(step) : [];
+  return {
+    step,
+    number: index + 1,
+    next,
+    back,
+    // The field at fault may be scrolled out of sight, so a lone fault is spelt out by the button.
+    failure:
+      faults.length > 1
+        ? {code: 'check_fields'}
+        : (form.problems?.[faults[0]] ?? (form.valid ? form.failure : null)),
+  };
+}
