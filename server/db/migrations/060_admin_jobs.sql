@@ -13,4 +13,4 @@ create table admin_jobs (
   failure json,
   created_at timestamptz not null
 );
-create index queued_admin_jobs on admin_jobs (created_at) where state = 'queued';
+create index unfinished_admin_jobs on admin_jobs (state) where state in ('queued', 'running');

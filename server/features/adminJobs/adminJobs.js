@@ -26,9 +26,14 @@ const finish = ({db}, id, result) =>
     update admin_jobs set state = 'done', done = coalesce(total, done), result = ${JSON.stringify(result ?? {})}, failure = null
     where id = ${id} and state <> 'done'`);
 
-const failing = (id, refusal) => sql`
-  update admin_jobs set state = 'failed', failure = ${JSON.stringify(refusal)}
-  where id = ${id} and state = 'running'`;
+const failRunning = ({db}, which, refusal = new Refusal('job_interrupted')) =>
+  db.run(sql`
+    update admin_jobs set state = 'failed', failure = ${JSON.stringify(refusal)}
+    where state = 'running' and ${which}`);
+
+/** Marks as failed each job whose process has died. */
+export const failDeadJobs = context =>
+  failRunning(context, sql`pg_try_advisory_xact_lock(${JOB_LOCK})`);
 
 async function runClaimed(context, job, work, connection) {
   const actor = await findEmployee(context, job.actorId);
@@ -76,8 +81,10 @@ export const adminJob = work => ({
       if (!refused) {
         log.error({err: error, jobId}, 'Job failed');
       }
-      await db.run(
-        failing(jobId, refused ? error : new Refusal('job_interrupted')),
+      await failRunning(
+        context,
+        sql`id = ${jobId}`,
+        refused ? error : undefined,
       );
     } finally {
       // Closing the connection gives the lock back.
@@ -88,9 +95,7 @@ export const adminJob = work => ({
 
 /** {id, name, state, done, total, result, failure}. A job whose process has died reads as failed. */
 export async function readAdminJob({db}, id) {
-  await db.run(sql`
-    ${failing(id, new Refusal('job_interrupted'))}
-    and (select pg_try_advisory_xact_lock(${JOB_LOCK}) from admin_jobs where id = ${id})`);
+  await failDeadJobs({db});
   const job = await db.one(sql`
     select id, name, state, done, total, result, failure, created_at from admin_jobs where id = ${id}`);
   if (!job) {

@@ -1,0 +1,71 @@
+import {finished} from 'node:stream/promises';
+import {setImmediate as letOthersRun} from 'node:timers/promises';
+import {Refusal} from '@sevabahi/rules/Refusal.js';
+import {parse} from 'csv-parse';
+import {CSV_OPTIONS, rowNumber} from './header.js';
+import {tidyCell} from './text.js';
+
+const SLICE_BYTES = 16 * 1024;
+
+/**
+ * Gives the rows below the header, as one array of {number, cells} for each of the
+ * file's `pieces`. Empty rows and repeats of the header are left out.
+ */
+export async function* readRows(pieces, header, mostRows) {
+  const {separator, titles, before} = header;
+  const known = Object.values(header.places);
+  let rows = [];
+  let count = 0;
+  const parser = parse({
+    ...CSV_OPTIONS,
+    delimiter: separator,
+    on_record(record, info) {
+      const cells = record.map(tidyCell);
+      if (
+        info.records > 1 &&
+        cells.some(Boolean) &&
+        known.some(place => cells[place] !== titles[place])
+      ) {
+        rows.push({number: before.rows + rowNumber(info), cells});
+      }
+    },
+  }).resume();
+  const ended = finished(parser).catch(() => {});
+
+  function takeRows() {
+    if (parser.errored) {
+      throw new Refusal(
+        parser.errored.code === 'CSV_MAX_RECORD_SIZE'
+          ? 'import_row_too_long'
+          : 'import_broken_quotes',
+        {values: {row: before.rows + rowNumber(parser.info) + 1}},
+      );
+    }
+    count += rows.length;
+    if (count > mostRows) {
+      throw new Refusal('import_too_many_rows', {
+        values: {max: mostRows.toLocaleString('en-IN')},
+      });
+    }
+    const taken = rows;
+    rows = [];
+    return taken;
+  }
+
+  // The parser measures each row against its first, and is slow when they differ.
+  let start = before.bytes;
+  for await (const piece of pieces) {
+    for (; start < piece.length && !parser.errored; start += SLICE_BYTES) {
+      parser.write(piece.subarray(start, start + SLICE_BYTES));
+      await letOthersRun();
+    }
+    start = 0;
+    yield takeRows();
+  }
+  parser.end();
+  await ended;
+  yield takeRows();
+  if (count === 0) {
+    throw new Refusal('import_no_rows');
+  }
+}
