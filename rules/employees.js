@@ -41,26 +41,24 @@ export function withEmployeeDefaults(employee, today) {
 /** All that anyone may change in their own record. */
 export const CONTACT_FIELDS = ['mobile', 'email'];
 
-/**
- * The record after an edit. A retirement date or a scheme that was the default
- * follows the date it came from, and status and retirement date follow each other.
- */
+/** Empties a retirement date or a scheme that is only the default, so that it follows an edited date. */
+export const withoutDefaults = employee => ({
+  ...employee,
+  ...(employee.retirementDate ===
+    defaultRetirementDate(employee.dateOfBirth) && {retirementDate: null}),
+  ...(employee.pensionScheme === defaultPensionScheme(employee.joiningDate) && {
+    pensionScheme: null,
+  }),
+});
+
+/** The record after an edit. Status and retirement date follow each other. */
 export function withEdits(employee, edits, today) {
-  const {dateOfBirth, joiningDate, retirementDate, pensionScheme} = employee;
+  const following =
+    employee.retirementDate < today
+      ? {status: null}
+      : edits.status === 'retired' && {retirementDate: addDays(today, -1)};
   return withEmployeeDefaults(
-    {
-      ...employee,
-      ...(retirementDate === defaultRetirementDate(dateOfBirth) && {
-        retirementDate: null,
-      }),
-      ...(pensionScheme === defaultPensionScheme(joiningDate) && {
-        pensionScheme: null,
-      }),
-      ...(retirementDate < today
-        ? {status: null}
-        : edits.status === 'retired' && {retirementDate: addDays(today, -1)}),
-      ...edits,
-    },
+    {...withoutDefaults(employee), ...following, ...edits},
     today,
   );
 }

@@ -30,21 +30,27 @@ const DETAILS = {
 
 export const DETAIL_FIELDS = Object.keys(DETAILS);
 
-const NEEDS_OF_TYPE = new Map([
-  ['promotion', {designation: DETAILS.designation.required()}],
-  ['transfer', {officeId: DETAILS.officeId.required()}],
-  ['payRevision', {basicPay: DETAILS.basicPay.required()}],
-  ['disciplinary', {kind: choice(DISCIPLINARY_KINDS)}],
-  [
-    'other',
-    {
-      kind: choice(['serviceVerification']),
-      toDate: DETAILS.toDate.when('kind', ([kind], field) =>
-        kind ? field.required() : field,
-      ),
-    },
-  ],
+const NEEDED = new Map([
+  ['promotion', 'designation'],
+  ['transfer', 'officeId'],
+  ['payRevision', 'basicPay'],
+  ['serviceVerification', 'toDate'],
 ]);
+
+/** The detail without which this order says nothing, if there is one. */
+export const neededDetail = ({type, details}) =>
+  NEEDED.get(type === 'other' ? details?.kind : type);
+
+function detailsForm(order) {
+  const needed = neededDetail(order);
+  return form({
+    ...DETAILS,
+    kind: choice(
+      order.type === 'other' ? ['serviceVerification'] : DISCIPLINARY_KINDS,
+    ),
+    ...(needed && {[needed]: DETAILS[needed].required()}),
+  });
+}
 
 // Without it, an order is refused rather than put someone out of their post.
 const relievesHolder = flag();
@@ -52,8 +58,8 @@ const relievesHolder = flag();
 export const orderForm = form({
   type: choice(ORDER_TYPES).required(),
   effectiveDate: date().required(),
-  details: yup.lazy((_, {parent}) =>
-    form({...DETAILS, ...NEEDS_OF_TYPE.get(parent?.type)}),
+  details: yup.lazy((details, {parent}) =>
+    detailsForm({type: parent?.type, details}),
   ),
   relievesHolder,
 });

@@ -93,7 +93,7 @@ export const employeeForm = form({
 
 export const officeEditForm = editOf(officeForm);
 export const employeeEditForm = editOf(employeeForm);
-export const postEditForm = withReason(postForm.pick(['title']));
+export const postEditForm = editOf(postForm.pick(['title']));
 
 export const auditFilterForm = form({
   entity: text(),

@@ -8,7 +8,7 @@ const COMMISSIONS = {1996: 3, 2006: 2.2, 2016: 2.57};
 const yearOf = date => Number(date.slice(0, 4));
 
 /** Works back from a likely pay today. */
-function payIn(year, {role, joiningDate, recordedOn}) {
+export function payIn(year, {role, joiningDate, recordedOn}) {
   let pay =
     (role === 'employee' ? 25500 : 56100) *
     YEARLY_INCREMENT ** (year - yearOf(joiningDate));
@@ -18,19 +18,31 @@ function payIn(year, {role, joiningDate, recordedOn}) {
   return Math.round(pay / 100) * 100;
 }
 
-function careerOf(person) {
+/** Nobody writes in their own book. */
+export const adminFor = ({employeeCode}) =>
+  employeeCode === 'A101' ? 'A102' : 'A101';
+
+const placeOf = (office, post) =>
+  post && {office, officeId: post.officeId, post: post.title, postId: post.id};
+
+function careerOf(person, {dewas, dhar}) {
   const {joiningDate, recordedOn, designation, officeName, role} = person;
   const years = yearOf(recordedOn) - yearOf(joiningDate);
   const hasMoved = years >= 10;
   const firstPost =
     role === 'employee' ? 'Junior Assistant' : 'Assistant Director';
+  const presentPlace = placeOf(officeName, person.post);
+  // Dhar's older staff came from Dewas, which gives its posts their past holders.
+  const earlierPlace =
+    person.officeId === dhar.id &&
+    placeOf(dewas.name, dewas.posts[designation]);
   const events = [
     [
       'joining',
       joiningDate,
       {
         designation: hasMoved ? firstPost : designation,
-        office: hasMoved ? 'District Office, Sehore' : officeName,
+        ...(hasMoved ? {office: 'District Office, Sehore'} : presentPlace),
         basicPay: payIn(yearOf(joiningDate), person),
       },
     ],
@@ -40,9 +52,9 @@ function careerOf(person) {
       [
         'promotion',
         addYears(joiningDate, Math.floor(years / 2)),
-        {designation},
+        {designation, ...earlierPlace},
       ],
-      ['transfer', addYears(joiningDate, years - 4), {office: officeName}],
+      ['transfer', addYears(joiningDate, years - 4), presentPlace],
     );
   }
   for (
@@ -73,10 +85,10 @@ function isLost({employeeCode, joiningDate}, date) {
   );
 }
 
-export default async function addCareers({people, as}) {
+export default async function addCareers({offices, people, as}) {
   for (const [index, person] of Object.values(people).entries()) {
-    const context = as(person.employeeCode === 'A101' ? 'A102' : 'A101', 230);
-    for (const [type, effectiveDate, details] of careerOf(person)) {
+    const context = as(adminFor(person), 230);
+    for (const [type, effectiveDate, details] of careerOf(person, offices)) {
       if (!isLost(person, effectiveDate)) {
         const orderNumber = `Estt/${yearOf(effectiveDate)}/${100 + index * 17 + type.length}`;
         await addServiceEvent(context, {

@@ -41,7 +41,7 @@ export const renamePost = transactional(
     const before = await lockPost(context, id);
     const after = await context.db
       .one(
-        sql`update posts set title = ${title} where id = ${id} returning ${POST}`,
+        sql`update posts set title = ${title ?? before.title} where id = ${id} returning ${POST}`,
       )
       .catch(refusePostRow);
     await auditPost(context, id, {before, after, reason});

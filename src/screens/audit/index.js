@@ -1,1 +1,4 @@
-export default {};
+import AuditEntryScreen from './AuditEntryScreen';
+import AuditScreen from './AuditScreen';
+
+export default {Audit: AuditScreen, AuditEntry: AuditEntryScreen};

@@ -1,1 +1,4 @@
-export default {};
+import IncumbencyScreen from './IncumbencyScreen';
+import PostFormScreen from './PostFormScreen';
+
+export default {Incumbency: IncumbencyScreen, PostForm: PostFormScreen};

@@ -1,1 +1,4 @@
-export default {};
+import CorrectionScreen from './CorrectionScreen';
+import OrderScreen from './OrderScreen';
+
+export default {Order: OrderScreen, Correction: CorrectionScreen};

@@ -1,74 +1,58 @@
-import {isDate} from '@sevabahi/rules/dates.js';
-import {
-  defaultRetirementDate,
-  PENSION_SCHEMES,
-  ROLES,
-} from '@sevabahi/rules/employees.js';
-import {employeeForm} from '@sevabahi/rules/forms/records.js';
+import {withoutDefaults} from '@sevabahi/rules/employees.js';
+import {employeeEditForm, employeeForm} from '@sevabahi/rules/forms/records.js';
+import Note from '../../components/cards/Note';
 import SectionHeading from '../../components/headers/SectionHeading';
 import DateField from '../../components/inputs/DateField';
-import SelectField from '../../components/inputs/SelectField';
 import TextField from '../../components/inputs/TextField';
-import {useToday} from '../../hooks/useMe';
-import {useOnlineForm} from '../../hooks/useOnlineForm';
-import {useToast} from '../../providers/ToastProvider';
+import {useMe} from '../../hooks/useMe';
 import {useText} from '../../translations/useText';
 import FormScreen from '../frames/FormScreen';
-import OfficeField from './OfficeField';
+import EmploymentFields from './EmploymentFields';
+import ReasonField from './ReasonField';
+import {useRecordForm} from './useRecordForm';
 
-export default function EmployeeFormScreen({navigation}) {
+/** Adds an employee, or edits the `employee` parameter. */
+export default function EmployeeFormScreen({navigation, route}) {
+  const employee = route.params?.employee;
   const {t} = useText();
-  const confirm = useToast();
-  const today = useToday();
-  const form = useOnlineForm({
+  const isOwn = useMe().id === employee?.id;
+  const form = useRecordForm({
     url: '/admin/employees',
+    id: employee?.id,
     schema: employeeForm,
-    initialValues: {role: 'employee'},
-    onDone({id}) {
-      confirm(t('records.employeeSaved'));
-      navigation.replace('Employee', {id});
-    },
+    editSchema: employeeEditForm,
+    initialValues: employee ? withoutDefaults(employee) : {role: 'employee'},
+    savedMessage: t('records.employeeSaved'),
+    onAdded: ({id}) => navigation.replace('Employee', {id}),
   });
   const field = name => ({...form.field(name), label: t(`employee.${name}`)});
-  const {dateOfBirth} = form.values;
-  const retirementHint = isDate(dateOfBirth)
-    ? t('records.retiresOn', {date: defaultRetirementDate(dateOfBirth)})
-    : t('records.retirementHint');
   return (
-    <FormScreen title={t('records.addEmployee')} form={form}>
-      <SectionHeading title={t('employee.personal')} />
-      <TextField {...field('fullName')} autoCapitalize="words" required />
-      <DateField {...field('dateOfBirth')} required />
+    <FormScreen
+      title={t(employee ? 'records.editEmployee' : 'records.addEmployee')}
+      subtitle={employee?.fullName}
+      form={form}>
+      {isOwn ? (
+        <Note text={t('records.ownRecordNote')} />
+      ) : (
+        <>
+          <SectionHeading title={t('employee.personal')} />
+          <TextField {...field('fullName')} autoCapitalize="words" required />
+          <DateField {...field('dateOfBirth')} required />
+        </>
+      )}
       <TextField {...field('mobile')} inputMode="tel" required />
+      {employee && form.values.mobile !== employee.mobile && (
+        <Note
+          text={t(
+            employee.account.hasPassword
+              ? 'records.mobileNoteWithPassword'
+              : 'records.mobileNote',
+          )}
+        />
+      )}
       <TextField {...field('email')} inputMode="email" autoCapitalize="none" />
-      <SectionHeading title={t('employee.employment')} />
-      <TextField
-        {...field('employeeCode')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        required
-      />
-      <TextField {...field('designation')} autoCapitalize="words" required />
-      <OfficeField
-        {...form.field('officeId')}
-        label={t('employee.office')}
-        required
-      />
-      <SelectField
-        {...field('role')}
-        options={ROLES.map(value => ({value, label: t(`role.${value}`)}))}
-        required
-      />
-      <DateField {...field('joiningDate')} today={today} required />
-      <DateField {...field('retirementDate')} hint={retirementHint} />
-      <SelectField
-        {...field('pensionScheme')}
-        options={PENSION_SCHEMES.map(value => ({
-          value,
-          label: t(`pensionScheme.${value}`),
-        }))}
-        hint={t('records.schemeHint')}
-      />
+      {!isOwn && <EmploymentFields form={form} employee={employee} />}
+      {employee && <ReasonField form={form} />}
     </FormScreen>
   );
 }

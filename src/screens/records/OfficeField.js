@@ -10,7 +10,7 @@ export default function OfficeField(props) {
   });
   return (
     <SearchSelectField
-      url="/admin/offices"
+      url="/offices"
       searchLabel={t('records.searchOffices')}
       describe={describe}
       {...props}

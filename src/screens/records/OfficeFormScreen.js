@@ -1,25 +1,30 @@
-import {officeForm} from '@sevabahi/rules/forms/records.js';
+import {officeEditForm, officeForm} from '@sevabahi/rules/forms/records.js';
 import TextField from '../../components/inputs/TextField';
-import {useOnlineForm} from '../../hooks/useOnlineForm';
-import {useToast} from '../../providers/ToastProvider';
 import {useText} from '../../translations/useText';
 import FormScreen from '../frames/FormScreen';
 import OfficeField from './OfficeField';
+import ReasonField from './ReasonField';
+import {useRecordForm} from './useRecordForm';
 
-export default function OfficeFormScreen({navigation}) {
+/** Adds an office, or edits the `office` parameter. */
+export default function OfficeFormScreen({route}) {
+  const office = route.params?.office;
   const {t} = useText();
-  const confirm = useToast();
-  const form = useOnlineForm({
+  const form = useRecordForm({
     url: '/admin/offices',
+    id: office?.id,
     schema: officeForm,
-    initialValues: {name: '', parentOfficeId: null},
-    onDone() {
-      confirm(t('records.officeSaved'));
-      navigation.goBack();
+    editSchema: officeEditForm,
+    initialValues: {
+      name: office?.name ?? '',
+      parentOfficeId: office?.parentOfficeId ?? null,
     },
+    savedMessage: t('records.officeSaved'),
   });
   return (
-    <FormScreen title={t('records.addOffice')} form={form}>
+    <FormScreen
+      title={t(office ? 'records.editOffice' : 'records.addOffice')}
+      form={form}>
       <TextField
         {...form.field('name')}
         label={t('records.officeName')}
@@ -29,8 +34,10 @@ export default function OfficeFormScreen({navigation}) {
       <OfficeField
         {...form.field('parentOfficeId')}
         label={t('records.parentOffice')}
+        firstLabel={office?.parentOfficeName}
         noneLabel={t('records.noParent')}
       />
+      {office && <ReasonField form={form} />}
     </FormScreen>
   );
 }

@@ -1,49 +1,35 @@
-import {useNavigation} from '@react-navigation/native';
+import {mayRecordOrders} from '@sevabahi/rules/orders.js';
 import {EVENT_TYPES} from '@sevabahi/rules/serviceBook.js';
-import {memo, useState} from 'react';
+import {useState} from 'react';
 import FilterButton from '../../components/buttons/FilterButton';
+import PlusButton from '../../components/buttons/PlusButton';
 import SmallButton from '../../components/buttons/SmallButton';
-import RecordCard from '../../components/cards/RecordCard';
 import PagedList from '../../components/lists/PagedList';
 import Toolbar from '../../components/lists/Toolbar';
+import {useMe, useToday} from '../../hooks/useMe';
 import {useList} from '../../hooks/useRead';
 import {useText} from '../../translations/useText';
 import {registerUrl} from '../../utils/registerUrl';
+import DocumentActions from '../documents/DocumentActions';
 import Screen from '../frames/Screen';
-import {EVENT_ICONS, summarise} from './describeEvent';
-
-const EventCard = memo(function EventCard({event}) {
-  const navigation = useNavigation();
-  const text = useText();
-  const {t, format} = text;
-  return (
-    <RecordCard
-      icon={EVENT_ICONS[event.type]}
-      title={t(`eventType.${event.type}`)}
-      subtitle={summarise(event, text)}
-      state={event.source}
-      facts={[
-        {
-          icon: 'calendar-outline',
-          label: t('serviceBook.effective'),
-          value: format.date(event.effectiveDate),
-        },
-      ]}
-      onPress={() => navigation.navigate('ServiceEvent', {id: event.id, event})}
-    />
-  );
-});
+import EventCard from './EventCard';
 
 /** One's own Service Book, or that of the `employee` parameter. */
-export default function ServiceBookScreen({route}) {
+export default function ServiceBookScreen({navigation, route}) {
   const employee = route.params?.employee;
   const {t} = useText();
+  const me = useMe();
+  const today = useToday();
   const [type, setType] = useState();
   const [order, setOrder] = useState('newest');
   const list = useList(registerUrl('/service-events', employee), {
     params: {type, order},
     keep: !employee,
   });
+  const recordOrder =
+    employee && mayRecordOrders(me, employee)
+      ? () => navigation.navigate('Order', {employee})
+      : undefined;
   return (
     <Screen
       title={t('serviceBook.title')}
@@ -52,32 +38,51 @@ export default function ServiceBookScreen({route}) {
       <PagedList
         list={list}
         header={
-          <Toolbar>
-            <FilterButton
-              title={t('serviceBook.filter')}
-              allLabel={t('serviceBook.allTypes')}
-              options={EVENT_TYPES.map(value => ({
-                value,
-                label: t(`eventType.${value}`),
-              }))}
-              value={type}
-              onChange={setType}
-            />
-            <SmallButton
-              icon="swap-vertical"
-              label={t(
-                order === 'newest'
-                  ? 'serviceBook.newest'
-                  : 'serviceBook.oldest',
-              )}
-              onPress={() => setOrder(order === 'newest' ? 'oldest' : 'newest')}
-            />
-          </Toolbar>
+          <>
+            <Toolbar>
+              <FilterButton
+                title={t('serviceBook.filter')}
+                allLabel={t('serviceBook.allTypes')}
+                options={EVENT_TYPES.map(value => ({
+                  value,
+                  label: t(`eventType.${value}`),
+                }))}
+                value={type}
+                onChange={setType}
+              />
+              <SmallButton
+                icon="swap-vertical"
+                label={t(
+                  order === 'newest'
+                    ? 'serviceBook.newest'
+                    : 'serviceBook.oldest',
+                )}
+                onPress={() =>
+                  setOrder(order === 'newest' ? 'oldest' : 'newest')
+                }
+              />
+            </Toolbar>
+            {list.data?.length > 0 && (
+              <DocumentActions
+                url={registerUrl('/documents/service-book', employee)}
+                name={t('serviceBook.title')}
+              />
+            )}
+          </>
         }
-        renderItem={event => <EventCard event={event} />}
-        empty={{text: t('serviceBook.empty')}}
+        renderItem={event => <EventCard event={event} today={today} />}
+        empty={{
+          text: t(
+            employee ? 'serviceBook.emptyForOffice' : 'serviceBook.empty',
+          ),
+          action: t('orders.record'),
+          onPress: recordOrder,
+        }}
         onClearFilter={type && (() => setType(undefined))}
       />
+      {recordOrder && (
+        <PlusButton label={t('orders.record')} onPress={recordOrder} />
+      )}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import {eventHeading, shownDetails} from '@sevabahi/rules/serviceBook.js';
 import {leaveName} from '../leave/leaveName';
 
 export const EVENT_ICONS = {
@@ -11,33 +12,67 @@ export const EVENT_ICONS = {
   other: 'file-document-outline',
 };
 
-// In the order in which they are shown.
-const DETAILS = {
-  designation: String,
-  office: String,
-  post: String,
-  basicPay: (value, {format}) => format.rupees(value),
-  leaveName: (value, {t}, details) => leaveName(t, details.leaveCode, value),
-  days: (value, {format}) => format.days(value),
-  toDate: (value, {format}) => format.date(value),
-  remarks: String,
-  orderNumber: String,
-};
+// The details that say something without their label.
+const SELF_EXPLAINING = [
+  'designation',
+  'office',
+  'post',
+  'basicPay',
+  'leaveName',
+  'leaveCode',
+  'days',
+  'loanName',
+  'amount',
+  'remarks',
+  'details',
+];
+
+export const eventTitle = (event, t) => t(`eventType.${eventHeading(event)}`);
+
+export const detailLabel = ({name, known}, t) =>
+  known ? t(`eventDetail.${name}`) : name;
+
+export const yesOrNo = (value, t) => t(value ? 'answer.yes' : 'answer.no');
+
+function inWords({name, value, format}, details, text) {
+  const {t} = text;
+  if (name === 'leaveName') {
+    return leaveName(t, details.leaveCode, value);
+  }
+  if (name === 'toDate' && details.tillDate) {
+    return t('serviceBook.tillDate', {date: value});
+  }
+  if (format === 'flag') {
+    return yesOrNo(value, t);
+  }
+  return format === 'text' ? value : text.format[format](value);
+}
 
 /** An event's details as a DetailCard's rows. */
-export const detailRows = ({details}, text) =>
-  Object.keys(DETAILS)
-    .filter(name => details[name] != null)
-    .map(name => ({
-      name,
-      label: text.t(`eventDetail.${name}`),
-      value: DETAILS[name](details[name], text, details),
-      long: name === 'remarks',
-    }));
+const detailRows = (event, text) =>
+  shownDetails(event).map(detail => {
+    const value = inWords(detail, event.details, text);
+    return {
+      name: detail.name,
+      label: detailLabel(detail, text.t),
+      value,
+      long: detail.name === 'remarks' || value.length > 60,
+    };
+  });
 
-export const summarise = (event, text) =>
-  detailRows(event, text)
-    .filter(({name}) => name !== 'toDate' && name !== 'orderNumber')
-    .slice(0, 2)
-    .map(({value}) => value)
-    .join(' · ');
+export const eventRows = (event, text) => [
+  {
+    name: 'effectiveDate',
+    label: text.t('serviceBook.effective'),
+    value: text.format.date(event.effectiveDate),
+  },
+  ...detailRows(event, text),
+];
+
+export function summarise(event, text) {
+  const rows = detailRows(event, text);
+  const telling = rows.filter(({name}) => SELF_EXPLAINING.includes(name));
+  return telling.length > 0
+    ? [...new Set(telling.map(({value}) => value))].slice(0, 2).join(' · ')
+    : rows[0] && text.t('common.labelled', {replace: rows[0]});
+}

@@ -6,4 +6,8 @@ const link = {
   screen: 'ServiceBook',
 };
 
-export default {tiles: [link], employeeLinks: [link]};
+export default {
+  tiles: [link],
+  employeeLinks: [link],
+  targets: {serviceEvent: {...SUBJECTS.serviceBook, screen: 'ServiceEvent'}},
+};
