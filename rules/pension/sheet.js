@@ -62,13 +62,11 @@ function workOutFigure(name, known, missing) {
     };
   }
   const {amount, working} = work(known, values);
-  const unit = name === 'halfYears' ? 'halfYears' : 'rupees';
-  return {
-    ...figure,
-    amount,
-    shown: phrase(`amount.${unit}`, {amount}),
-    working,
-  };
+  const shown =
+    name === 'halfYears'
+      ? phrase('amount.service', working.at(-1).values)
+      : phrase('amount.rupees', {amount});
+  return {...figure, amount, shown, working};
 }
 
 /**

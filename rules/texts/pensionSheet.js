@@ -18,7 +18,7 @@ export const PENSION_SHEET = {
   },
   amount: {
     rupees: '{{amount, rupees}}',
-    halfYears: '{{amount}} half-years',
+    service: '{{years}} yr {{months}} mo ({{amount}} half-years)',
     unknown: 'Not known yet',
     notDue: 'Not due',
     fromFund: 'From the fund',

@@ -91,8 +91,12 @@ test('the four steps check what is typed, and survive a restart', async ({
   await phone.inspect('pension-step-summary');
   await phone.tap(`More: ${COMMUTE}`);
   await phone.sees(/^5%$/);
-  const slider = phone.control('slider', COMMUTE);
-  await slider.dragTo(phone.button(`More: ${COMMUTE}`));
+  await phone.control('slider', COMMUTE).hover();
+  const {y} = await phone.control('slider', COMMUTE).boundingBox();
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(340, y + 10, {steps: 10});
+  await phone.sees(/^40%$/);
+  await phone.page.mouse.up();
   await phone.tap(/^Commuted lump sum/);
   await phone.sees(/^40% of ₹/, /× 12 × 8.194 = ₹/, 'with paise dropped');
   await scrollTo(phone, COMMUTE);

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {pensionDecisionForm} from '@sevabahi/rules/forms/pension.js';
 import {decisionNeedsRemark} from '@sevabahi/rules/pension/cases.js';
 import {useState} from 'react';
-import {Text} from '../../components/basics';
 import Button from '../../components/buttons/Button';
 import ButtonRow from '../../components/buttons/ButtonRow';
 import Note from '../../components/cards/Note';
@@ -13,6 +12,7 @@ import {useAction} from '../../hooks/useAction';
 import {useOnlineForm} from '../../hooks/useOnlineForm';
 import {useToast} from '../../providers/ToastProvider';
 import {useText} from '../../translations/useText';
+import MissingNote from './sheet/MissingNote';
 
 const LOOKS = {
   return: {kind: 'secondary', icon: 'undo-variant'},
@@ -54,13 +54,7 @@ function CaseDialog({pensionCase, decision, onClose}) {
       failure={form.failure}
       onConfirm={form.submit}
       onCancel={() => onClose(form.failure?.refused)}>
-      {missing.length > 0 && (
-        <Note tone="problem" title={t('pensionCheck.figures.failed')}>
-          {missing.map(name => (
-            <Text key={name}>{t(`pensionSheet.missing.${name}`)}</Text>
-          ))}
-        </Note>
-      )}
+      <MissingNote missing={missing} />
       {missing.length > 0 && (
         <CheckField
           {...form.field('confirmed')}

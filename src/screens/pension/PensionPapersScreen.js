@@ -86,7 +86,11 @@ export default function PensionPapersScreen({route}) {
         <ScrollBody key={step} onRefresh={read.refresh}>
           <StepTitle
             title={t(`pensionStep.${step}.title`)}
-            lead={t(`pensionStep.${step}.lead`)}
+            lead={t(
+              step === 'summary' && summary.mayCommute
+                ? 'pension.commuteLead'
+                : `pensionStep.${step}.lead`,
+            )}
           />
           {returned && (
             <Note

@@ -3,6 +3,7 @@ import DetailCard from '../../../components/cards/DetailCard';
 import Note from '../../../components/cards/Note';
 import {useText} from '../../../translations/useText';
 import FigureRow from './FigureRow';
+import MissingNote from './MissingNote';
 
 const GROUPS = {
   basis: ['halfYears', 'emoluments'],
@@ -29,6 +30,7 @@ export default function WorkedSheet({summary, commutation}) {
           date: basis.workedOn,
         })}
       />
+      <MissingNote missing={summary.missing} />
       {groups.map(([group, listed]) => (
         <DetailCard key={group} title={t(`pensionGroup.${group}`)}>
           <Box>
