@@ -1,9 +1,8 @@
 import {dateAfter} from '@sevabahi/rules/dates.js';
 import {useSelector} from 'react-redux';
-import {cacheKeyOf, selectKept} from '../redux/slices/cache';
+import {HOME_KEY, selectKept} from '../redux/slices/cache';
 import {useRecord} from './useRead';
 
-const HOME_KEY = cacheKeyOf({url: '/me'});
 const useKeptHome = () => useSelector(state => selectKept(state, HOME_KEY));
 
 /** Home's read, kept fresh while the calling screen is in view. */

@@ -18,14 +18,16 @@ const TABS = {
   ServiceBook: {icon: SUBJECTS.serviceBook.icon, title: 'serviceBook.title'},
   Leave: {icon: SUBJECTS.leave.icon, title: 'leave.title'},
   Inbox: {icon: 'inbox-outline', title: 'inbox.title'},
+  Incumbency: {icon: 'sitemap-outline', title: 'incumbency.title'},
+  PensionQueue: {icon: SUBJECTS.pension.icon, title: 'pensionQueue.title'},
   Records: {icon: 'account-group-outline', title: 'records.title'},
   More: {icon: 'menu', title: 'home.more'},
 };
 
 const TABS_OF_ROLE = {
   employee: ['ServiceBook', 'Leave'],
-  officer: ['Inbox'],
-  pensionAuthority: [],
+  officer: ['Inbox', 'Incumbency'],
+  pensionAuthority: ['PensionQueue'],
   admin: ['Records'],
 };
 

@@ -12,11 +12,18 @@ import RecordScreen from '../frames/RecordScreen';
 import OfficerWork from '../inbox/OfficerWork';
 import BalanceCards from '../leave/BalanceCards';
 import {TILES} from '../links';
+import UnsentNotice from '../outbox/UnsentNotice';
+import AuthorityWork from '../pension/AuthorityWork';
+import AdminWork from '../records/AdminWork';
 import UnreadReplies from '../submissions/UnreadReplies';
 import HomeHeader from './HomeHeader';
 import Tiles from './Tiles';
 
-const WORK_OF_ROLE = {officer: OfficerWork};
+const WORK_OF_ROLE = {
+  officer: OfficerWork,
+  pensionAuthority: AuthorityWork,
+  admin: AdminWork,
+};
 
 export default function HomeScreen({navigation}) {
   const {t} = useText();
@@ -26,6 +33,7 @@ export default function HomeScreen({navigation}) {
     <RecordScreen read={home} header={<HomeHeader />}>
       {me => (
         <>
+          <UnsentNotice />
           {Work && <Work />}
           <Card>
             <Box alignItems="flex-start">

@@ -1,6 +1,7 @@
 import {NOTICES, REFUSALS} from '@sevabahi/rules/texts/index.js';
 import {LEDGER_TEXTS} from '@sevabahi/rules/texts/leave.js';
 import {PENSION_SHEET} from '@sevabahi/rules/texts/pensionSheet.js';
+import {payLines} from '@sevabahi/rules/texts/salary.js';
 import applications from './applications.json';
 import attachments from './attachments.json';
 import audit from './audit.json';
@@ -30,6 +31,7 @@ const shared = {
     Object.entries(REFUSALS).map(([code, [, text]]) => [code, text]),
   ),
   notice: NOTICES,
+  payLine: payLines,
   ledger: LEDGER_TEXTS,
   pensionSheet: PENSION_SHEET,
 };
