@@ -4,7 +4,7 @@ import {INKS, PAGE, STYLES} from './look.js';
 
 const GAP = 12;
 const CELL_INSET = 5;
-const ROOM_UNDER_A_HEADING = 110;
+const ROOM_UNDER_A_HEADING = 150;
 const ROOM_TO_SIGN = 40;
 
 export const heading = text => async pages => {

@@ -10,6 +10,12 @@ import {
   recordOrder,
   strikeOut,
 } from '../support/orders.js';
+import {
+  addRetiring,
+  BANK_ACCOUNT,
+  decideCase,
+  submitPapers,
+} from '../support/pension.js';
 import {assertRefused, createWorld} from '../support/world.js';
 
 const world = await createWorld({
@@ -131,5 +137,32 @@ test('the Incumbency Chart prints holders, past holders and vacancies', async ()
     'Driver Vacant',
     `Cashier ${named(first)} 1 Jul 2005 31 Mar 2015`,
     `Cashier ${named(second)} 1 Apr 2015 Till date`,
+  );
+});
+
+test('pension papers print with their worked sheet, and say whether the approval stands', async () => {
+  const person = await addRetiring(world);
+  const authority = await addEmployee({role: 'pensionAuthority'});
+  const submitted = await submitPapers(person, {commutePercent: 40});
+  const printed = async () =>
+    (await readPaper(person, `/documents/pension-cases/${submitted.id}`)).text;
+  assertSays(
+    await printed(),
+    'Submitted, and not yet approved',
+    'Kamla Gupta Spouse 11 Feb 1970 100%',
+    BANK_ACCOUNT.accountNumber,
+    '₹4,000 × 12 × 8.194 = ₹3,93,312',
+    'No DA rate has been entered',
+  );
+
+  await decideCase(authority, submitted, 'approve');
+  await recordOrder(officer, person, 'payRevision', '2027-01-01', {
+    basicPay: 30_000,
+  });
+  assertSays(
+    await printed(),
+    'The registers have changed',
+    `7 Jan 2027 Approved ${authority.fullName}`,
+    '₹3,93,312',
   );
 });

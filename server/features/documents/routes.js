@@ -4,6 +4,7 @@ import {SIGNED_IN} from '../../http/access.js';
 import {findEmployeeInReach} from '../../registers/employees.js';
 import {incumbencyChartPaper} from './incumbencyChart.js';
 import {paySlipPaper} from './paySlip.js';
+import {pensionPapers} from './pensionPapers.js';
 import {sanctionOrderPaper} from './sanctionOrder.js';
 import {serviceBookPaper} from './serviceBook.js';
 
@@ -39,5 +40,6 @@ export default [
   ),
   printed('/documents/orders/:id', sanctionOrderPaper),
   printed('/documents/payslips/:id', paySlipPaper),
+  printed('/documents/pension-cases/:id', pensionPapers),
   printed('/documents/incumbency/:id', incumbencyChartPaper),
 ];

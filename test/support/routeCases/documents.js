@@ -1,5 +1,6 @@
 import {addSlip} from '../documents.js';
 import {decidedLeave, registerCases} from './leave.js';
+import {onPensionCase} from './pension.js';
 import {ANY, RECORD_READERS} from './reach.js';
 
 const paper = (path, allow, makeRecord) => ({
@@ -13,6 +14,9 @@ const paper = (path, allow, makeRecord) => ({
 
 export default {
   ...registerCases('/documents/service-book'),
+  'GET /documents/pension-cases/:id': onPensionCase(
+    id => `/documents/pension-cases/${id}`,
+  ),
   ...paper('orders', RECORD_READERS, cast => decidedLeave(cast, 'sanction')),
   ...paper('payslips', RECORD_READERS, ({world, subject}) =>
     addSlip(world, subject),
