@@ -15,6 +15,10 @@ function wallClock(timeZone) {
   return wallClocks.get(timeZone);
 }
 
+/** "2027-03-13 20:30:00": an instant on the configured time zone's wall clock. */
+export const localTimeOf = ({timeZone}, instant) =>
+  wallClock(timeZone).format(instant);
+
 export const systemClock = {now: () => new Date()};
 
 /**
@@ -23,6 +27,6 @@ export const systemClock = {now: () => new Date()};
  */
 export function createContext(services, actor = null) {
   const now = services.clock.now();
-  const localTime = wallClock(services.settings.timeZone).format(now);
+  const localTime = localTimeOf(services.settings, now);
   return {...services, actor, now, localTime, today: localTime.slice(0, 10)};
 }
