@@ -6,6 +6,12 @@ const MOST_WATCHES_EACH = 20;
 const ANSWER_TIMEOUT_MS = 3000;
 const KEEP_ALIVE_MS = 30_000;
 
+function deferred() {
+  let resolve;
+  const promise = new Promise(settle => (resolve = settle));
+  return {promise, resolve};
+}
+
 /**
  * Hears PostgreSQL announce notifications, on one connection however many people
  * wait. Losing that connection ends every watch, and the next watch opens another.
@@ -27,9 +33,11 @@ export function createListener({settings, log}) {
       keepAlive: true,
       keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
     });
+    const closed = deferred();
     function close() {
       if (connection?.close === close) {
         connection = undefined;
+        closed.resolve();
         endWatches();
         // Not awaited: a database that has gone silent would never say goodbye.
         client.end();
@@ -42,9 +50,13 @@ export function createListener({settings, log}) {
       log.warn(`Notification connection lost: ${error.message}`);
       close();
     });
-    const listening = client
-      .connect()
-      .then(() => client.query(`listen ${NOTIFICATION_CHANNEL}`));
+    // pg never settles `connect` for a client that was ended meanwhile.
+    const listening = Promise.race([
+      client
+        .connect()
+        .then(() => client.query(`listen ${NOTIFICATION_CHANNEL}`)),
+      closed.promise,
+    ]);
     listening.catch(close);
     return {listening, close};
   }
@@ -54,19 +66,18 @@ export function createListener({settings, log}) {
     if (ends.size >= MOST_WATCHES_EACH) {
       throw new Refusal('rate_limited', {values: {minutes: 1}});
     }
-    let settle;
-    const heard = new Promise(resolve => (settle = resolve));
+    const heard = deferred();
     function end(wasAnnounced) {
       if (ends.delete(end) && ends.size === 0) {
         watches.delete(userId);
       }
-      settle(wasAnnounced);
+      heard.resolve(wasAnnounced);
     }
     watches.set(userId, ends.add(end));
     if (!connection) {
       end(false);
     }
-    return {heard, end: () => end(false)};
+    return {heard: heard.promise, end: () => end(false)};
   }
 
   return {

@@ -1,0 +1,96 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {MINUTE_MS} from '@sevabahi/rules/dates.js';
+import {buildApp} from '../../server/app.js';
+import {startSession} from '../../server/features/accounts/sessions.js';
+import {createListener} from '../../server/features/notifications/listener.js';
+import {notify} from '../../server/registers/notifications.js';
+import {until} from '../support/notifications.js';
+import {assertRefused, createWorld} from '../support/world.js';
+
+const world = await createWorld();
+
+const tell = (person, fullName, context) =>
+  notify({...world.context(), ...context}, person.id, {
+    key: 'report_replied',
+    values: {fullName},
+    targetType: 'submission',
+  });
+const namesIn = ({items}) => items.map(({textValues}) => textValues.fullName);
+const waitUrl = since => `/notifications/wait?after=${since?.next ?? ''}`;
+
+test('the list is in time order, whatever order its rows were written in', async () => {
+  const person = await world.addEmployee();
+  for (const minutes of [2, 3, 1]) {
+    await tell(person, minutes, {now: new Date(minutes * MINUTE_MS)});
+  }
+  const first = await person.get('/notifications?limit=2');
+  const second = await person.get(`/notifications?after=${first.next}`);
+  assert.deepEqual([namesIn(first), namesIn(second)], [[3, 2], [1]]);
+});
+
+test('a notification that commits after a later one is still delivered, once', async () => {
+  const person = await world.addEmployee();
+  await tell(person, 'before listening');
+  const start = await person.get(waitUrl());
+  const first = await world.db.transaction(async db => {
+    await tell(person, 'slow', {db});
+    await tell(person, 'quick');
+    return person.get(waitUrl(start));
+  });
+  const second = await person.get(waitUrl(first));
+  assert.deepEqual([start, first, second].map(namesIn), [
+    [],
+    ['quick'],
+    ['slow'],
+  ]);
+});
+
+test('hearing notifications does not keep a session alive', async () => {
+  const person = await world.addEmployee();
+  const phone = world.withToken(await startSession(world.context(), person.id));
+  const start = await phone.get(waitUrl());
+  world.clock.advance(29 * MINUTE_MS);
+  await tell(person, 'late');
+  await phone.get(waitUrl(start));
+  await phone.get('/notifications');
+  world.clock.advance(MINUTE_MS);
+  assertRefused(await phone.send('GET', '/me'), 401, 'session_expired');
+});
+
+test('a stop answers the held calls, and closes their connections', async t => {
+  const app = await buildApp(world);
+  const watch = t.mock.method(app.notificationListener, 'watch');
+  const url = await app.listen({host: '127.0.0.1', port: 0});
+  const token = await startSession(world.context(), world.admin.id);
+  let answer;
+  fetch(url + waitUrl(await world.admin.get(waitUrl())), {
+    headers: {authorization: `Bearer ${token}`},
+  }).then(response => (answer = response));
+  await until(() => watch.mock.calls[0]?.result);
+
+  const closing = app.close();
+  await until(() => answer);
+  assert.deepEqual(
+    [answer.status, answer.headers.get('connection')],
+    [200, 'close'],
+  );
+  await closing;
+});
+
+test('one person holds at most 20 calls at a server', async t => {
+  const listener = createListener(world);
+  t.after(listener.stop);
+  const watch = () => listener.watch(world.admin.id);
+  const [first] = await Promise.all(Array.from({length: 20}, watch));
+  await assert.rejects(watch, {code: 'rate_limited'});
+  first.end();
+  await watch();
+});
+
+test('a stop while the listener is still connecting leaves no call held', async () => {
+  const listener = createListener(world);
+  const watching = listener.watch(world.admin.id);
+  listener.stop();
+  assert.equal(await (await watching).heard, false);
+});
