@@ -1,4 +1,4 @@
-import {monthOf, shiftMonth} from './dates.js';
+import {laterOf, monthOf, shiftMonth} from './dates.js';
 import {Refusal} from './Refusal.js';
 
 export const MOST_INSTALMENTS = 120;
@@ -54,3 +54,16 @@ export const instalmentDue = (loan, month) =>
   month >= loan.startMonth && countsToward(loan, month)
     ? Math.min(loan.monthlyRecovery, loan.outstanding)
     : 0;
+
+/** What is left of a running loan, from the month after its last recovery, and no sooner than `month`. */
+export function remainingSchedule(loan, month) {
+  const nextMonth = loan.recoveries
+    .filter(({kind}) => kind === 'slip' || kind === 'opening')
+    .map(recovery => shiftMonth(recovery.month, 1))
+    .reduce(laterOf, laterOf(loan.startMonth, month));
+  return scheduleOf(loan.outstanding, loan.monthlyRecovery, nextMonth);
+}
+
+/** Only a repayment is reversed, and only once. A slip's recovery changes with its slip. */
+export const isReversible = ({id, kind}, {recoveries}) =>
+  kind === 'repayment' && !recoveries.some(({reversesId}) => reversesId === id);

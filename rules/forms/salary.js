@@ -60,7 +60,7 @@ const line = form({
 });
 
 export const slipCorrectionForm = form({
-  earnings: listOf(line, MOST_SLIP_LINES).required().min(1),
+  earnings: listOf(line, MOST_SLIP_LINES).required(),
   deductions: listOf(line.shape({loanId: id()}), MOST_SLIP_LINES).required(),
   net: rupees(0),
   reason: text(500).required(),

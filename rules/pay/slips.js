@@ -24,6 +24,9 @@ export const loanLine = ({id, loanType, loanName}, amount) => ({
   loanType,
 });
 
+/** What makes a line the same line on another slip. */
+export const lineKey = ({loanId, code, label}) => loanId ?? code ?? label;
+
 /** Why a typed or imported slip can't stand, if it can't. Its `net` may be left out. */
 export function slipRefusal(slip) {
   const net = netOf(slip);

@@ -16,11 +16,10 @@ export const readLoansOf = ({db}, employeeIds) =>
     sql`${SELECT_LOANS} where l.employee_id = any (${employeeIds}) order by l.seq`,
   );
 
-export const findLoan = ({db}, id) =>
-  db.one(sql`${SELECT_LOANS} where l.id = ${id}`);
+export const LOAN_TYPE = sql`code, name, ceiling, offered`;
 
 export const readLoanTypes = ({db}) =>
-  db.all(sql`select code, name, ceiling, offered from loan_types order by seq`);
+  db.all(sql`select ${LOAN_TYPE} from loan_types order by seq`);
 
 /**
  * Adds {loanId, kind, month, amount, id?, date?, slipId?, reversesId?, reason?}s to

@@ -102,6 +102,10 @@ export async function replacePaySlip(
     update pay_slips p set earnings = ${JSON.stringify(earnings)}, deductions = ${JSON.stringify(deductions)},
       gross = ${totalOf(earnings)}, net = ${netOf({earnings, deductions})}, workings = ${workings}, corrected = true
     where id = ${slip.id} returning ${PAY_SLIP}`);
+  // With no basis to compare, the next pay run works every month out again.
+  await context.db.run(sql`
+    update pay_slips set workings = workings - 'basis' where id = (
+      select id from pay_slips where employee_id = ${slip.employeeId} and source = 'run' order by seq desc limit 1)`);
   await recoverFrom(
     context,
     [{...replaced, earlierDeductions: slip.deductions}],

@@ -1,4 +1,5 @@
 import leaveKinds from '../leave/applicationKinds.js';
+import loanKinds from '../loans/applicationKinds.js';
 
 /**
  * What sets one kind of application apart. The rest is shared.
@@ -7,8 +8,10 @@ import leaveKinds from '../leave/applicationKinds.js';
  *   remarkField  what the API calls the officer's remark
  *   assess(context, applicant, input, applicationId)
  *                refuses it, or gives {particulars} and any columns that it holds
- *   sanction(context, applicant, application, decision)   writes the registers
+ *   sanction(context, applicant, application, decision)
+ *                writes the registers, and may give {particulars} to add
+ *   afterChange(context, applicant, application)   optional; follows every state change
  *   background(context, applicant, application)   what an officer needs to decide it
  *   noticeValues(particulars)   for its notifications, `<kind>_<what happened>`
  */
-export const KINDS = {...leaveKinds};
+export const KINDS = {...leaveKinds, ...loanKinds};

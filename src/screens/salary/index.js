@@ -1,1 +1,4 @@
-export default {};
+import PaySlipScreen from './PaySlipScreen';
+import SalaryScreen from './SalaryScreen';
+
+export default {Salary: SalaryScreen, PaySlip: PaySlipScreen};

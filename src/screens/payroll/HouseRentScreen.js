@@ -1,0 +1,44 @@
+import {Box} from '../../components/basics';
+import RecordCard from '../../components/cards/RecordCard';
+import SearchField from '../../components/inputs/SearchField';
+import PagedList from '../../components/lists/PagedList';
+import {useSearch} from '../../hooks/useSearch';
+import {useText} from '../../translations/useText';
+import Screen from '../frames/Screen';
+
+export default function HouseRentScreen({navigation}) {
+  const {t} = useText();
+  const {search, ...found} = useSearch('/admin/house-rents');
+  return (
+    <Screen
+      title={t('payroll.task.houseRent.title')}
+      asOf={found.list.asOf}
+      top={
+        <Box px="l" pb="m">
+          <SearchField {...search} label={t('records.searchOffices')} />
+        </Box>
+      }>
+      <PagedList
+        {...found}
+        renderItem={office => (
+          <RecordCard
+            icon="office-building-outline"
+            title={office.name}
+            subtitle={
+              office.parentOfficeName &&
+              t('records.under', {name: office.parentOfficeName})
+            }
+            facts={[
+              {
+                icon: 'home-city-outline',
+                value: t('payroll.rates.ofBasic', {value: office.houseRent}),
+              },
+            ]}
+            onPress={() => navigation.navigate('RateHistory', {office})}
+          />
+        )}
+        empty={{text: t('records.noOffices')}}
+      />
+    </Screen>
+  );
+}

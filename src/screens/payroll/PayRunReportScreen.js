@@ -1,0 +1,108 @@
+import {useState} from 'react';
+import {Box, Text} from '../../components/basics';
+import ProgressBar from '../../components/basics/ProgressBar';
+import Spinner from '../../components/basics/Spinner';
+import Button from '../../components/buttons/Button';
+import IconButton from '../../components/buttons/IconButton';
+import Note, {FailureNote} from '../../components/cards/Note';
+import ScrollBody from '../../components/layout/ScrollBody';
+import ConfirmDialog from '../../components/modals/ConfirmDialog';
+import {useText} from '../../translations/useText';
+import Screen from '../frames/Screen';
+import PayRunReport from './PayRunReport';
+import {usePayRun} from './usePayRun';
+
+function Working({preview, share}) {
+  const {t} = useText();
+  const label = t(preview ? 'payroll.run.previewing' : 'payroll.run.posting');
+  return (
+    <Box flex={1} justifyContent="center" p="xxl" gap="l">
+      {share === undefined ? (
+        <Spinner size="large" />
+      ) : (
+        <ProgressBar label={label} share={share} />
+      )}
+      <Text variant="cardTitle" textAlign="center">
+        {label}
+      </Text>
+      {share !== undefined && !preview && (
+        <Text variant="subtitle" textAlign="center">
+          {t('payroll.run.carriesOn')}
+        </Text>
+      )}
+    </Box>
+  );
+}
+
+export default function PayRunReportScreen({navigation, route}) {
+  const {month, office} = route.params;
+  const {t} = useText();
+  const {preview, start, report, failure, share} = usePayRun(month, office?.id);
+  const [asking, setAsking] = useState(false);
+
+  function mainAction() {
+    if (failure?.code === 'no_dearness_rate') {
+      return {
+        label: t('payroll.run.addRate'),
+        onPress: () =>
+          navigation.navigate('RateForm', {
+            name: 'dearnessAllowance',
+            fromDate: failure.values.date,
+          }),
+      };
+    }
+    if (failure) {
+      return {label: t('common.retry'), onPress: () => start(preview)};
+    }
+    return preview && report.posted > 0
+      ? {
+          label: t('payroll.run.post', {count: report.posted}),
+          onPress: () => setAsking(true),
+        }
+      : {label: t('common.done'), onPress: navigation.goBack};
+  }
+  function post() {
+    setAsking(false);
+    start(false);
+  }
+
+  return (
+    <Screen
+      title={t('payroll.run.payFor', {month})}
+      subtitle={office?.name ?? t('payroll.run.everyone')}
+      actions={
+        report && (
+          <IconButton
+            icon="refresh"
+            label={t('payroll.run.previewAgain')}
+            onPress={() => start(true)}
+          />
+        )
+      }
+      footer={(failure || report) && <Button {...mainAction()} />}>
+      {failure ? (
+        <ScrollBody>
+          <FailureNote failure={failure} />
+          {!preview && <Note text={t('payroll.run.safeToRetry')} />}
+        </ScrollBody>
+      ) : report ? (
+        <PayRunReport report={report} onRefresh={() => start(true)} />
+      ) : (
+        <Working preview={preview} share={share} />
+      )}
+      {asking && (
+        <ConfirmDialog
+          icon="cash-check"
+          title={t('payroll.run.confirmTitle', {month})}
+          body={t('payroll.run.confirmBody', {
+            count: report.posted,
+            net: report.totals.net,
+          })}
+          confirmLabel={t('payroll.run.confirm')}
+          onConfirm={post}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </Screen>
+  );
+}
