@@ -1,4 +1,3 @@
-import {judgeFile, SIGNATURE_BYTES} from '@sevabahi/rules/attachments.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
 import {useState} from 'react';
 import {useDispatch} from 'react-redux';
@@ -7,6 +6,7 @@ import {callServer} from '../redux/api/callServer';
 import {recordsChanged} from '../redux/slices/connection';
 import {fileAdapter} from '../services/fileAdapter';
 import {fileFailure} from '../services/fileFailure';
+import {pickAttachment} from '../services/pickAttachment';
 
 // A native library's own error means nothing to the user.
 function failureOf(error) {
@@ -46,31 +46,15 @@ export function useFiles() {
     return error ? Promise.reject(error) : data;
   }
 
-  // One that stays behind is cleared at the next start.
-  const discard = file => files.discard(file.id).catch(() => {});
-
-  async function judge(file) {
-    try {
-      const length = Math.min(file.sizeBytes, SIGNATURE_BYTES);
-      const start = length > 0 ? await files.readStart(file.id, length) : '';
-      return {id: file.id, ...judgeFile({...file, start})};
-    } catch (error) {
-      await discard(file);
-      throw error;
-    }
-  }
-
   return {
     busy,
     progress,
     failure,
     clearFailure: () => failure && setState({}),
-    discard,
+    // One that stays behind is cleared at the next start.
+    discard: file => files.discard(file.id).catch(() => {}),
     pick: tracked('pick', files.pick),
-    pickAttachment: tracked('pick', async source => {
-      const file = await files.pick(source);
-      return file && judge(file);
-    }),
+    pickAttachment: tracked('pick', source => pickAttachment(files, source)),
     upload: tracked('upload', async (url, file, {params} = {}) => {
       const answer = await call({method: 'POST', url, params}, {file});
       dispatch(recordsChanged());

@@ -34,6 +34,9 @@ const offlineReadsOf = me => [
   {url: '/leave-applications', pages: 1},
   {url: '/loan-applications', pages: 1},
   {url: '/submissions', pages: 1},
+  ...(me.pensionEligible
+    ? [{url: '/pension/summary'}, {url: '/pension-cases'}]
+    : []),
 ];
 
 async function readQuietly(dispatch, {url, params, pages: most}) {

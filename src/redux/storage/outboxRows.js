@@ -15,8 +15,8 @@ const rowsOf = ({items, files}) =>
 
 function parseRow(text) {
   const {format, item, files} = JSON.parse(text);
-  if (format !== FORMAT) {
-    throw new Error(`Unknown outbox format ${format}`);
+  if (format !== FORMAT || !item.id || !Array.isArray(files)) {
+    throw new Error(`Not an outbox row of format ${FORMAT}`);
   }
   return {item, files};
 }
