@@ -34,14 +34,14 @@ create table employees (
   pension_scheme text not null check (pension_scheme in ('ops', 'nps', 'ups')),
   -- The day this record was made. Service after it is recorded live.
   recorded_on date not null,
+  search_text text generated always as (lower(full_name || ' ' || employee_code || ' ' || mobile)) stored,
   check (date_of_birth < joining_date and joining_date < retirement_date)
 );
 create unique index employee_code_taken on employees (upper(employee_code));
 create index on employees (office_id, full_name, id);
-create index on employees (full_name, id);
+create index on employees (full_name, id) include (search_text);
 create index active_officers on employees (office_id) where role = 'officer' and status = 'active';
-create index employee_search on employees
-  using gin ((full_name || ' ' || employee_code || ' ' || mobile) gin_trgm_ops);
+create index employee_search on employees using gin (search_text gin_trgm_ops);
 
 create table additional_charges (
   id uuid primary key default gen_random_uuid(),

@@ -1,4 +1,4 @@
--- Employees whose records may lack an opening balance or basic pay. An hourly job
+-- Employees whose records may lack an opening balance or basic pay. A scheduled job
 -- drops those that are complete, so the administrator's Home never reads the whole state.
 create table records_to_check (employee_id uuid primary key);
 

@@ -2,12 +2,14 @@ import {ATTENTION_COUNT_LIMIT} from '@sevabahi/rules/employees.js';
 import {readPage} from '../../db/paging.js';
 import {join, raw, sql, toColumn} from '../../db/sql.js';
 import {EMPLOYEE} from '../../registers/employees.js';
-import {DOUBTFUL_DATE, LACKS_BALANCE, LACKS_BASIC_PAY} from './leftToSetUp.js';
+import {DOUBTFUL_DATE, lacksBalance, lacksBasicPay} from './leftToSetUp.js';
 import {OFFICE} from './offices.js';
 
-const unfinished = lack => sql`
+const TO_CHECK = sql`r.employee_id`;
+
+const unfinished = lacks => sql`
   select ${EMPLOYEE} from records_to_check r join employees e on e.id = r.employee_id
-  where e.status <> 'retired' and ${lack}`;
+  where e.status <> 'retired' and ${lacks(TO_CHECK)}`;
 
 // An office with staff and no officer, or one whose only officer waits with nobody above.
 const undecided = today => sql`
@@ -30,8 +32,8 @@ const undecided = today => sql`
 
 const listsOf = ({today}) => ({
   withoutOfficer: undecided(today),
-  withoutBalance: unfinished(LACKS_BALANCE),
-  withoutBasicPay: unfinished(LACKS_BASIC_PAY),
+  withoutBalance: unfinished(lacksBalance),
+  withoutBasicPay: unfinished(lacksBasicPay),
   doubtfulDates: sql`
     select ${EMPLOYEE} from employees e where ${DOUBTFUL_DATE} is not null and e.status <> 'retired'`,
 });
@@ -55,4 +57,4 @@ export const listAttention = (context, kind, page) =>
 export const dropCompleteRecords = ({db}) =>
   db.run(sql`
     delete from records_to_check r using employees e
-    where e.id = r.employee_id and (e.status = 'retired' or not (${LACKS_BALANCE} or ${LACKS_BASIC_PAY}))`);
+    where e.id = r.employee_id and (e.status = 'retired' or not (${lacksBalance(TO_CHECK)} or ${lacksBasicPay(TO_CHECK)}))`);

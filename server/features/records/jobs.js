@@ -2,5 +2,5 @@ import {dropCompleteRecords} from './attention.js';
 
 export default {
   warnOldMobile: {run: ({sms}, message) => sms.send(message)},
-  dropCompleteRecords: {schedule: '40 * * * *', run: dropCompleteRecords},
+  dropCompleteRecords: {schedule: '*/10 * * * *', run: dropCompleteRecords},
 };

@@ -6,14 +6,34 @@ import {findHeldPost} from '../../registers/incumbency.js';
 import {readLeaveBalances} from '../../registers/leaveLedger.js';
 import {readLeftToSetUp} from './leftToSetUp.js';
 
-export function listEmployees({db}, {q, officeId, role, status, ...page}) {
-  const select = sql`
-    select ${EMPLOYEE} from employees e where true
-    ${q ? sql`and full_name || ' ' || employee_code || ' ' || mobile ilike ${containing(q)}` : empty}
+const TRIGRAM_LENGTH = 3;
+
+// The trigram index is kept out of searches that it can only slow down.
+const matching = (q, officeId) =>
+  officeId || q.length < TRIGRAM_LENGTH
+    ? sql`and strpos(search_text, lower(${q})) > 0`
+    : sql`and search_text like lower(${containing(q)})`;
+
+export async function listEmployees(
+  {db},
+  {q, officeId, role, status, ...page},
+) {
+  // Keys first: a common name is then found in the name index alone.
+  const keys = sql`
+    select full_name, id from employees where true
+    ${q ? matching(q, officeId) : empty}
     ${when(officeId, sql`and office_id = ${officeId}`)}
     ${when(role, sql`and role = ${role}`)}
     ${when(status, sql`and status = ${status}`)}`;
-  return readPage(db, select, {...page, by: ['fullName', 'id']});
+  const {items, next} = await readPage(db, keys, {
+    ...page,
+    by: ['fullName', 'id'],
+  });
+  return {
+    items: await db.all(sql`
+      select ${EMPLOYEE} from employees e where id = any (${items.map(({id}) => id)}) order by full_name, id`),
+    next,
+  };
 }
 
 export const readAccount = ({db, now}, {id, employeeCode}) =>
