@@ -5,7 +5,10 @@ import {Refusal} from './Refusal.js';
 
 const refuse = (code, field, values) => new Refusal(code, {field, values});
 
-const withinService = ({fromDate, toDate}, {joiningDate, retirementDate}) =>
+export const withinService = (
+  {fromDate, toDate},
+  {joiningDate, retirementDate},
+) =>
   (fromDate < joiningDate &&
     refuse('leave_before_joining', 'fromDate', {joiningDate})) ||
   (toDate > retirementDate &&
@@ -28,21 +31,22 @@ const enoughBalance = ({balanceAfter, available}) =>
 /** Days are charged to the period that they fall in, so today's balance is not the only limit. */
 function enoughInEachPeriod(leave, {periods}) {
   const {accountCode, debitFactor} = leave.type;
-  const before = carryThrough(periods[accountCode] ?? []);
+  const own = periods[accountCode] ?? [];
+  const before = carryThrough(own);
   const after = carryThrough(
-    before.map(period => ({
-      ...period,
+    own.map(period => ({
       change: period.change - debitFactor * daysWithin(leave, period),
+      limit: period.limit,
     })),
   );
-  const short = before.find(
+  const short = before.findIndex(
     ({left}, index) => after[index].left < Math.min(left, 0),
   );
   return (
-    short &&
+    short >= 0 &&
     refuse('insufficient_balance', 'toDate', {
-      available: Math.max(short.left, 0),
-      periodEnd: short.toDate,
+      available: Math.max(before[short].left, 0),
+      periodEnd: own[short].toDate,
     })
   );
 }

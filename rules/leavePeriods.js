@@ -1,5 +1,4 @@
 import {
-  addDays,
   countDays,
   earlierOf,
   endOfMonth,
@@ -35,7 +34,7 @@ export function periodOf(type, date) {
     : {...halfYearOf(date), months: 6};
 }
 
-// Without date arithmetic, which would be most of the cost of crediting a whole state.
+// These two avoid date arithmetic, which would be most of the cost of crediting a whole state.
 export function periodAfter(type, {toDate}) {
   const year = Number(toDate.slice(0, 4));
   return periodOf(
@@ -44,8 +43,13 @@ export function periodAfter(type, {toDate}) {
   );
 }
 
-export const periodBefore = (type, {fromDate}) =>
-  periodOf(type, addDays(fromDate, -1));
+export function periodBefore(type, {fromDate}) {
+  const year = Number(fromDate.slice(0, 4));
+  return periodOf(
+    type,
+    fromDate.endsWith('01-01') ? `${year - 1}-12-31` : `${year}-06-30`,
+  );
+}
 
 /** The most days that pass from this period into the next, or null for all of them. */
 export function carryLimit(type, {toDate}) {

@@ -67,13 +67,13 @@ function creditFor({type, openedOn, retirementDate, unpaid}, period) {
   };
 }
 
-/** Adds what is `left` of each period's days, and the `lapse` that its limit takes from that. */
+/** For each period, what is `left` of its days and the `lapse` that its limit takes from that. */
 export function carryThrough(periods) {
   let carried = 0;
-  return periods.map(period => {
-    const left = carried + period.change;
-    carried = Math.min(left, period.limit ?? left);
-    return {...period, left, lapse: left - carried};
+  return periods.map(({change, limit}) => {
+    const left = carried + change;
+    carried = Math.min(left, limit ?? left);
+    return {left, lapse: left - carried};
   });
 }
 
@@ -99,7 +99,8 @@ export function workOutPeriods(account, lastDate) {
     );
     const credit = creditFor(account, period);
     periods.push({
-      ...span,
+      fromDate: span.fromDate,
+      toDate: span.toDate,
       lines,
       credit,
       limit: span.toDate > retirementDate ? null : carryLimit(type, period),
@@ -110,7 +111,9 @@ export function workOutPeriods(account, lastDate) {
         sumOf(account.reserved, held => held.factor * daysWithin(held, span)),
     });
   }
-  return carryThrough(periods);
+  return carryThrough(periods).map((ending, index) =>
+    Object.assign(periods[index], ending),
+  );
 }
 
 function creditDue({fromDate, lines, credit}, retirementDate) {

@@ -1,5 +1,6 @@
 import {fillText} from '@sevabahi/rules/texts/fillText.js';
 import {LEDGER_TEXTS} from '@sevabahi/rules/texts/leave.js';
+import {copyRows} from '../db/copy.js';
 import {columns, sql, valuesOf, when} from '../db/sql.js';
 
 export const LEDGER_ENTRY = columns([
@@ -26,23 +27,36 @@ export const addLedgerEntry = (
     insert into leave_ledger ${valuesOf({id, employeeId, leaveCode, date, change, kind, reason, createdAt: now})}
     returning ${LEDGER_ENTRY}`);
 
-/** Lines that the rules made, each with its `explanation`. The caller holds the employees' locks. */
-export async function addExplainedLines({db, now}, lines) {
-  if (lines.length === 0) {
-    return;
+const EXPLAINED_LINE = [
+  'employeeId',
+  'leaveCode',
+  'date',
+  'change',
+  'kind',
+  'reason',
+  'explanation',
+  'applicationId',
+];
+
+/**
+ * Lines that the rules made, each with its `explanation`, for any number of
+ * `accounts`: {employeeId, leaveCode, lines}. The caller holds the employees' locks.
+ */
+export async function addExplainedLines({db, now}, accounts) {
+  const rows = accounts.flatMap(({employeeId, leaveCode, lines}) =>
+    lines.map(line => ({
+      employeeId,
+      leaveCode,
+      reason: fillText(
+        LEDGER_TEXTS[line.explanation.code],
+        line.explanation.values,
+      ),
+      ...line,
+    })),
+  );
+  if (rows.length > 0) {
+    await copyRows(db, 'leave_ledger', EXPLAINED_LINE, rows, {createdAt: now});
   }
-  const rows = lines.map(line => ({
-    ...line,
-    reason: fillText(
-      LEDGER_TEXTS[line.explanation.code],
-      line.explanation.values,
-    ),
-  }));
-  await db.run(sql`
-    insert into leave_ledger (employee_id, leave_code, date, change, kind, reason, explanation, application_id, created_at)
-    select *, ${now} from jsonb_to_recordset(${JSON.stringify(rows)}) as line (
-      "employeeId" uuid, "leaveCode" text, date date, change numeric, kind text, reason text,
-      explanation jsonb, "applicationId" uuid)`);
 }
 
 /** Selects an employee's lines, each with the running balance of its account. */

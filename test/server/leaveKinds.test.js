@@ -11,6 +11,7 @@ import {
   ledgerOf,
   tryLeave,
 } from '../support/leave.js';
+import {edit} from '../support/orders.js';
 import {assertRefused, createWorld} from '../support/world.js';
 
 const world = await createWorld();
@@ -94,6 +95,19 @@ test('extraordinary leave qualifies for pension only when sanctioned as medical'
   assert.deepEqual(
     (await eventsOf(person)).map(({details}) => details.qualifying),
     [false, true, undefined],
+  );
+});
+
+test('leave is not sanctioned past a retirement date that was brought forward', async () => {
+  const person = await addEmployee({leave: {EL: 5}});
+  const {id} = await applyLeave(person, '2027-04-01');
+  await edit(admin, 'employees', person, {retirementDate: '2027-03-31'});
+  assertRefused(
+    await officer.send('POST', `/applications/${id}/decision`, {
+      decision: 'sanction',
+    }),
+    422,
+    'leave_after_retirement',
   );
 });
 

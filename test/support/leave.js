@@ -1,3 +1,5 @@
+import {recordOrder} from './orders.js';
+
 export const leaveFields = (fromDate, toDate = fromDate, fields) => ({
   leaveCode: 'EL',
   fromDate,
@@ -40,17 +42,8 @@ export function leaveYearOf(world) {
       setDate(date);
       await world.runJob('settleLeaveYear');
     },
-    recordJoining: ({id, joiningDate, designation, officeId}) =>
-      world.admin.post(`/employees/${id}/service-events`, {
-        type: 'joining',
-        effectiveDate: joiningDate,
-        details: {
-          orderNumber: 'Estt/1',
-          designation,
-          officeId,
-          basicPay: 25500,
-        },
-      }),
+    recordJoining: person =>
+      recordOrder(world.admin, person, 'joining', person.joiningDate),
     takeLeave: async (...leave) =>
       decide(world.officer, await applyLeave(...leave), 'sanction'),
   };

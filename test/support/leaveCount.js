@@ -24,42 +24,52 @@ function fullMonths(first, last) {
   return months;
 }
 
-/** `taken` maps a date to its leave code. Gives the balances at the end of each month of service. */
+/**
+ * `taken` maps a date to its leave code. Gives, for each half-year of service, its
+ * dates and each account's days `credited`, days `lapsed` and closing `balance`.
+ */
 export function countLeave(joined, retired, taken) {
-  const monthEnds = {};
-  const held = {EL: 0, HPL: 0, CL: 0};
+  const halfYears = [];
+  const balance = {EL: 0, HPL: 0, CL: 0};
   let unpaid = 0;
-  for (const day of daysFrom(joined, retired)) {
-    const [year, dayOfYear] = [day.slice(0, 4), day.slice(5)];
-    const halfYearEnd = `${year}-${dayOfYear < '07' ? '06-30' : '12-31'}`;
-    if (day === joined || dayOfYear === '01-01' || dayOfYear === '07-01') {
-      const months = fullMonths(day, [halfYearEnd, retired].sort()[0]);
-      held.EL += Math.max(0, Math.floor((25 * months - unpaid + 5) / 10));
-      held.HPL += Math.round((5 * months) / 3);
-      unpaid = 0;
-    }
-    if (day === joined || dayOfYear === '01-01') {
-      held.CL += Math.round((8 * fullMonths(day, `${year}-12-31`)) / 12);
+  for (
+    let first = joined;
+    first <= retired;
+    first = dayAfter(halfYears.at(-1).last)
+  ) {
+    const yearEnd = `${first.slice(0, 4)}-12-31`;
+    const end =
+      first.slice(5) < '07' ? yearEnd.replace('12-31', '06-30') : yearEnd;
+    const last = [end, retired].sort()[0];
+
+    const months = fullMonths(first, last);
+    const startsYear = first === joined || first.endsWith('01-01');
+    const credited = {
+      EL: Math.max(0, Math.floor((25 * months - unpaid + 5) / 10)),
+      HPL: Math.round((5 * months) / 3),
+      CL: startsYear ? Math.round((8 * fullMonths(first, yearEnd)) / 12) : 0,
+    };
+    Object.keys(balance).forEach(code => (balance[code] += credited[code]));
+
+    unpaid = 0;
+    for (const day of daysFrom(first, last)) {
+      const code = taken.get(day);
+      if (code === 'EOL') {
+        unpaid++;
+      } else if (code === 'COM') {
+        balance.HPL -= 2;
+      } else if (code in balance) {
+        balance[code]--;
+      }
     }
 
-    const code = taken.get(day);
-    if (code === 'EOL') {
-      unpaid++;
-    } else if (code === 'COM') {
-      held.HPL -= 2;
-    } else if (code in held) {
-      held[code]--;
-    }
-
-    if (day === halfYearEnd) {
-      held.EL = Math.min(held.EL, 300);
-    }
-    if (dayOfYear === '12-31') {
-      held.CL = 0;
-    }
-    if (dayAfter(day).endsWith('-01')) {
-      monthEnds[day] = {...held};
-    }
+    const lapsed = {
+      EL: last === end ? Math.max(balance.EL - 300, 0) : 0,
+      HPL: 0,
+      CL: last === yearEnd ? balance.CL : 0,
+    };
+    Object.keys(balance).forEach(code => (balance[code] -= lapsed[code]));
+    halfYears.push({first, last, credited, lapsed, balance: {...balance}});
   }
-  return monthEnds;
+  return halfYears;
 }

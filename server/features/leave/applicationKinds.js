@@ -4,7 +4,7 @@ import {
   leaveForm,
   leaveWithdrawalForm,
 } from '@sevabahi/rules/forms/leave.js';
-import {assessLeave} from '@sevabahi/rules/leave.js';
+import {assessLeave, withinService} from '@sevabahi/rules/leave.js';
 import {isUnpaid} from '@sevabahi/rules/leavePeriods.js';
 import {readLeaveBalances} from '../../registers/leaveLedger.js';
 import {addServiceEvent} from '../../registers/serviceBook.js';
@@ -40,6 +40,11 @@ async function assess(context, applicant, input, id) {
 }
 
 async function sanction(context, applicant, application, {medical = false}) {
+  // The retirement date may have been brought forward since.
+  const outsideService = withinService(application.particulars, applicant);
+  if (outsideService) {
+    throw outsideService;
+  }
   if (application.accountCode) {
     await debitLeave(context, application);
   }

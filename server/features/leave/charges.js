@@ -13,21 +13,19 @@ async function enterDays(context, leave, application, {kind, sign, openedOn}) {
   const {leaveCode, leaveName, days} = leave.particulars;
   const factor = accountDays / days;
   const type = await findLeaveType(context, accountCode);
-  await addExplainedLines(
-    context,
-    splitByPeriod(type, application.particulars).map(part => ({
-      employeeId,
-      leaveCode: accountCode,
-      date: laterOf(part.fromDate, openedOn),
-      change: sign * factor * lengthOf(part),
-      kind,
-      explanation: {
-        code: factor === 1 ? 'leave' : 'leaveMultiple',
-        values: {leaveCode, leaveName, factor, ...part},
-      },
-      applicationId: application.id,
-    })),
-  );
+  const lines = splitByPeriod(type, application.particulars).map(part => ({
+    date: laterOf(part.fromDate, openedOn),
+    change: sign * factor * lengthOf(part),
+    kind,
+    explanation: {
+      code: factor === 1 ? 'leave' : 'leaveMultiple',
+      values: {leaveCode, leaveName, factor, ...part},
+    },
+    applicationId: application.id,
+  }));
+  await addExplainedLines(context, [
+    {employeeId, leaveCode: accountCode, lines},
+  ]);
 }
 
 const accountOf = (context, {employeeId, accountCode}) =>

@@ -28,11 +28,13 @@ export async function openAccountsOnJoining(context, employee, joinedOn) {
       .map(({leaveCode}) => ({
         employeeId: id,
         leaveCode,
-        ...joiningLine(
-          types.find(({code}) => code === leaveCode),
-          joinedOn,
-          retirementDate,
-        ),
+        lines: [
+          joiningLine(
+            types.find(({code}) => code === leaveCode),
+            joinedOn,
+            retirementDate,
+          ),
+        ],
       })),
   );
   await settleEmployee(context, employee);

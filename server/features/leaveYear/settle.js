@@ -2,13 +2,13 @@ import {halfYearOf} from '@sevabahi/rules/dates.js';
 import {startOfYear} from '@sevabahi/rules/leavePeriods.js';
 import {linesDue} from '@sevabahi/rules/leaveYear.js';
 import {transactional} from '../../db/database.js';
-import {sql} from '../../db/sql.js';
+import {raw, sql, when} from '../../db/sql.js';
 import {addExplainedLines} from '../../registers/leaveLedger.js';
 import {readLeaveTypes} from '../leave/types.js';
 import {readAccounts} from './accounts.js';
 
 // Each of these people waits for the batch if they apply for leave while it runs.
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 250;
 
 async function settle(context, employees) {
   const {db, today} = context;
@@ -20,13 +20,11 @@ async function settle(context, employees) {
   const accounts = await readAccounts(context, types, employees);
   await addExplainedLines(
     context,
-    accounts.flatMap(account =>
-      linesDue(account, today).map(line => ({
-        employeeId: account.employeeId,
-        leaveCode: account.type.code,
-        ...line,
-      })),
-    ),
+    accounts.map(account => ({
+      employeeId: account.employeeId,
+      leaveCode: account.type.code,
+      lines: linesDue(account, today),
+    })),
   );
 }
 
@@ -34,13 +32,15 @@ async function settle(context, employees) {
 export const settleEmployee = (context, {id, retirementDate}) =>
   settle(context, [{id, retirementDate}]);
 
-const settleBatch = transactional(async context => {
+/** Settles the batch that follows `last`, and gives its own last employee. */
+const settleBatch = transactional(async (context, last) => {
   // Servers share the work. Someone whose record is busy is left to the next run.
   const due = await context.db.all(sql`
     select e.id, e.retirement_date, y.settled_on
     from leave_years y join employees e on e.id = y.employee_id
     where y.settled_on < ${halfYearOf(context.today).fromDate}
-    order by y.settled_on, y.employee_id limit ${BATCH_SIZE}
+      ${when(last, sql`and (y.settled_on, y.employee_id) > (${last?.settledOn}, ${last?.id})`)}
+    order by y.settled_on, y.employee_id limit ${raw(BATCH_SIZE)}
     for no key update skip locked`);
   if (due.length > 0) {
     await settle(
@@ -51,13 +51,16 @@ const settleBatch = transactional(async context => {
       })),
     );
   }
-  return due.length;
+  return due.at(-1);
 });
 
-/** Settles everyone who has not been since the half-year began. */
-export async function settleEveryone(context) {
-  let settled;
+async function settleInBatches(context) {
+  let last;
   do {
-    settled = await settleBatch(context);
-  } while (settled > 0);
+    last = await settleBatch(context, last);
+  } while (last);
 }
+
+/** Settles everyone who has not been since the half-year began. One batch is worked out while another is written. */
+export const settleEveryone = context =>
+  Promise.all([settleInBatches(context), settleInBatches(context)]);

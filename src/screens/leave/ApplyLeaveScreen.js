@@ -4,7 +4,6 @@ import {
   MOST_LEAVE_ATTACHMENTS,
 } from '@sevabahi/rules/forms/leave.js';
 import {assessLeave} from '@sevabahi/rules/leave.js';
-import {isUnpaid} from '@sevabahi/rules/leavePeriods.js';
 import {Text} from '../../components/basics';
 import Note from '../../components/cards/Note';
 import DateRangeField from '../../components/inputs/DateRangeField';
@@ -17,16 +16,16 @@ import {useText} from '../../translations/useText';
 import {useApplicationForm} from '../applications/useApplicationForm';
 import AttachmentsField from '../attachments/AttachmentsField';
 import FormScreen from '../frames/FormScreen';
-import {describeCharge} from './describeCharge';
+import {describeCharge, describePay} from './describeType';
 import {leaveName} from './leaveName';
 
-function describeType(t, type, {types, balances, careerDays}) {
+function describeChoice(t, type, {types, balances, careerDays}) {
   const account = balances.find(({leaveCode}) => leaveCode === type.code);
   if (account) {
     return t('leave.daysAvailable', {available: account.available});
   }
   const limits = [
-    isUnpaid(type) && t('leaveTypes.unpaid'),
+    type.payPercent < 100 && describePay(t, type),
     type.maxDaysAtATime &&
       t('leaveTypes.atATime', {count: type.maxDaysAtATime}),
     type.maxDaysInCareer &&
@@ -39,7 +38,7 @@ function describeType(t, type, {types, balances, careerDays}) {
     : limits.join(' · ');
 }
 
-function Assessment({days, assessment: {refusal, balanceAfter} = {}}) {
+function Assessment({days, assessment: {type, refusal, balanceAfter} = {}}) {
   const {t, format} = useText();
   if (refusal) {
     return (
@@ -58,8 +57,9 @@ function Assessment({days, assessment: {refusal, balanceAfter} = {}}) {
       title={format.days(days)}
       text={
         balanceAfter !== undefined && t('leave.balanceAfter', {balanceAfter})
-      }
-    />
+      }>
+      {type?.payPercent < 100 && <Text>{describePay(t, type)}</Text>}
+    </Note>
   );
 }
 
@@ -87,7 +87,7 @@ export default function ApplyLeaveScreen() {
   const options = standing?.types.map(type => ({
     value: type.code,
     label: leaveName(t, type.code, type.name),
-    description: describeType(t, type, standing),
+    description: describeChoice(t, type, standing),
   }));
   return (
     <FormScreen

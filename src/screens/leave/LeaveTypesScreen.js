@@ -6,7 +6,7 @@ import {SUBJECTS} from '../../constants/subjects';
 import {useList} from '../../hooks/useRead';
 import {useText} from '../../translations/useText';
 import Screen from '../frames/Screen';
-import {describeCharge} from './describeCharge';
+import {describeCharge, describePay} from './describeType';
 import {leaveName} from './leaveName';
 
 function factsOf(t, type, types) {
@@ -33,12 +33,10 @@ function factsOf(t, type, types) {
       fact('calendar-range', 'leaveTypes.atATime', type.maxDaysAtATime),
     type.maxDaysInCareer &&
       fact('calendar-range', 'leaveTypes.inCareer', type.maxDaysInCareer),
-    type.payPercent < 100 &&
-      fact(
-        'currency-inr',
-        type.payPercent ? 'leaveTypes.pays' : 'leaveTypes.unpaid',
-        type.payPercent,
-      ),
+    type.payPercent < 100 && {
+      icon: 'currency-inr',
+      value: describePay(t, type),
+    },
   ];
 }
 

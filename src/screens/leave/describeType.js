@@ -10,3 +10,6 @@ export function describeCharge(t, {accountCode, debitFactor}, types) {
       })
     : t('leave.noAccount');
 }
+
+export const describePay = (t, {payPercent: percent}) =>
+  percent ? t('leaveTypes.pays', {percent}) : t('leaveTypes.unpaid');
