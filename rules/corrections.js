@@ -1,10 +1,14 @@
-import {DETAIL_FIELDS} from './forms/orders.js';
-import {detailsOfType, NOTES} from './orders.js';
+import {DETAIL_FIELDS, neededDetail} from './forms/orders.js';
+import {detailsOfType, NOTES, ORDER_TYPES} from './orders.js';
 import {Refusal} from './Refusal.js';
-import {followsDecision, shownDetails} from './serviceBook.js';
+import {EVENT_TYPES, followsDecision, shownDetails} from './serviceBook.js';
 
 // These are written with the detail that they describe, and go when it changes.
 const COMPANIONS = {officeId: 'office', postId: 'post', toDate: 'tillDate'};
+
+/** Leave and loans enter a live book only by a sanction. */
+export const correctableTypes = ({source}) =>
+  source === 'legacy' ? EVENT_TYPES : ORDER_TYPES;
 
 /** The details of an order that may be corrected. Where a decision wrote the event, the accounts hold the rest. */
 export function correctableDetails(event) {
@@ -40,6 +44,28 @@ function correctOtherDetails(event, otherDetails = []) {
   });
 }
 
+function withEdits(earlier, edits) {
+  const details = new Map(Object.entries(earlier));
+  for (const [name, value] of edits) {
+    details.delete(COMPANIONS[name]);
+    details.set(name, value);
+  }
+  return Object.fromEntries([...details].filter(([, value]) => value !== null));
+}
+
+function checkWhole(event, earlier) {
+  if (
+    event.type !== earlier.type &&
+    !correctableTypes(event).includes(event.type)
+  ) {
+    throw new Refusal('invalid_choice', {field: 'type'});
+  }
+  const needed = event.source === 'live' && neededDetail(event);
+  if (needed && !event.details[needed]) {
+    throw new Refusal('required', {field: `details.${needed}`});
+  }
+}
+
 /** The event as a correction leaves it: struck out, or changed and marked as corrected. */
 export function withCorrection(event, correction) {
   if (event.struckOut) {
@@ -71,18 +97,13 @@ export function withCorrection(event, correction) {
   if (!moves && edits.length === 0) {
     throw new Refusal('correction_changes_nothing');
   }
-  const details = new Map(Object.entries(event.details));
-  for (const [name, value] of edits) {
-    details.delete(COMPANIONS[name]);
-    details.set(name, value);
-  }
-  return {
+  const corrected = {
     ...event,
     type,
     effectiveDate,
-    details: Object.fromEntries(
-      [...details].filter(([, value]) => value !== null),
-    ),
+    details: withEdits(event.details, edits),
     corrected: true,
   };
+  checkWhole(corrected, event);
+  return corrected;
 }

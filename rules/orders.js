@@ -78,7 +78,10 @@ export function nextDueDay(event, today) {
   return isSuspension(event) && toDate >= today ? addDays(toDate, 1) : null;
 }
 
-const STATUS_OF_KIND = {suspension: 'suspended', reinstatement: 'active'};
+const STATUS_OF_KIND = new Map([
+  ['suspension', 'suspended'],
+  ['reinstatement', 'active'],
+]);
 
 // What an event says of a field on a day: nothing (undefined), or its value.
 // Null stands for an office that a paper book names and these records lack.
@@ -95,10 +98,10 @@ const SAYS = {
     event.type !== 'disciplinary' ||
     (isSuspension(event) && event.details.toDate < day)
       ? undefined
-      : STATUS_OF_KIND[event.details.kind],
+      : STATUS_OF_KIND.get(event.details.kind),
 };
 
-/** The latest event in force that sets the field, as {id, value, source}. */
+/** The latest event in force that sets the field, as {id, value, isOrder}. */
 function findRuling(book, field, today) {
   const says = event => {
     // An order that is due counts as it stood before that day, until it is applied.
@@ -109,8 +112,8 @@ function findRuling(book, field, today) {
   };
   const event = book.findLast(one => says(one) !== undefined);
   return event
-    ? {id: event.id, value: says(event), source: event.source}
-    : {id: 'record'};
+    ? {id: event.id, value: says(event), isOrder: event.source === 'live'}
+    : {};
 }
 
 /**
@@ -127,15 +130,16 @@ export function followBook(employee, {before, after, changedId, today}) {
     const current = employee[field];
     const was = findRuling(before, field, today);
     const is = findRuling(after, field, today);
-    const takesOver = is.id === changedId && is.id !== was.id;
+    // Importing a paper book changes no record, so its events count as no order at all.
+    const under = ({id, isOrder}) => (isOrder ? `${field} ${id}` : field);
     let value;
-    if (takesOver && is.source === 'live') {
-      enteredValues[`${field} ${was.id}`] =
-        current === was.value ? undefined : current;
+    if (is.isOrder && is.id === changedId && is.id !== was.id) {
+      enteredValues[under(was)] =
+        was.isOrder && current === was.value ? undefined : current;
       value = is.value;
     } else if (current === was.value) {
-      const comesBack = is.id !== was.id && !takesOver;
-      value = (comesBack && enteredValues[`${field} ${is.id}`]) || is.value;
+      const isUndone = was.isOrder && was.id === changedId && is.id !== was.id;
+      value = (isUndone && enteredValues[under(is)]) || is.value;
     }
     const isFinal = field === 'status' && [current, value].includes('retired');
     if (value && value !== current && !isFinal) {

@@ -92,7 +92,10 @@ export const employeeForm = form({
 });
 
 export const officeEditForm = editOf(officeForm);
-export const employeeEditForm = editOf(employeeForm);
+export const employeeEditForm = editOf(employeeForm).shape({
+  role: choice(ROLES).nonNullable(),
+  status: choice(STATUSES).nonNullable(),
+});
 export const postEditForm = editOf(postForm.pick(['title']));
 
 export const auditFilterForm = form({

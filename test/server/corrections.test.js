@@ -262,3 +262,37 @@ test('sanctioned leave keeps its dates, and takes only notes', async () => {
     remarks: 'Certificate seen',
   });
 });
+
+test('a struck-out order gives back the record’s own value, whatever the paper book has done since', async () => {
+  const person = await world.addEmployee();
+  const matching = await addLegacy(person, 'promotion', '2015-01-01', {
+    designation: 'Assistant',
+  });
+  const order = await recordOrder(admin, person, 'promotion', '2026-01-01', {
+    designation: 'Head Clerk',
+  });
+  await strikeOut(admin, matching);
+  await addLegacy(person, 'joining', '2005-07-01', {designation: 'Peon'});
+  await strikeOut(admin, order);
+  assert.equal((await person.get('/me')).designation, 'Assistant');
+});
+
+test('a corrected order is still a whole order', async () => {
+  const order = await recordOrder(
+    admin,
+    await world.addEmployee(),
+    'payRevision',
+    '2026-07-01',
+    {basicPay: 40000},
+  );
+  assertRefused(
+    await tryCorrect(admin, order, {details: {basicPay: null}}),
+    400,
+    'required',
+  );
+  assertRefused(
+    await tryCorrect(admin, order, {type: 'leave'}),
+    400,
+    'invalid_choice',
+  );
+});

@@ -1,9 +1,10 @@
 import {
   correctableDetails,
+  correctableTypes,
   otherDetailsOf,
 } from '@sevabahi/rules/corrections.js';
 import {correctionForm} from '@sevabahi/rules/forms/orders.js';
-import {EVENT_TYPES, followsDecision} from '@sevabahi/rules/serviceBook.js';
+import {followsDecision} from '@sevabahi/rules/serviceBook.js';
 import Note from '../../components/cards/Note';
 import DateField from '../../components/inputs/DateField';
 import SelectField from '../../components/inputs/SelectField';
@@ -43,7 +44,7 @@ export default function CorrectionScreen({route}) {
             {...form.field('type')}
             label={t('serviceBook.type')}
             required
-            options={EVENT_TYPES.map(value => ({
+            options={correctableTypes(event).map(value => ({
               value,
               label: t(`eventType.${value}`),
             }))}

@@ -38,6 +38,7 @@ const ADDITIONS = [
     title: 'records.addOffice',
   },
   {screen: 'PostForm', icon: 'chair-rolling', title: 'incumbency.addPost'},
+  {screen: 'LeaveTypes', icon: 'calendar-edit', title: 'leaveTypes.title'},
 ];
 
 export default function RecordsScreen({navigation}) {
