@@ -3,7 +3,8 @@ import {from as copyFrom} from 'pg-copy-streams';
 import {toColumn} from './sql.js';
 
 const PIECE_LENGTH = 64 * 1024;
-const SPECIAL = /[\\\t\n\r]/g;
+const SPECIAL = /[\\\t\n\r]/;
+const EVERY_SPECIAL = new RegExp(SPECIAL, 'g');
 const ESCAPES = {'\\': '\\\\', '\t': '\\t', '\n': '\\n', '\r': '\\r'};
 const escape = character => ESCAPES[character];
 
@@ -15,7 +16,7 @@ function toCopyText(value) {
     return value.toISOString();
   }
   const text = typeof value === 'object' ? JSON.stringify(value) : `${value}`;
-  return text.replace(SPECIAL, escape);
+  return SPECIAL.test(text) ? text.replace(EVERY_SPECIAL, escape) : text;
 }
 
 function* piecesOf(records, fields, shared) {

@@ -1,13 +1,17 @@
+import {randomUUID} from 'node:crypto';
 import {copyRows} from '../db/copy.js';
 import {sql} from '../db/sql.js';
 
 // The registers' writers for many rows at once. Each needs a transaction.
 
-export const addLegacyEvents = ({db, actor, now}, events, batchId) =>
-  copyRows(
+export function addLegacyEvents({db, actor, now}, events, batchId) {
+  // Ids that share a start go into a few pages of the index, not one page each.
+  const start = randomUUID().slice(0, 8);
+  events.forEach(event => (event.id = start + randomUUID().slice(8)));
+  return copyRows(
     db,
     'service_events',
-    ['employeeId', 'type', 'effectiveDate', 'details', 'importKey'],
+    ['id', 'employeeId', 'type', 'effectiveDate', 'details', 'importKey'],
     events,
     {
       source: 'legacy',
@@ -16,6 +20,7 @@ export const addLegacyEvents = ({db, actor, now}, events, batchId) =>
       createdBy: actor.id,
     },
   );
+}
 
 /** The database allows it only after an audit entry. */
 export const strikeOutBatch = ({db}, batchId) =>

@@ -113,8 +113,7 @@ const sampleOf = ({number, given}, {columns}, file) => ({
     .map(([name, {format, show}]) => ({
       name,
       value: show?.(given[name], file) ?? given[name],
-      format:
-        given[name] === TILL_DATE && format !== 'text' ? TILL_DATE : format,
+      format: given[name] === TILL_DATE && format !== 'text' ? 'word' : format,
     })),
 });
 

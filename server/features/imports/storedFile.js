@@ -9,7 +9,7 @@ import {KINDS} from './kinds/index.js';
 import {findHeader} from './reader/header.js';
 import {readRows} from './reader/rows.js';
 
-const PIECE_BYTES = 128 * 1024;
+const PIECE_BYTES = 64 * 1024;
 
 export const tooLarge = () =>
   new Refusal('import_too_large', {values: {max: IMPORT_LIMIT_MB}});

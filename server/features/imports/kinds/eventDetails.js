@@ -35,7 +35,9 @@ export const DETAIL_COLUMNS = {
   amount: optional(rupees()),
   instalments: optional(count(600), 'installments'),
   kind: optional({
-    format: 'event',
+    format: 'text',
+    show: kind =>
+      kind === 'serviceVerification' ? 'service verification' : kind,
     read: cell => KINDS.get(plainName(cell)) ?? anyText.read(cell),
   }),
   qualifying: optional(flag()),

@@ -26,10 +26,12 @@ function importKeyOf({employee, type, effectiveDate}, details) {
         `${Object.hasOwn(DETAIL_COLUMNS, name) ? name : plainName(name)}\0${details[name]}`,
     )
     .sort();
-  return hash(
+  const digest = hash(
     'sha256',
     [employee.id, type, effectiveDate, ...said].join('\0'),
-  ).slice(0, 32);
+  );
+  // A person's keys share a start, and so a page of the index.
+  return employee.id.slice(0, 8) + digest.slice(0, 24);
 }
 
 function checkDates(

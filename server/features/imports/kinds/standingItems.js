@@ -22,7 +22,7 @@ export default {
   columns: {
     employeeCode,
     kind: required(
-      choice('standingKind', STANDING_KINDS, {
+      choice('word', STANDING_KINDS, {
         earning: ['earnings', 'allowance'],
         deduction: ['deductions'],
       }),

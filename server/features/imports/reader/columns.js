@@ -167,9 +167,9 @@ export function choice(format, values, otherNames = {}) {
 }
 
 export function flag() {
-  const {read} = choice('flag', [], {
+  const {read} = choice('word', [], {
     yes: ['y', 'true', '1', 'हाँ', 'हां'],
     no: ['n', 'false', '0', 'नहीं'],
   });
-  return {format: 'flag', read: cell => read(cell) === 'yes'};
+  return {format: 'word', read: cell => read(cell) === 'yes'};
 }

@@ -1,11 +1,23 @@
 import {finished} from 'node:stream/promises';
 import {setImmediate as letOthersRun} from 'node:timers/promises';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
-import {parse} from 'csv-parse';
+import {Parser} from 'csv-parse';
 import {CSV_OPTIONS, rowNumber} from './header.js';
 import {tidyCell} from './text.js';
 
-const SLICE_BYTES = 16 * 1024;
+const SLICE_BYTES = 8 * 1024;
+
+/** Hands each row over while `info` still describes it. `on_record` would copy `info` for every row. */
+class RowParser extends Parser {
+  constructor(delimiter, onRow) {
+    super({...CSV_OPTIONS, delimiter});
+    this.onRow = onRow;
+  }
+
+  push(record) {
+    return record ? this.onRow(record, this.info) : super.push(record);
+  }
+}
 
 /**
  * Gives the rows below the header, as one array of {number, cells} for each of the
@@ -16,19 +28,15 @@ export async function* readRows(pieces, header, mostRows) {
   const known = Object.values(header.places);
   let rows = [];
   let count = 0;
-  const parser = parse({
-    ...CSV_OPTIONS,
-    delimiter: separator,
-    on_record(record, info) {
-      const cells = record.map(tidyCell);
-      if (
-        info.records > 1 &&
-        cells.some(Boolean) &&
-        known.some(place => cells[place] !== titles[place])
-      ) {
-        rows.push({number: before.rows + rowNumber(info), cells});
-      }
-    },
+  const parser = new RowParser(separator, (record, info) => {
+    const cells = record.map(tidyCell);
+    if (
+      info.records > 1 &&
+      cells.some(Boolean) &&
+      known.some(place => cells[place] !== titles[place])
+    ) {
+      rows.push({number: before.rows + rowNumber(info), cells});
+    }
   }).resume();
   const ended = finished(parser).catch(() => {});
 

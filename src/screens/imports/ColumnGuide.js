@@ -1,0 +1,45 @@
+import {Row, Text} from '../../components/basics';
+import SmallButton from '../../components/buttons/SmallButton';
+import Note, {FailureNote} from '../../components/cards/Note';
+import {useFiles} from '../../hooks/useFiles';
+import {useRecord} from '../../hooks/useRead';
+import {useText} from '../../translations/useText';
+
+/** The headers that a kind of file takes, exactly as they are typed, and its template. */
+export default function ColumnGuide({kind}) {
+  const {t} = useText();
+  const url = `/admin/import-kinds/${kind}`;
+  const columns = useRecord(url).data?.columns ?? [];
+  const {share, busy, failure} = useFiles();
+
+  function namesLine(label, required) {
+    const names = columns
+      .filter(column => column.required === required)
+      .map(({name}) => name);
+    return (
+      names.length > 0 && (
+        <Text>
+          <Text variant="strong">{label}: </Text>
+          {names.join(', ')}
+        </Text>
+      )
+    );
+  }
+  return (
+    <>
+      <Note text={t(`imports.kind.${kind}.guide`)}>
+        {namesLine(t('imports.neededColumns'), true)}
+        {namesLine(t('imports.optionalColumns'), false)}
+        <Row>
+          <SmallButton
+            icon="share-variant-outline"
+            label={t('imports.template')}
+            disabled={Boolean(busy)}
+            onPress={() => share(`${url}/template.csv`, `${kind}-template.csv`)}
+          />
+        </Row>
+      </Note>
+      <FailureNote failure={failure} />
+    </>
+  );
+}
