@@ -21,6 +21,7 @@ const TABS = {
   Incumbency: {icon: 'sitemap-outline', title: 'incumbency.title'},
   PensionQueue: {icon: SUBJECTS.pension.icon, title: 'pensionQueue.title'},
   Records: {icon: 'account-group-outline', title: 'records.title'},
+  Import: {icon: 'database-import-outline', title: 'imports.title'},
   More: {icon: 'menu', title: 'home.more'},
 };
 
@@ -28,7 +29,7 @@ const TABS_OF_ROLE = {
   employee: ['ServiceBook', 'Leave'],
   officer: ['Inbox', 'Incumbency'],
   pensionAuthority: ['PensionQueue'],
-  admin: ['Records'],
+  admin: ['Records', 'Import'],
 };
 
 function RoleTabBar({state, navigation}) {
