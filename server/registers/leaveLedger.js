@@ -3,9 +3,7 @@ import {LEDGER_TEXTS} from '@sevabahi/rules/texts/leave.js';
 import {copyRows} from '../db/copy.js';
 import {columns, sql, valuesOf, when} from '../db/sql.js';
 
-export const LEDGER_ENTRY = columns([
-  'id',
-  'seq',
+const LINE_FIELDS = [
   'employeeId',
   'leaveCode',
   'date',
@@ -14,7 +12,9 @@ export const LEDGER_ENTRY = columns([
   'reason',
   'explanation',
   'applicationId',
-]);
+];
+
+export const LEDGER_ENTRY = columns(['id', 'seq', ...LINE_FIELDS]);
 
 export const LEDGER_ORDER = ['date', 'turn', 'seq'];
 
@@ -26,17 +26,6 @@ export const addLedgerEntry = (
   db.one(sql`
     insert into leave_ledger ${valuesOf({id, employeeId, leaveCode, date, change, kind, reason, createdAt: now})}
     returning ${LEDGER_ENTRY}`);
-
-const EXPLAINED_LINE = [
-  'employeeId',
-  'leaveCode',
-  'date',
-  'change',
-  'kind',
-  'reason',
-  'explanation',
-  'applicationId',
-];
 
 /**
  * Lines that the rules made, each with its `explanation`, for any number of
@@ -55,7 +44,7 @@ export async function addExplainedLines({db, now}, accounts) {
     })),
   );
   if (rows.length > 0) {
-    await copyRows(db, 'leave_ledger', EXPLAINED_LINE, rows, {createdAt: now});
+    await copyRows(db, 'leave_ledger', LINE_FIELDS, rows, {createdAt: now});
   }
 }
 

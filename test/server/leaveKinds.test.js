@@ -111,6 +111,17 @@ test('leave is not sanctioned past a retirement date that was brought forward', 
   );
 });
 
+test('decided leave no longer shows its officer the applicant’s balances', async () => {
+  const {id} = await takeLeave(
+    await addEmployee({leave: {EL: 5}}),
+    '2027-04-01',
+  );
+  assert.deepEqual(
+    (await officer.get(`/applications/${id}`)).leaveBalances,
+    [],
+  );
+});
+
 test('a joining report adds a credit and an event, and frees its dates once accepted', async () => {
   const person = await addEmployee({leave: {EL: 12}});
   const leave = await takeLeave(person, '2027-02-01', '2027-02-10');

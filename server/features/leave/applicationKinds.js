@@ -78,7 +78,8 @@ async function afterChange(context, applicant, {particulars}) {
 async function background(context, applicant, application) {
   const {id, state, accountCode, accountDays, particulars} = application;
   const [leaveBalances, type, held] = await Promise.all([
-    readLeaveBalances(context, applicant.id),
+    // Only while it waits: the officer who decided it may since have lost sight of these accounts.
+    state === 'submitted' ? readLeaveBalances(context, applicant.id) : [],
     findLeaveType(context, particulars.leaveCode),
     state === 'sanctioned'
       ? findSanctionedLeave(context, applicant.id, id)
