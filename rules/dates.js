@@ -2,27 +2,27 @@ import moment from 'moment';
 
 // Calendar dates are YYYY-MM-DD strings everywhere. They compare with < and >,
 // and no time zone can shift them.
-const DATE = 'YYYY-MM-DD';
-const read = date => moment.utc(date, DATE, true);
+
+// Several times quicker than moment's own parser and formatter, which batch jobs would feel.
+const read = date => moment.utc(Date.parse(date));
+const write = day => day.toISOString().slice(0, 10);
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 
 export const isDate = text =>
   typeof text === 'string' &&
-  text >= '1900' &&
-  text < '2200' &&
-  read(text).isValid();
+  /^(19|20|21)\d\d-\d\d-\d\d$/.test(text) &&
+  read(text).date() === Number(text.slice(8));
 
-export const addDays = (date, days) =>
-  read(date).add(days, 'days').format(DATE);
+export const addDays = (date, days) => write(read(date).add(days, 'days'));
 
 export const addMonths = (date, months) =>
-  read(date).add(months, 'months').format(DATE);
+  write(read(date).add(months, 'months'));
 
 export const addYears = (date, years) => addMonths(date, 12 * years);
 
-export const endOfMonth = date => read(date).endOf('month').format(DATE);
+export const endOfMonth = date => write(read(date).endOf('month'));
 
 /** Counts both the first and the last day. */
 export const countDays = (fromDate, toDate) =>
@@ -65,7 +65,7 @@ export const overlaps = (a, b) =>
 
 /** The date that a wall clock shows `elapsedMs` after it read `localTime`. */
 export const dateAfter = (localTime, elapsedMs) =>
-  moment.utc(localTime).add(elapsedMs, 'ms').format(DATE);
+  write(moment.utc(localTime).add(elapsedMs, 'ms'));
 
 const TYPED_FORMATS = [
   'DD/MM/YYYY',
@@ -83,7 +83,7 @@ export function readTypedDate(text) {
     TYPED_FORMATS,
     true,
   );
-  return typed.isValid() ? typed.format(DATE) : null;
+  return typed.isValid() ? write(typed) : null;
 }
 
 export const toTypedDate = date => read(date).format('DD/MM/YYYY');
