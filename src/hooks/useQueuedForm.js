@@ -78,11 +78,25 @@ export function useQueuedForm({url, sentMessage, onDone, ...options}) {
       store.dispatch(itemSaved({...itemOf(values), status: 'draft'}));
     }
   });
-  useEffect(() => {
-    if (!form.busy) {
-      saveDraft(form.values);
-    }
-  }, [form.values, form.busy]);
+  useEffect(() => saveDraft(form.values), [form.values]);
 
-  return {...form, draftId: id};
+  // The form waits for a file that is still being copied, rather than go without it.
+  const [picking, onPicking] = useState(false);
+  // An upload can take minutes, and a change made meanwhile would not be sent.
+  const unlessSending = change => (form.busy ? () => {} : change);
+  function field(name) {
+    const props = form.field(name);
+    return {
+      ...props,
+      onChange: unlessSending(props.onChange),
+      ...(name === 'attachmentIds' && {onPicking}),
+    };
+  }
+  return {
+    ...form,
+    field,
+    setValues: unlessSending(form.setValues),
+    busy: form.busy || picking,
+    draftId: id,
+  };
 }

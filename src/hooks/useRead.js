@@ -5,6 +5,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {selectBookView} from '../redux/api/offlineReads';
 import {reads} from '../redux/api/reads';
 import {cacheKeyOf, selectKept} from '../redux/slices/cache';
+import {failedRefreshCounted} from '../redux/slices/connection';
 
 const FRESH_MS = 5000;
 
@@ -56,11 +57,21 @@ function useCachedQuery(endpoint, url, {params, keep = false} = {}) {
     asOf: query.fulfilledTimeStamp,
   };
   const shown = choose({live, kept, whole, failed: Boolean(error)});
+  const failure = isFetching ? undefined : error;
+
+  const outOfDate = Boolean(focused && shown && failure && !failure.refused);
+  useEffect(() => {
+    if (outOfDate) {
+      dispatch(failedRefreshCounted(1));
+      return () => void dispatch(failedRefreshCounted(-1));
+    }
+  }, [dispatch, outOfDate]);
+
   return {
     query,
     data: shown?.data,
     asOf: shown?.asOf,
-    failure: isFetching ? undefined : error,
+    failure,
     refresh: () => readAgain(false),
   };
 }

@@ -23,6 +23,7 @@ function selectSync(state) {
     waiting: waiting.length,
     setback: waiting.find(item => item.setback)?.setback.failure,
     upload: state.connection.sending?.upload,
+    outOfDate: state.connection.failedRefreshes > 0,
     writeFailed: state.outbox.writeFailed,
   };
 }
@@ -102,5 +103,5 @@ export function useSync() {
     return () => clearTimeout(timer);
   }, [dispatch, reachable, homeAsOf]);
 
-  return {...sync, retry: () => catchUp({asked: true})};
+  return {...sync, retry: () => catchUp({asked: true, stuckToo: true})};
 }

@@ -37,6 +37,8 @@ test('files are checked, sent with progress, and opened by the officer byte for 
     phone.control('progressbar', 'Sending attachment 1 of 2'),
   ).toHaveAttribute('aria-valuenow', /^[1-9]\d?$/);
   await phone.inspect('attachments-sending');
+  await phone.tap('Remove receipt.png');
+  await phone.sees('receipt.png');
   await limitUpload(-1);
   await phone.sees('Sent to your office');
 

@@ -34,6 +34,21 @@ test('registers and forms that were never opened work after a restart with no ne
   await afterRestart('Pension');
 });
 
+test('a screen that the server fails to refresh says how old it is', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone('E401');
+  await hasKept(phone, '/submissions');
+  await phone.page.route(/\/api\/service-events/, route =>
+    route.fulfill({status: 500, json: {code: 'server_error'}}),
+  );
+  await phone.tab('Service Book');
+  await phone.sees('Pay revision', 'This could not be refreshed', /^As of /);
+  await phone.page.unrouteAll();
+  await phone.tap('Retry');
+  await phone.doesNotSee('This could not be refreshed');
+});
+
 test('Home needs one call, and only what the user does keeps the session alive', async ({
   openPhone,
   server,
@@ -52,7 +67,7 @@ test('Home needs one call, and only what the user does keeps the session alive',
   async function reconnect() {
     await goOffline(phone);
     await phone.sees('No connection');
-    const refreshed = phone.page.waitForResponse(/\/api\/(me|notifications)/);
+    const refreshed = phone.page.waitForResponse(/\/api\/me/);
     await goOnline(phone);
     await refreshed;
     await phone.doesNotSee('No connection');

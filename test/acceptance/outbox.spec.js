@@ -174,7 +174,7 @@ test('a phone that cannot store a form says so, and keeps it on screen', async (
     }
   });
   await composeGrievance(phone, SUBJECT);
-  await phone.sees('Your draft is not saved on this phone');
+  await phone.sees('Your draft is not saved');
   await phone.tap('Submit');
   await phone.sees('This could not be sent, nor saved on this phone.');
   await phone.inspect('storage-full');

@@ -149,6 +149,17 @@ test('tries made with no network do not delay an item when it returns', async ()
   expect(subjects()).toEqual(['1', '2', '3', '4', '5']);
 });
 
+test('on a network known to be dead, a form is called saved without waiting for the timeout', async () => {
+  server.interfere('GET /health', lostRequest);
+  await reconnect();
+  const arrived = server.interfere('POST /submissions', slowReply());
+  const submitted = phone.submit(...grievance('One'));
+  await arrived;
+  jest.advanceTimersByTime(2000);
+  expect(await submitted).toEqual({waitingFor: 'connection'});
+  expect(phone.store.getState().connection.sending).not.toBeNull();
+});
+
 test('only a try that the user asked for keeps the session alive', async () => {
   server.interfere('POST /submissions', refusing('server_error'));
   expect(await phone.submit(...grievance('One'))).toEqual({

@@ -3,10 +3,9 @@ import {sql} from '../../db/sql.js';
 
 /** Makes `ids`, which must be the actor's own uploads, the files that a record carries. Call it in the record's transaction. */
 export async function attachFiles({db, actor}, {type, id}, ids = []) {
-  await db.run(sql`
-    delete from attachment_carriers c using attachments a
-    where c.carrier_id = ${id} and c.carrier_type = ${type}
-      and a.id = c.attachment_id and a.owner_id = ${actor.id}`);
+  await db.run(
+    sql`delete from attachment_carriers where carrier_id = ${id} and carrier_type = ${type}`,
+  );
   if (ids.length === 0) {
     return;
   }

@@ -60,12 +60,14 @@ export default function SyncBar({
   waiting,
   setback,
   upload,
+  outOfDate,
   writeFailed,
   asOf,
   retry,
 }) {
   const {t} = useText();
   const waitingText = waiting > 0 && t('outbox.waiting', {count: waiting});
+  const asOfText = asOf && t('outbox.asOf', {asOf});
   if (upload) {
     return <UploadBar {...upload} />;
   }
@@ -80,7 +82,13 @@ export default function SyncBar({
       fill: waiting ? 'amber' : 'coral',
       icon: 'cloud-off-outline',
       title: t('outbox.offline'),
-      lines: [waitingText, asOf && t('outbox.asOf', {asOf})],
+      lines: [waitingText, asOfText],
+    }) ||
+    (outOfDate && {
+      fill: 'amber',
+      icon: 'cloud-alert-outline',
+      title: t('outbox.outOfDate'),
+      lines: [waitingText, asOfText],
     }) ||
     (setback && {
       fill: 'amber',

@@ -7,14 +7,13 @@ import {
   readKept,
   selectKept,
 } from '../slices/cache';
-import {callServer} from './callServer';
 import {oneAtATime} from './oneAtATime';
 
 const FRESH_MS = HOUR_MS;
 
 const WHOLE_BOOK = {
   url: '/service-events',
-  params: {order: 'newest', limit: 200},
+  params: {order: 'newest', limit: 100},
   pages: MOST_PAGES,
 };
 
@@ -39,20 +38,18 @@ const offlineReadsOf = me => [
     : []),
 ];
 
-async function readQuietly(dispatch, {url, params, pages: most}) {
-  const pages = [];
-  do {
-    const after = pages.at(-1)?.next;
-    const answer = await dispatch(
-      callServer({url, params: {...params, after}, background: true}),
-    );
-    if (answer.error || !most) {
-      return answer;
+// Not through `callServer`: a slow read that nobody is waiting for must not mark the server as out of reach.
+const readQuietly =
+  ({url, params, pages: most}) =>
+  async (dispatch, getState, {http}) => {
+    const read = after =>
+      http({url, params: {...params, after}, background: true});
+    const pages = [await read()];
+    while (pages.length < most && pages.at(-1).next) {
+      pages.push(await read(pages.at(-1).next));
     }
-    pages.push(answer.data);
-  } while (pages.at(-1).next && pages.length < most);
-  return {data: {pages}};
-}
+    return most ? {pages} : pages[0];
+  };
 
 /** Brings the offline cache up to date, one call at a time so that the user's own calls come first. */
 export const fillCache = oneAtATime(async (dispatch, getState) => {
@@ -63,11 +60,14 @@ export const fillCache = oneAtATime(async (dispatch, getState) => {
     if (Math.abs(Date.now() - selectKept(getState(), key)?.asOf) < FRESH_MS) {
       continue;
     }
-    const {data, error} = await readQuietly(dispatch, read);
-    if (data) {
+    try {
+      const data = await dispatch(readQuietly(read));
       dispatch(readKept({key, ownerId: me.id, data, asOf: Date.now()}));
-    } else if (!error.status || error.code === 'session_expired') {
-      return;
+    } catch ({code}) {
+      // Any other failure concerns this read alone. The next run tries it again.
+      if (code === 'offline' || code === 'session_expired') {
+        return;
+      }
     }
   }
 });

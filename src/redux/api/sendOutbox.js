@@ -22,23 +22,23 @@ const hasRested = ({setback: {tries, at}}) =>
   Math.min(MINUTE_MS * 2 ** (tries - TRIES_IN_TURN), LONGEST_REST_MS);
 
 /** Items go in the order that they were submitted, but a stuck one goes last, and ever less often. */
-const queueOf = (items, asked) => [
+const queueOf = (items, stuckToo) => [
   ...items.filter(item => !isStuck(item)),
-  ...items.filter(item => isStuck(item) && (asked || hasRested(item))),
+  ...items.filter(item => isStuck(item) && (stuckToo || hasRested(item))),
 ];
 
 /**
  * Tries each of the signed-in employee's waiting items once, and gives how many arrived.
- * Unless the user `asked`, this does not keep the session alive.
+ * Unless the user `asked`, this does not keep the session alive. `stuckToo` cuts a stuck item's rest short.
  */
 export const sendOutbox = oneAtATime(
-  async (dispatch, getState, {asked = false} = {}) => {
+  async (dispatch, getState, {asked, stuckToo} = {}) => {
     const failed = new Set();
     let arrived = 0;
     for (;;) {
       // An item is stored as waiting before it can reach the server.
       await dispatch(writeOutbox());
-      const item = queueOf(selectWaitingItems(getState()), asked).find(
+      const item = queueOf(selectWaitingItems(getState()), stuckToo).find(
         ({id}) => !failed.has(id),
       );
       if (!item) {

@@ -1,9 +1,9 @@
 import {createSlice, original} from '@reduxjs/toolkit';
 import {signedIn, signedOut} from './session';
 
-export const MOST_ENTRIES = 100;
-export const MOST_PAGES = 10;
-export const MOST_CHARACTERS = 2_000_000;
+const MOST_ENTRIES = 100;
+export const MOST_PAGES = 20;
+const MOST_CHARACTERS = 2_000_000;
 
 export const cacheKeyOf = ({url, params = {}}) =>
   `${url} ${JSON.stringify(params, Object.keys(params).sort())}`;

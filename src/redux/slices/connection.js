@@ -4,8 +4,17 @@ export const connectionSlice = createSlice({
   name: 'connection',
   // Anything read before `changedAt` is stale, and is read again when it is next on screen.
   // `sending` is the outbox item on its way, as {id, upload?: {place, count, share}}.
-  initialState: {reachable: true, changedAt: 0, sending: null},
+  // `failedRefreshes` counts the reads on screen that show old data because reading them again failed.
+  initialState: {
+    reachable: true,
+    changedAt: 0,
+    sending: null,
+    failedRefreshes: 0,
+  },
   reducers: {
+    failedRefreshCounted(state, {payload: change}) {
+      state.failedRefreshes += change;
+    },
     sendingChanged(state, {payload}) {
       state.sending = payload;
     },
@@ -21,6 +30,10 @@ export const connectionSlice = createSlice({
   },
 });
 
-export const {reachabilityLearned, recordsChanged, sendingChanged} =
-  connectionSlice.actions;
+export const {
+  failedRefreshCounted,
+  reachabilityLearned,
+  recordsChanged,
+  sendingChanged,
+} = connectionSlice.actions;
 export const selectReachable = state => state.connection.reachable;

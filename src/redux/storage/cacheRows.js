@@ -7,7 +7,7 @@ export const CACHE_PREFIX = 'sevabahi.cache.';
 const FORMAT = 1;
 
 // Android fails to read a row of about 2 MB, and a character takes up to three bytes.
-export const MOST_ROW_CHARACTERS = 300_000;
+const MOST_ROW_CHARACTERS = 300_000;
 
 /** A record takes one row, and a list one for each page. */
 const rowsOfEntry = weakMapMemoize(({key, ownerId, asOf, data}) =>

@@ -47,14 +47,22 @@ function ChosenFile({id, disabled, onRemove}) {
 }
 
 /** A queued form's `attachmentIds`. Chosen files stay on the phone until the outbox sends the form. */
-export default function AttachmentsField({value, onChange, error, most}) {
+export default function AttachmentsField({
+  value,
+  onChange,
+  onPicking,
+  error,
+  most,
+}) {
   const dispatch = useDispatch();
   const {t} = useText();
   const {pickAttachment, busy, failure, clearFailure} = useFiles();
   const picking = Boolean(busy);
 
   async function attach(source) {
+    onPicking(true);
     const file = await pickAttachment(source);
+    onPicking(false);
     if (file) {
       dispatch(fileStaged(file));
       onChange([...value, file.id]);

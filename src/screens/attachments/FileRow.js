@@ -3,7 +3,7 @@ import {Box, Row, Text} from '../../components/basics';
 import IconDisc from '../../components/cards/IconDisc';
 import {useText} from '../../translations/useText';
 
-const THUMBNAIL = {width: 56, height: 56, borderRadius: 8};
+const THUMBNAIL = {width: 48, height: 48, borderRadius: 8};
 
 function describeSize(t, sizeBytes) {
   const kilobytes = Math.ceil(sizeBytes / 1024);
@@ -28,6 +28,7 @@ export default function FileRow({file, thumbnail, children}) {
         />
       ) : (
         <IconDisc
+          size={THUMBNAIL.width}
           icon={isPicture(file) ? 'image-outline' : 'file-document-outline'}
         />
       )}
