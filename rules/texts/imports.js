@@ -37,6 +37,7 @@ const ofAFile = {
     422,
     'The dates in this file are month first: row {{row}} has {{value}}. Save them day first, such as 31/01/2004, and send it again.',
   ],
+  import_file_gone: [410, 'The server no longer has this file. Send it again.'],
   import_busy: [
     409,
     'Another file of this kind is being imported. Try again when it has finished.',
@@ -57,6 +58,7 @@ const ofAFile = {
 
 const ofARow = {
   import_missing_value: 'This required value is missing.',
+  import_totals_row: 'This is a row of totals, not a record.',
   import_extra_cells:
     'This row has more cells than the header. Put quotation marks round any cell that holds a comma.',
   import_spreadsheet_error:
@@ -68,7 +70,7 @@ const ofARow = {
     'This year fits no working life in either century. Write all four digits.',
   import_invalid_month:
     'This is not a month. Write it like Mar 2026 or 2026-03.',
-  import_invalid_number: 'This is not a number.',
+  import_invalid_number: 'This is not a number. Write it like 1,23,100 or 5.5.',
   import_unclear_number:
     'The point could mark thousands or a fraction. Write the number without it.',
   import_paise: 'Amounts are kept in whole rupees.',

@@ -4,10 +4,18 @@ import {sql} from '../db/sql.js';
 
 // The registers' writers for many rows at once. Each needs a transaction.
 
+/**
+ * A batch's events have ids that start as its own does, so the primary key finds
+ * them. Those of one call share a little more, and so fill a few pages of that
+ * index in place of one page each.
+ */
+const idStartOf = batchId => batchId.slice(0, 9);
+
 export function addLegacyEvents({db, actor, now}, events, batchId) {
-  // Ids that share a start go into a few pages of the index, not one page each.
-  const start = randomUUID().slice(0, 8);
-  events.forEach(event => (event.id = start + randomUUID().slice(8)));
+  const start = idStartOf(batchId) + randomUUID().slice(0, 4);
+  events.forEach(
+    event => (event.id = start + randomUUID().slice(start.length)),
+  );
   return copyRows(
     db,
     'service_events',
@@ -26,7 +34,8 @@ export function addLegacyEvents({db, actor, now}, events, batchId) {
 export const strikeOutBatch = ({db}, batchId) =>
   db.run(sql`
     update service_events set struck_out = true, import_key = null
-    where source_ref = ${batchId} and import_key is not null`);
+    where source_ref = ${batchId}
+      and id between ${idStartOf(batchId) + '0'.repeat(24)} and ${idStartOf(batchId) + 'f'.repeat(24)}`);
 
 /** The caller holds the employees' locks. */
 export const addOpeningBalances = ({db, now}, entries) =>

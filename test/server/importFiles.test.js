@@ -37,6 +37,7 @@ const AS_PEOPLE_SAVE_IT = {
     'कृषि विभाग, "2019" list\n\nRemarks,To Date,Basic Pay (Rs.),EFFECTIVE_DATE,Type,Employee Code\nवेतन वृद्धि,N.A.,"123,100",3rd April 2019,PAY REVISION,@',
   'stray spaces and a trailing comma': `${COLUMNS}\n @ , pay-revision , 03/04/2019 00:00, "Rs. 1,23,100/-" ,, वेतन\u00a0 वृद्धि,`,
   'Hindi digits and a repeated header': `${COLUMNS}\n${COLUMNS}\n@,payRevision,३ अप्रैल २०१९,१२३१००,,वेतन वृद्धि`,
+  'a ruled line and an exponent with every digit': `${COLUMNS}\n---,---\n@,payRevision,2019/4/3,1.23100E+05,,वेतन वृद्धि`,
   'details as JSON': `${HEADER},details\n@,payRevision,2019-04-03,"{""basicPay"": 123100, ""remarks"": ""वेतन वृद्धि""}"`,
 };
 
@@ -166,6 +167,8 @@ test('each bad row has its reason, under the number that a spreadsheet shows', a
     '@,other,2010-01-01,,2009-12-31': 'end_before_start',
     '@,other,2010-01-01,35.400': 'import_unclear_number',
     '@,other,2010-01-01,"35,40"': 'import_invalid_number',
+    '@,other,2010-01-01,1.23E+05': 'import_damaged_number',
+    'Total,,,35400': 'import_totals_row',
     '@,other,2010-01-01,35400.50': 'import_paise',
     '@,other,2010-01-01,35,400,,': 'import_extra_cells',
     '@,other,2010-01-01,,,Dewas, Dhar': 'import_extra_cells',

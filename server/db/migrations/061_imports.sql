@@ -22,7 +22,8 @@ create table imports (
 );
 
 -- Any server process may run the job, so the file waits here, in pieces of UTF-8.
-create table import_pieces (
+-- Unlogged: the sender still has it if the database should crash.
+create unlogged table import_pieces (
   import_id uuid not null references imports on delete cascade,
   place int not null,
   bytes bytea not null,
@@ -43,4 +44,3 @@ create table import_errors (
 -- A hash of the event as it was first imported. Corrections leave it; reversing its batch clears it.
 alter table service_events add import_key uuid;
 create unique index imported_once on service_events (import_key) where import_key is not null;
-create index events_by_batch on service_events (source_ref) where import_key is not null;

@@ -4,6 +4,8 @@ import {sql, valuesOf} from '../../db/sql.js';
 import {queueJob} from '../../jobs/queue.js';
 import {findEmployee} from '../../registers/employees.js';
 
+const REPORT_EVERY_MS = 500;
+
 // A running job holds this lock on a connection of its own. PostgreSQL frees it
 // when the process dies, which is how a killed job is told from a slow one.
 const JOB_LOCK = sql`hashtext('sevabahi.adminJob'), seq`;
@@ -35,6 +37,18 @@ const failRunning = ({db}, which, refusal = new Refusal('job_interrupted')) =>
 export const failDeadJobs = context =>
   failRunning(context, sql`pg_try_advisory_xact_lock(${JOB_LOCK})`);
 
+function reporter(connection, id) {
+  let reportedAt = -Infinity;
+  return async (done, total) => {
+    if (performance.now() - reportedAt >= REPORT_EVERY_MS) {
+      reportedAt = performance.now();
+      await connection.query(
+        sql`update admin_jobs set done = ${done}, total = ${total} where id = ${id}`,
+      );
+    }
+  };
+}
+
 async function runClaimed(context, job, work, connection) {
   const actor = await findEmployee(context, job.actorId);
   if (actingRole(actor) !== 'admin') {
@@ -44,10 +58,7 @@ async function runClaimed(context, job, work, connection) {
     {...context, actor: {...actor, officerOf: []}},
     job.payload,
     {
-      report: (done, total) =>
-        connection.query(
-          sql`update admin_jobs set done = ${done}, total = ${total} where id = ${job.id}`,
-        ),
+      report: reporter(connection, job.id),
       finish: (inTransaction, outcome) =>
         finish(inTransaction, job.id, outcome),
     },
@@ -58,7 +69,7 @@ async function runClaimed(context, job, work, connection) {
 /**
  * Makes an entry for a feature's jobs.js. `work(context, payload, job)` runs once,
  * as the administrator who started it, and gives the result or throws a Refusal.
- * `await job.report(done, total)` shows at once, even from inside a transaction.
+ * `await job.report(done, total)` shows even from inside a transaction.
  * Work that is one transaction ends it with `job.finish(context, result)`, so that
  * a kill just after the commit cannot make saved work look failed.
  */

@@ -14,10 +14,10 @@ const startStep = transactional(async (context, order) => {
   await context.db.run(
     sql`update imports set job_id = ${started.jobId} where id = ${order.id}`,
   );
-  return started;
+  return {...started, id: order.id};
 });
 
-/** Each action gives the import, or {jobId} when the work goes on after the answer. */
+/** Each action gives the import, or {jobId, id} when the work goes on after the answer. */
 export async function importFile(
   context,
   {preview, background, errorLimit, ...file},
@@ -39,7 +39,7 @@ async function findWithLiveJob(context, id) {
   const upload = await findImport(context, id);
   return {
     ...upload,
-    underWay: upload.job && !upload.job.failure && {jobId: upload.job.id},
+    underWay: upload.job && !upload.job.failure && {jobId: upload.job.id, id},
   };
 }
 

@@ -39,25 +39,17 @@ function decode(decoder, piece) {
   }
 }
 
-async function* readPieces({db}, id, onRead) {
-  let done = 0;
-  for (let place = 0; ; place++) {
-    const bytes = await db.value(
+async function* readPieces({db}, {id, sizeBytes}, onRead) {
+  for (let place = 0, done = 0; done < sizeBytes; place++) {
+    const piece = await db.value(
       sql`select bytes from import_pieces where import_id = ${id} and place = ${place}`,
     );
-    if (!bytes) {
-      return done;
+    if (!piece) {
+      throw new Refusal('import_file_gone');
     }
     await onRead?.(done);
-    done += bytes.length;
-    yield bytes;
-  }
-}
-
-async function* readWhole(context, {id, sizeBytes}, onRead) {
-  // The file can be cleared, or saved by another request, while it is being read.
-  if ((yield* readPieces(context, id, onRead)) < sizeBytes) {
-    throw new Refusal('state_conflict');
+    done += piece.length;
+    yield piece;
   }
 }
 
@@ -66,7 +58,7 @@ const mostRowsOf = ({kind}) => KINDS[kind].mostRows ?? IMPORT_LIMIT_ROWS;
 /** The stored file's rows, a piece at a time. `onRead(bytes)` hears how far it has come. */
 export const rowsOf = (context, upload, onRead) =>
   readRows(
-    readWhole(context, upload, onRead),
+    readPieces(context, upload, onRead),
     upload.header,
     mostRowsOf(upload),
   );

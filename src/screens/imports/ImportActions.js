@@ -1,13 +1,11 @@
 import {reasonForm} from '@sevabahi/rules/forms/records.js';
 import {useContext, useState} from 'react';
 import Button from '../../components/buttons/Button';
-import TextField from '../../components/inputs/TextField';
-import ConfirmDialog from '../../components/modals/ConfirmDialog';
 import {useAction} from '../../hooks/useAction';
-import {useOnlineForm} from '../../hooks/useOnlineForm';
 import {useText} from '../../translations/useText';
 import SubmitButton from '../frames/SubmitButton';
 import {SyncContext} from '../frames/SyncContext';
+import ReasonDialog from '../records/ReasonDialog';
 import {counted} from './describeImport';
 
 export function ConfirmButton({batch}) {
@@ -30,35 +28,6 @@ export function ConfirmButton({batch}) {
   );
 }
 
-function ReverseDialog({batch, onClose}) {
-  const {t} = useText();
-  const form = useOnlineForm({
-    url: `/admin/imports/${batch.id}/reverse`,
-    schema: reasonForm,
-    initialValues: {reason: ''},
-    onDone: onClose,
-  });
-  return (
-    <ConfirmDialog
-      icon="undo-variant"
-      title={t('imports.reverseTitle')}
-      body={t('imports.reverseBody', counted(batch.saved))}
-      confirmLabel={t('imports.reverseAction')}
-      disabled={!form.valid}
-      busy={form.busy}
-      failure={form.failure}
-      onConfirm={form.submit}
-      onCancel={onClose}>
-      <TextField
-        {...form.field('reason')}
-        label={t('imports.reason')}
-        required
-        multiline
-      />
-    </ConfirmDialog>
-  );
-}
-
 export function ReverseButton({batch}) {
   const {t} = useText();
   const {reachable} = useContext(SyncContext);
@@ -75,7 +44,18 @@ export function ReverseButton({batch}) {
         onPress={() => setAsking(true)}
       />
       {asking && (
-        <ReverseDialog batch={batch} onClose={() => setAsking(false)} />
+        <ReasonDialog
+          icon="undo-variant"
+          title={t('imports.reverseTitle')}
+          body={t('imports.reverseBody', counted(batch.saved))}
+          confirmLabel={t('imports.reverseAction')}
+          request={{
+            url: `/admin/imports/${batch.id}/reverse`,
+            schema: reasonForm,
+          }}
+          doneMessage={t('imports.reversalAccepted')}
+          onClose={() => setAsking(false)}
+        />
       )}
     </>
   );

@@ -16,6 +16,8 @@ import {
 function BatchCard({batch, onPress}) {
   const {t, format} = useText();
   const {kind, fileName, saved, errorCount, createdAt, createdByName} = batch;
+  // The list loads again when the job ends.
+  useAdminJob(isWorking(batch) && batch.job.id);
   return (
     <RecordCard
       icon={KIND_LOOKS[kind].icon}
@@ -43,8 +45,6 @@ function BatchCard({batch, onPress}) {
 export default function ImportsScreen({navigation}) {
   const {t} = useText();
   const list = useList('/admin/imports');
-  // The list loads again when the job ends.
-  useAdminJob(list.data?.findLast(isWorking)?.job.id);
   const importFile = () => navigation.navigate('ImportFile');
   return (
     <Screen title={t('imports.title')} asOf={list.asOf}>

@@ -14,6 +14,7 @@ import {
   choice,
   code,
   date,
+  mobile,
   optional,
   required,
   text,
@@ -33,7 +34,7 @@ export default {
     office: required(text(1000), 'officeName'),
     dateOfBirth: required(birthDate(), 'dob', 'birthDate'),
     joiningDate: required(date(), 'dateOfJoining', 'doj'),
-    mobile: required(code(), 'mobileNumber', 'mobileNo', 'phone'),
+    mobile: required(mobile(), 'mobileNumber', 'mobileNo', 'phone'),
     email: optional(text(254), 'emailAddress', 'emailId'),
     role: optional(
       choice('role', ROLES, {

@@ -6,6 +6,7 @@ import {
   flag,
   openEnded,
   optional,
+  paragraph,
   rupees,
   text,
 } from '../reader/columns.js';
@@ -13,7 +14,7 @@ import {inColumn, quoted, RowProblem} from '../reader/RowProblem.js';
 import {isBlank, plainName, tidyCell} from '../reader/text.js';
 import {leaveCode} from './references.js';
 
-const anyText = text(2000);
+const anyText = paragraph(2000);
 
 const KINDS = new Map(
   [...DISCIPLINARY_KINDS, 'serviceVerification'].map(kind => [

@@ -7,8 +7,8 @@ import {
   choice,
   date,
   optional,
+  paragraph,
   required,
-  text,
   TILL_DATE,
 } from '../reader/columns.js';
 import {RowProblem} from '../reader/RowProblem.js';
@@ -60,7 +60,7 @@ export default {
     type: required(choice('event', EVENT_TYPES), 'eventType', 'event'),
     effectiveDate: required(date(), 'wef', 'fromDate', 'startDate', 'date'),
     ...DETAIL_COLUMNS,
-    details: optional(text(4000)),
+    details: optional(paragraph(4000)),
   },
   usesOtherColumn: () => true,
   load: async context => ({

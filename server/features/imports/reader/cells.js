@@ -1,6 +1,8 @@
 import {attempt, inColumn, quoted, RowProblem} from './RowProblem.js';
 import {isBlank} from './text.js';
 
+const TOTAL = /^((grand |sub-? ?)?totals?|कुल|योग|कुल योग)(:.*)?$/i;
+
 const splitsANumber = cells =>
   cells.some(
     (cell, place) =>
@@ -24,6 +26,10 @@ function isShifted({cells}, {header: {titles}, narrowest}) {
 export function readCells(row, columns, file) {
   const {given, cells} = row;
   file.row = row.number;
+  if (!given.employee && TOTAL.test(cells.find(Boolean))) {
+    row.problem = new RowProblem('import_totals_row');
+    return;
+  }
   if (isShifted(row, file)) {
     row.problem = new RowProblem('import_extra_cells');
     return;

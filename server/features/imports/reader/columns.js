@@ -10,7 +10,7 @@ import {plainName} from './text.js';
 // eslint-disable-next-line no-control-regex
 const UNPRINTABLE = /[\u0000-\u0008\u000b-\u001f\ud800-\udfff]/u;
 const SPREADSHEET_ERROR = /^#(#+|n\/a|(value|ref|div\/0|num|null)!|name\?)$/i;
-const EXPONENT = /^\d(\.\d+)?e\+\d+$/i;
+const EXPONENT = /^\d(?:\.(\d+))?e\+(\d+)$/i;
 const NUMBER = /^[+-]?(\d+|\d{1,3}([, ]\d{2,3})*[, ]\d{3})(\.\d+)?$/;
 const OPEN_END =
   /^((till|to|upto|until)(date|now|today)|present|continuing|ongoing)$/;
@@ -24,7 +24,8 @@ export const required = (column, ...aliases) => ({
 });
 export const optional = (column, ...aliases) => ({...column, aliases});
 
-export const text = (max = 200) => ({
+/** Text that may run over several lines. */
+export const paragraph = max => ({
   format: 'text',
   read(cell) {
     if (cell.length > max) {
@@ -40,6 +41,12 @@ export const text = (max = 200) => ({
   },
 });
 
+/** One line, however the cell was wrapped. */
+export function text(max = 200) {
+  const {format, read} = paragraph(max);
+  return {format, read: cell => read(cell).replace(/\s*\n\s*/g, ' ')};
+}
+
 /** Digits that are text, which a spreadsheet may have taken for a number. */
 export function code(max) {
   const {read} = text(max);
@@ -54,20 +61,34 @@ export function code(max) {
   };
 }
 
-function readNumber(cell, {min, max, unit}) {
-  const digits = toLatinDigits(cell.normalize('NFKC'))
-    .replace(unit, '')
-    .replace('−', '-')
-    .trim();
+/** 1.23100E+05 still has every digit. 1.23E+05 was rounded. */
+function plainDigits(cell) {
+  const digits = toLatinDigits(cell.normalize('NFKC'));
+  const [, decimals = '', power] = EXPONENT.exec(digits) ?? [];
+  if (decimals.length < power) {
+    throw new RowProblem('import_damaged_number');
+  }
+  return power ? String(Number(digits)) : digits;
+}
+
+export const mobile = () => ({
+  format: 'text',
+  read: cell => plainDigits(cell).replace(/[\s,]|\.0+$/g, ''),
+});
+
+function tidyNumber(cell, unit) {
+  const digits = plainDigits(cell).replace(unit, '').replace('−', '-').trim();
   if (!NUMBER.test(digits)) {
-    throw new RowProblem(
-      EXPONENT.test(digits) ? 'import_damaged_number' : 'import_invalid_number',
-    );
+    throw new RowProblem('import_invalid_number');
   }
   if (/^\d{1,3}\.\d{3}$/.test(digits)) {
     throw new RowProblem('import_unclear_number');
   }
-  const value = Number(digits.replace(/[, ]/g, ''));
+  return digits.replace(/[, ]/g, '');
+}
+
+function readNumber(cell, {min, max, unit}) {
+  const value = Number(/^\d+$/.test(cell) ? cell : tidyNumber(cell, unit));
   if (value < min) {
     throw new RowProblem('too_small', {min});
   }

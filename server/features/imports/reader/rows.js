@@ -7,6 +7,8 @@ import {tidyCell} from './text.js';
 
 const SLICE_BYTES = 8 * 1024;
 
+const saysSomething = cell => /[\p{L}\p{N}]/u.test(cell);
+
 /** Hands each row over while `info` still describes it. `on_record` would copy `info` for every row. */
 class RowParser extends Parser {
   constructor(delimiter, onRow) {
@@ -21,7 +23,7 @@ class RowParser extends Parser {
 
 /**
  * Gives the rows below the header, as one array of {number, cells} for each of the
- * file's `pieces`. Empty rows and repeats of the header are left out.
+ * file's `pieces`. Empty rows, ruled lines and repeats of the header are left out.
  */
 export async function* readRows(pieces, header, mostRows) {
   const {separator, titles, before} = header;
@@ -32,7 +34,7 @@ export async function* readRows(pieces, header, mostRows) {
     const cells = record.map(tidyCell);
     if (
       info.records > 1 &&
-      cells.some(Boolean) &&
+      cells.some(saysSomething) &&
       known.some(place => cells[place] !== titles[place])
     ) {
       rows.push({number: before.rows + rowNumber(info), cells});

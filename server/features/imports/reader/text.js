@@ -19,6 +19,7 @@ export const isBlank = text => BLANK.test(text);
 /** What is compared of a header or a choice: `Basic Pay (₹)` and `basic_pay` both give `basicpay`. */
 export const plainName = text =>
   text
+    .normalize('NFKC')
     .toLowerCase()
     .replace(
       /\((in )?(₹|rs\.?|inr|rupees|days|optional|required|dd.mm.y+|y+.mm.dd)\)/,
