@@ -16,10 +16,12 @@ const beyondCorrection = (difference, corrected) =>
 
 /**
  * Due less drawn, for the months that pay runs have posted: {arrears} as month →
- * amounts, or {missing}. Each of `posted` has its month's terms (`payForMonth`), what
- * it has `drawn` for that month and others, and by how much it was `corrected` since.
+ * amounts, or {missing}. Each of the record's `posted` slips has its month's terms
+ * (`payForMonth`), what it has `drawn` for that month and others, and by how much it
+ * was `corrected` since. Months up to `settledTo` are known to owe nothing.
  */
-export function arrearsOf(record, rates, posted) {
+export function arrearsOf(record, rates) {
+  const {posted, settledTo = ''} = record;
   const drawnFor = {};
   for (const {drawn} of posted) {
     for (const month in drawn) {
@@ -27,7 +29,7 @@ export function arrearsOf(record, rates, posted) {
     }
   }
   const arrears = {};
-  for (const terms of posted) {
+  for (const terms of posted.filter(({month}) => month > settledTo)) {
     const {month, corrected} = terms;
     const {amounts, missing} = payForMonth(record, rates, terms);
     if (missing) {

@@ -1,4 +1,4 @@
-import {daysInMonth} from '../dates.js';
+import {daysInMonth, earlierOf, laterOf} from '../dates.js';
 import {valueOn} from './history.js';
 
 /** The parts of pay that follow from the registers, in the order that `amounts` lists them. */
@@ -25,38 +25,17 @@ export function datesOf(month) {
   return calendars.get(month);
 }
 
-/** Splits a month into {date, days} stretches within which no history or span changes. */
-function stretchesOf(month, histories, spans) {
-  const dates = datesOf(month);
-  const cuts = [0];
-  const cutAt = (date, offset) =>
-    date.startsWith(month) && cuts.push(Number(date.slice(8)) + offset);
-  for (const history of histories) {
-    for (const {fromDate} of history) {
-      cutAt(fromDate, -1);
+/** The first date after `date` on which a history changes, or `limit` if that is sooner. */
+function nextChange(history, date, limit) {
+  for (const {fromDate} of history) {
+    if (fromDate > date) {
+      return earlierOf(fromDate, limit);
     }
   }
-  for (const {fromDate, toDate} of spans) {
-    cutAt(fromDate, -1);
-    cutAt(toDate, 0);
-  }
-  return cuts
-    .sort((a, b) => a - b)
-    .map((cut, index) => ({
-      date: dates[cut],
-      days: (cuts[index + 1] ?? dates.length) - cut,
-    }))
-    .filter(({days}) => days > 0);
+  return limit;
 }
 
-const holds = ({fromDate, toDate}, date) => fromDate <= date && date <= toDate;
-
-const payPercentOn = (leave, date) =>
-  leave.reduce(
-    (percent, span) =>
-      holds(span, date) ? Math.min(percent, span.payPercent) : percent,
-    100,
-  );
+const dayOf = date => Number(date.slice(8));
 
 // Whole numbers throughout, so that half a rupee is exactly half and rounds up.
 const hundredths = (percent = 0) => Math.round(percent * 100);
@@ -73,48 +52,60 @@ const hundredths = (percent = 0) => Math.round(percent * 100);
  */
 export function payForMonth(record, rates, {month, officeId, contributes}) {
   const {basicPay, postings, leave} = record;
-  const service = {fromDate: record.joiningDate, toDate: record.retirementDate};
-  const houseRentAt = office => rates.houseRent[office] ?? [];
-  const stretches = stretchesOf(
-    month,
-    [
-      basicPay,
-      postings,
-      rates.dearnessAllowance,
-      rates.pensionContribution,
-      houseRentAt(officeId),
-      ...postings.map(({value}) => houseRentAt(value)),
-    ],
-    [service, ...leave],
-  );
+  const dates = datesOf(month);
+  // Only compared and subtracted, so it may be the 32nd.
+  const dayAfter = date =>
+    date < dates.at(-1) ? dates[dayOf(date)] : `${month}-${dates.length + 1}`;
+  const lastDate = earlierOf(record.retirementDate, dates.at(-1));
 
   // Each percentage is averaged over the month, weighted by the pay earned under it.
   let earned = 0;
   let dearness = 0;
   let houseRent = 0;
   let contribution = 0;
-  for (const {date, days} of stretches) {
-    if (!holds(service, date)) {
-      continue;
-    }
+  let date = laterOf(record.joiningDate, dates[0]);
+  while (date <= lastDate) {
     const pay = valueOn(basicPay, date);
     const dearnessRate = valueOn(rates.dearnessAllowance, date);
     if (pay === undefined || dearnessRate === undefined) {
       const code = pay === undefined ? 'no_basic_pay' : 'no_dearness_rate';
       return {missing: {code, values: {date}}};
     }
-    const weight = pay * days * payPercentOn(leave, date);
-    const office = valueOn(postings, date) ?? officeId;
+    const rents = rates.houseRent[valueOn(postings, date) ?? officeId] ?? [];
+
+    // Each turn takes the days up to the next change of any kind.
+    let next = dayAfter(lastDate);
+    for (const history of [
+      basicPay,
+      postings,
+      rents,
+      rates.dearnessAllowance,
+      rates.pensionContribution,
+    ]) {
+      next = nextChange(history, date, next);
+    }
+    let payPercent = 100;
+    for (const span of leave) {
+      if (span.fromDate > date) {
+        next = earlierOf(next, span.fromDate);
+      } else if (span.toDate >= date) {
+        next = earlierOf(next, dayAfter(span.toDate));
+        payPercent = Math.min(payPercent, span.payPercent);
+      }
+    }
+
+    const weight = pay * (dayOf(next) - dayOf(date)) * payPercent;
     earned += weight;
     dearness += weight * hundredths(dearnessRate);
-    houseRent += weight * hundredths(valueOn(houseRentAt(office), date));
+    houseRent += weight * hundredths(valueOn(rents, date));
     contribution +=
       weight * hundredths(valueOn(rates.pensionContribution, date));
+    date = next;
   }
 
   const shareOf = (amount, weighted) =>
     earned && Math.round((amount * (weighted / earned)) / 10_000);
-  const basic = Math.round(earned / (100 * datesOf(month).length));
+  const basic = Math.round(earned / (100 * dates.length));
   const dearnessAllowance = shareOf(basic, dearness);
   return {
     amounts: [

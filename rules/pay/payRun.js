@@ -43,11 +43,7 @@ export function buildSlip(record, rates, terms, today) {
   const {month} = terms;
   const serving = month <= monthOf(record.retirementDate);
   const {amounts, missing} = payForMonth(record, rates, terms);
-  const {arrears, missing: missingBefore} = arrearsOf(
-    record,
-    rates,
-    record.posted,
-  );
+  const {arrears, missing: missingBefore} = arrearsOf(record, rates);
   if (!serving && arrears && Object.keys(arrears).length === 0) {
     return undefined;
   }

@@ -28,14 +28,12 @@ export const findPaySlip = ({db}, id) =>
 const takenFor = (loanId, deductions) =>
   totalOf(deductions.filter(line => line.loanId === loanId));
 
-const loanIdsOf = ({deductions, earlierDeductions = []}) =>
-  new Set(
-    [...deductions, ...earlierDeductions].flatMap(line => line.loanId ?? []),
-  );
+const loanLinesOf = ({deductions, earlierDeductions = []}) =>
+  deductions.concat(earlierDeductions).filter(line => line.loanId);
 
 /** Enters in each loan's ledger what these slips take for it, beyond their `earlierDeductions`. */
 async function recoverFrom(context, slips, entry) {
-  const withLoans = slips.filter(slip => loanIdsOf(slip).size > 0);
+  const withLoans = slips.filter(slip => loanLinesOf(slip).length > 0);
   if (withLoans.length === 0) {
     return;
   }
@@ -46,7 +44,7 @@ async function recoverFrom(context, slips, entry) {
   const recoveries = [];
   for (const slip of withLoans) {
     const {month, deductions, earlierDeductions = []} = slip;
-    for (const loanId of loanIdsOf(slip)) {
+    for (const loanId of new Set(loanLinesOf(slip).map(line => line.loanId))) {
       const loan = loans.get(loanId);
       if (loan?.employeeId !== slip.employeeId) {
         throw new Refusal('unknown_loan');
@@ -83,6 +81,7 @@ export async function addPaySlips(context, slips) {
     source: slip.workings ? 'run' : 'import',
     workings: slip.workings,
   }));
+  // One JSON text costs Node less than COPY's escaping, and Node is what limits a pay run.
   await context.db.run(sql`
     insert into pay_slips (id, employee_id, month, earnings, deductions, gross, net, source, workings, created_at)
     select *, ${context.now} from jsonb_to_recordset(${JSON.stringify(rows)}) as given (
@@ -104,7 +103,7 @@ export async function replacePaySlip(
     where id = ${slip.id} returning ${PAY_SLIP}`);
   // With no basis to compare, the next pay run works every month out again.
   await context.db.run(sql`
-    update pay_slips set workings = workings - 'basis' where id = (
+    update pay_slips set workings = workings - 'basis' - 'oldBasis' where id = (
       select id from pay_slips where employee_id = ${slip.employeeId} and source = 'run' order by seq desc limit 1)`);
   await recoverFrom(
     context,

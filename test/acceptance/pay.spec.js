@@ -121,7 +121,7 @@ test('an administrator keeps rates and house rent, and a back-dated one shows as
   await admin.tap('Back');
   await admin.tap(/^Pay run/);
   await admin.tap('Preview');
-  await admin.sees('Kailash Rawat', /Arrears: ₹[\d,]+, was ₹0/);
+  await admin.sees('Kailash Rawat', /Arrears: ₹[\d,]+, was\s₹0/);
 });
 
 test('an administrator keeps standing items and corrects a slip', async ({

@@ -67,11 +67,7 @@ export default async function addPay({today, offices, people, as}) {
     await runPay(adminIn(month), {month});
   }
 
-  // Old notices would be listed above the newer ones of earlier steps.
-  const {db, now} = adminIn(shiftMonth(monthOf(today), -2));
+  const {db, now} = as('A101', 5);
   await db.run(sql`
-    delete from notifications where text_key ~ '^(slip|loan)_' and created_at <= ${now}`);
-  await db.run(
-    sql`update notifications set read = true where text_key = 'slip_posted'`,
-  );
+    update notifications set read = true where text_key ~ '^(slip|loan)_' and created_at < ${now}`);
 }

@@ -65,15 +65,18 @@ async function* batchesOf({db}, run) {
 
 /** Reads the histories that `known` lacks, of every office that these people have served in. */
 async function addHouseRents(context, records, known) {
-  const offices = records
-    .flatMap(({officeId, postings, lastRun}) => [
-      officeId,
-      ...postings.map(({value}) => value),
-      ...(lastRun?.offices ?? []),
-    ])
-    .filter(office => !known[office]);
-  const found = await readHouseRents(context, [...new Set(offices)]);
-  offices.forEach(office => (known[office] ??= found[office] ?? []));
+  const offices = new Set();
+  const want = office => office && !known[office] && offices.add(office);
+  for (const {officeId, officeBeforeOrders, postings, lastRun} of records) {
+    want(officeId);
+    want(officeBeforeOrders);
+    postings.forEach(({value}) => want(value));
+    lastRun?.offices.forEach(want);
+  }
+  if (offices.size > 0) {
+    const found = await readHouseRents(context, [...offices]);
+    offices.forEach(office => (known[office] ??= found[office] ?? []));
+  }
 }
 
 async function post(context, run, slips) {

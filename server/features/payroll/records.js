@@ -2,11 +2,13 @@ import {earlierOf, firstDayOf} from '@sevabahi/rules/dates.js';
 import {basicPayHistory, valueOn} from '@sevabahi/rules/pay/history.js';
 import {sql} from '../../db/sql.js';
 import {readLoansOf} from '../../registers/loans.js';
+import {byEmployee} from './byEmployee.js';
 
 const readEmployees = ({db}, ids, month) =>
   db.all(sql`
     select e.id, e.employee_code, e.full_name, e.office_id, e.joining_date, e.retirement_date,
-      e.status, e.pension_scheme, p.id as previous_id, p.month as previous_month,
+      e.status, e.pension_scheme, e.entered_values ->> 'officeId' as office_before_orders,
+      p.id as previous_id, p.month as previous_month,
       p.gross as previous_gross, p.net as previous_net,
       (select workings from pay_slips where employee_id = e.id and source = 'run'
         order by seq desc limit 1) as last_run
@@ -38,6 +40,12 @@ const readPostings = ({db}, ids) =>
       and details ->> 'officeId' is not null and not struck_out
     order by effective_date, seq`);
 
+// An administrator's correction of the office outranks the orders that it contradicts.
+const unlessCorrected = (orders, officeId, today) =>
+  (valueOn(orders, today) ?? officeId) === officeId
+    ? orders
+    : orders.filter(({fromDate}) => fromDate > today);
+
 const readReducedPayLeave = ({db}, ids, since) =>
   db.all(sql`
     select employee_id, from_date, to_date, pay_percent from (
@@ -56,26 +64,6 @@ const readStandingItems = ({db}, ids) =>
   db.all(sql`
     select employee_id, kind, label, amount, from_month, to_month from standing_items
     where employee_id = any (${ids}) order by employee_id, lower(label)`);
-
-/** Gives a function from an employee's id to their rows. */
-export function byEmployee(rows) {
-  const groups = new Map();
-  for (const row of rows) {
-    const group = groups.get(row.employeeId);
-    if (group) {
-      group.push(row);
-    } else {
-      groups.set(row.employeeId, [row]);
-    }
-  }
-  return id => groups.get(id) ?? [];
-}
-
-// An administrator's correction of the office outranks the orders that it contradicts.
-const unlessCorrected = (postings, officeId, today) =>
-  (valueOn(postings, today) ?? officeId) === officeId
-    ? postings
-    : postings.filter(({fromDate}) => fromDate > today);
 
 /**
  * What the registers hold on those of these employees who have no slip for the month,

@@ -1,23 +1,36 @@
 import {hash} from 'node:crypto';
-import {earlierOf, firstDayOf, laterOf} from '@sevabahi/rules/dates.js';
+import {
+  earlierOf,
+  firstDayOf,
+  laterOf,
+  shiftMonth,
+} from '@sevabahi/rules/dates.js';
 import {valueOn} from '@sevabahi/rules/pay/history.js';
 import {datesOf} from '@sevabahi/rules/pay/monthlyPay.js';
 import {sql} from '../../db/sql.js';
-import {byEmployee} from './records.js';
 
 // A run's slip keeps its workings:
 //
 //   drawn, corrected, contributes   what `arrearsOf` reads
 //   fromMonth, toMonth   the span of this employee's runs so far
-//   offices              the offices that those ran under, this slip's last
+//   offices              the `officeId`s of their terms, this slip's last
 //   basis                a digest of all that decided pay over that span
+//   oldBasis             the same without its last six months
 //
-// While the registers still give the last slip's basis, nothing was back-dated, and
-// the next run need not read or rework the years before it.
+// While the registers still give the last slip's digests, nothing in their spans was
+// back-dated, and the next run need not read or rework those months.
 
+const RECENT_MONTHS = 6;
 const BASIS_LENGTH = 22;
 
-function basisOf(record, rates, {fromMonth, toMonth, offices}) {
+const oldMonths = {};
+const lastOldMonth = ({toMonth}) =>
+  (oldMonths[toMonth] ??= shiftMonth(toMonth, -RECENT_MONTHS));
+
+function basisOf(record, rates, {fromMonth, offices}, toMonth) {
+  if (toMonth < fromMonth) {
+    return '';
+  }
   const fromDate = firstDayOf(fromMonth);
   const toDate = datesOf(toMonth).at(-1);
   let facts = record.joiningDate + record.retirementDate;
@@ -43,18 +56,14 @@ function basisOf(record, rates, {fromMonth, toMonth, offices}) {
   return hash('sha256', facts, 'base64').slice(0, BASIS_LENGTH);
 }
 
-/** The terms of a new slip. Days before a first transfer were served where the last slip was paid. */
-export function termsFor(record, month, today) {
-  const hasMovedSince = record.postings.some(
-    ({fromDate}) => firstDayOf(month) < fromDate && fromDate <= today,
-  );
-  return {
-    month,
-    officeId:
-      (hasMovedSince && record.lastRun?.offices.at(-1)) || record.officeId,
-    contributes: record.pensionScheme !== 'ops',
-  };
-}
+/** The terms of a new slip. Days before a first posting were served in the office that it replaced. */
+export const termsFor = (record, month, today) => ({
+  month,
+  officeId:
+    (record.postings[0]?.fromDate <= today && record.officeBeforeOrders) ||
+    record.officeId,
+  contributes: record.pensionScheme !== 'ops',
+});
 
 export function workingsOf(record, rates, terms, drawn) {
   const {month, officeId, contributes} = terms;
@@ -70,27 +79,52 @@ export function workingsOf(record, rates, terms, drawn) {
     toMonth: laterOf(toMonth, month),
     offices: [...offices.filter(office => office !== officeId), officeId],
   };
-  workings.basis = basisOf(record, rates, workings);
+  workings.basis = basisOf(record, rates, workings, workings.toMonth);
+  workings.oldBasis = basisOf(record, rates, workings, lastOldMonth(workings));
   return workings;
 }
 
-/** Gives each record the `posted` months that a back-dated change may have touched. */
+/** Gives each record the `posted` slips that a back-dated change may have touched, past the month it is `settledTo`. */
 export async function addPostedMonths({db}, records, rates) {
-  const changed = records
-    .filter(
-      record =>
-        record.lastRun &&
-        record.lastRun.basis !== basisOf(record, rates, record.lastRun),
-    )
-    .map(({id}) => id);
-  const postedFor = byEmployee(
-    await db.all(sql`
-      select employee_id, month, workings -> 'offices' ->> -1 as office_id,
-        (workings -> 'contributes')::boolean as contributes,
-        workings -> 'drawn' as drawn, workings -> 'corrected' as corrected
-      from pay_slips where employee_id = any (${changed}) and source = 'run'`),
-  );
+  const changed = [];
   for (const record of records) {
-    record.posted = postedFor(record.id);
+    const {lastRun} = record;
+    record.posted = [];
+    record.settledTo = '';
+    if (
+      lastRun &&
+      lastRun.basis !== basisOf(record, rates, lastRun, lastRun.toMonth)
+    ) {
+      const oldMonth = lastOldMonth(lastRun);
+      if (lastRun.oldBasis === basisOf(record, rates, lastRun, oldMonth)) {
+        record.settledTo = oldMonth;
+      }
+      changed.push(record);
+    }
   }
+  if (changed.length === 0) {
+    return;
+  }
+  // Whatever was drawn for a month is on its own slip or on one posted later.
+  const found = await db.all(sql`
+    select (
+      select json_agg(json_build_array(month, workings -> 'offices' -> -1, workings -> 'contributes',
+        workings -> 'drawn', workings -> 'corrected'))
+      from pay_slips where employee_id = wanted.id and source = 'run' and seq >= (
+        select min(seq) filter (where source = 'run') from pay_slips
+        where employee_id = wanted.id and month > settled_to)) as slips
+    from unnest(${changed.map(({id}) => id)}::uuid[], ${changed.map(({settledTo}) => settledTo)}::text[])
+      with ordinality wanted (id, settled_to, place)
+    order by place`);
+  changed.forEach((record, index) => {
+    record.posted = found[index].slips.map(
+      ([month, officeId, contributes, drawn, corrected]) => ({
+        month,
+        officeId,
+        contributes,
+        drawn,
+        corrected,
+      }),
+    );
+  });
 }
