@@ -172,12 +172,25 @@ test('a correction is a request about one’s own event', async () => {
   );
 });
 
-test('asking again about gaps updates the request that is still open', async () => {
+test('a request about gaps follows the gaps that are left', async () => {
   const {officer, employee} = await addStaffedOffice(world);
   const ask = gaps => requestVerification(world.context(employee), gaps);
   const gap = {fromDate: '2009-01-01', toDate: '2009-06-30'};
   const sent = await ask([{fromDate: '2006-01-01', toDate: '2006-12-31'}, gap]);
   await ask([gap]);
   assert.deepEqual(await idsAt(officer, '/inbox'), [sent.id]);
-  assert.deepEqual((await read(officer, sent)).about, {gaps: [gap]});
+  const gaps = async () => (await read(officer, sent)).about.gaps;
+  assert.deepEqual(await gaps(), [{...gap, verified: false}]);
+
+  await officer.post(`/employees/${employee.id}/service-events`, {
+    type: 'other',
+    effectiveDate: gap.fromDate,
+    details: {
+      kind: 'serviceVerification',
+      toDate: gap.toDate,
+      qualifying: true,
+      orderNumber: 'SV/1',
+    },
+  });
+  assert.deepEqual(await gaps(), [{...gap, verified: true}]);
 });

@@ -14,8 +14,9 @@ create table submissions (
   created_on date not null,
   updated_at timestamptz not null,
   waiting_since timestamptz not null,
-  -- The officer who last replied to it or closed it.
+  -- The officer who last replied to it or closed it, and the office that they did it for.
   answered_by uuid references employees,
+  answered_in uuid references offices,
   unread_replies int not null default 0,
   sent_up_at timestamptz,
   sent_up_to uuid references offices,
@@ -28,7 +29,7 @@ create table submissions (
   check ((state = 'closed') = (closed_in is not null))
 );
 create index on submissions (employee_id, updated_at, seq);
-create index on submissions (answered_by, updated_at, seq) where answered_by is not null;
+create index on submissions (answered_in, updated_at, seq) where answered_in is not null;
 create index pending_submissions on submissions (office_id, waiting_since, seq) where state = 'open';
 create index sent_up_submissions on submissions (sent_up_to, waiting_since, seq)
   where state = 'open' and sent_up_to is not null;

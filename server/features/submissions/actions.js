@@ -89,7 +89,10 @@ function act({db, actor, now, today}, submission, action, changes) {
       state,
       updatedAt: now,
       waitingSince: reopens ? now : undefined,
-      answeredBy: party === 'officer' ? actor.id : undefined,
+      ...(party === 'officer' && {
+        answeredBy: actor.id,
+        answeredIn: submission.answeringOfficeId,
+      }),
     })} where id = ${id} returning ${SUBMISSION}`);
 }
 

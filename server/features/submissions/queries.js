@@ -1,9 +1,11 @@
 import {maySeeRecords} from '@sevabahi/rules/access.js';
+import {overlaps} from '@sevabahi/rules/dates.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
 import {sendUpDate, submissionActions} from '@sevabahi/rules/submissions.js';
 import {readPage} from '../../db/paging.js';
 import {columns, sql, when} from '../../db/sql.js';
 import {findEmployee} from '../../registers/employees.js';
+import {readLeftToSetUp} from '../records/leftToSetUp.js';
 
 const FIELDS = [
   'id',
@@ -81,6 +83,20 @@ const readSurroundings = ({db, actor, today}, submission) =>
         select from notifications
         where user_id = ${actor.id} and not read and target_id = ${submission.id}) as has_unread_notifications`);
 
+/** Marks each period asked about that the Service Book has come to cover. */
+async function withProgress(context, sender, about) {
+  if (!about?.gaps) {
+    return about;
+  }
+  const {gaps: left} = await readLeftToSetUp(context, sender);
+  return {
+    gaps: about.gaps.map(gap => ({
+      ...gap,
+      verified: !left.some(other => overlaps(gap, other)),
+    })),
+  };
+}
+
 /** Everything that the submission's screen shows, with the actions that the caller may take. */
 export async function readSubmission(context, id) {
   const {db, actor, today} = context;
@@ -98,6 +114,7 @@ export async function readSubmission(context, id) {
   return {
     ...Object.fromEntries(FIELDS.map(field => [field, submission[field]])),
     ...surroundings,
+    about: await withProgress(context, sender, submission.about),
     sender: {fullName, employeeCode, designation, officeName, status},
     maySeeRecords: maySeeRecords(actor, sender, today),
     party,

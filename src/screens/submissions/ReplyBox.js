@@ -1,17 +1,20 @@
 import {replyForm} from '@sevabahi/rules/forms/submissions.js';
 import {useTheme} from '@shopify/restyle';
-import {useState} from 'react';
+import {useEffect, useReducer, useState} from 'react';
 import {TextInput} from 'react-native';
+import {useDispatch} from 'react-redux';
 import {Box, Row} from '../../components/basics';
 import IconButton from '../../components/buttons/IconButton';
 import Field, {fieldBox} from '../../components/inputs/Field';
 import {useQueuedForm} from '../../hooks/useQueuedForm';
+import {itemRemoved} from '../../redux/slices/outbox';
 import {describeFailure} from '../../translations/describeFailure';
 import {useText} from '../../translations/useText';
 
 const TALLEST = 120;
 
-function ReplyForm({id, draftId, onDone}) {
+function ReplyForm({id, draftId, onDone, onOtherDraft}) {
+  const dispatch = useDispatch();
   const {t} = useText();
   const {colors, spacing, textVariants} = useTheme();
   const [focused, setFocused] = useState(false);
@@ -19,11 +22,25 @@ function ReplyForm({id, draftId, onDone}) {
     url: `/submissions/${id}/replies`,
     schema: replyForm,
     initialValues: {body: ''},
-    sentMessage: t('submissions.replySent'),
     draftId,
-    onDone,
+    onDone: waitingFor =>
+      onDone({id: form.draftId, values: form.values, waitingFor}),
   });
   const field = form.field('body');
+  const blank = !field.value.trim();
+  // An emptied box is no draft.
+  useEffect(() => {
+    if (blank) {
+      dispatch(itemRemoved(form.draftId));
+    }
+  }, [dispatch, blank, field.value, form.draftId]);
+  // A waiting reply that the server refuses comes back as a draft.
+  const hasOtherDraft = blank && draftId && draftId !== form.draftId;
+  useEffect(() => {
+    if (hasOtherDraft) {
+      onOtherDraft();
+    }
+  }, [hasOtherDraft, onOtherDraft]);
   const error =
     field.error ?? (form.failure && describeFailure(t, form.failure));
   const {fontFamily, fontSize} = textVariants.defaults;
@@ -61,7 +78,7 @@ function ReplyForm({id, draftId, onDone}) {
           color="white"
           label={t('submissions.sendReply')}
           aria-busy={form.busy}
-          disabled={form.busy || !field.value.trim()}
+          disabled={form.busy || blank}
           onPress={form.submit}
           borderRadius="round"
           bg="primary"
@@ -73,17 +90,19 @@ function ReplyForm({id, draftId, onDone}) {
 
 /** Where a reply is typed. Each reply is one item of the outbox, so the form starts afresh after it. */
 export default function ReplyBox({id, draft, onSent}) {
-  const [sentCount, setSentCount] = useState(0);
-  function startAfresh() {
-    setSentCount(count => count + 1);
-    onSent();
+  const [round, startAfresh] = useReducer(count => count + 1, 0);
+  function done(reply) {
+    startAfresh();
+    onSent(reply);
   }
   return (
     <ReplyForm
-      key={sentCount}
+      key={round}
       id={id}
-      draftId={draft?.id}
-      onDone={startAfresh}
+      // Left undefined, it would fall back to the screen's parameter, whose draft may be on its way.
+      draftId={draft?.id ?? ''}
+      onDone={done}
+      onOtherDraft={startAfresh}
     />
   );
 }

@@ -5,6 +5,7 @@ import DetailCard from '../../components/cards/DetailCard';
 import Note from '../../components/cards/Note';
 import PersonCard from '../../components/cards/PersonCard';
 import RecordCard from '../../components/cards/RecordCard';
+import StatusChip from '../../components/cards/StatusChip';
 import {useRecord} from '../../hooks/useRead';
 import {useText} from '../../translations/useText';
 import AttachmentList from '../attachments/AttachmentList';
@@ -32,7 +33,13 @@ function Gaps({gaps, employee}) {
           justifyContent="space-between"
           columnGap="s">
           <Text variant="value">{format.span(gap)}</Text>
-          {employee && (
+          {gap.verified && (
+            <StatusChip
+              state="approved"
+              label={t('submissions.gaps.verified')}
+            />
+          )}
+          {employee && !gap.verified && (
             <SmallButton
               icon="check-decagram-outline"
               label={t('submissions.gaps.verify')}

@@ -4,15 +4,16 @@ import {AppState} from 'react-native';
 import Loaded, {hasData} from '../../components/layout/Loaded';
 import {useAction} from '../../hooks/useAction';
 import {useRecord} from '../../hooks/useRead';
+import {useToast} from '../../providers/ToastProvider';
 import {useText} from '../../translations/useText';
 import DiscardDraftButton from '../frames/DiscardDraftButton';
 import Screen from '../frames/Screen';
 import {useNextItem} from '../inbox/useNextItem';
-import {useUnsent} from '../outbox/UnsentCards';
 import ReplyBox from './ReplyBox';
 import SubmissionActions from './SubmissionActions';
 import SubmissionDetails from './SubmissionDetails';
 import Thread from './Thread';
+import {useOutgoing} from './useOutgoing';
 
 /** A reply counts as read once it has been on screen, and not while the phone is in a pocket. */
 function useMarkRead({data, asOf}) {
@@ -32,17 +33,23 @@ function useMarkRead({data, asOf}) {
 
 /** A submission and its thread, for its sender or its officer. With the `own` parameter it stays readable offline. */
 export default function SubmissionScreen({route}) {
-  const {id, own, queue} = route.params;
+  const {id, own, queue, draftId} = route.params;
   const {t} = useText();
+  const confirm = useToast();
   const openNext = useNextItem();
   const read = useRecord(`/submissions/${id}`, {keep: own});
   useMarkRead(read);
-  const unsent = useUnsent('Submission')
-    .filter(item => item.params.id === id)
-    .reverse();
-  const draft = unsent.find(item => item.status === 'draft');
   const mayReply = hasData(read) && read.data.actions.includes('reply');
+  const {outgoing, draft, remember} = useOutgoing(id, draftId);
   const onAnswered = () => queue && openNext();
+
+  function onSent(reply) {
+    remember(reply);
+    if (!reply.waitingFor) {
+      confirm(t('submissions.replySent'));
+      onAnswered();
+    }
+  }
   return (
     <Screen
       title={
@@ -50,17 +57,14 @@ export default function SubmissionScreen({route}) {
       }
       asOf={read.asOf}
       actions={draft && !mayReply && <DiscardDraftButton draftId={draft.id} />}
-      footer={
-        mayReply && (
-          <ReplyBox key={id} id={id} draft={draft} onSent={onAnswered} />
-        )
-      }>
+      footer={mayReply && <ReplyBox id={id} draft={draft} onSent={onSent} />}>
       <Loaded read={read}>
         {submission => (
           <Thread
-            key={id}
             submission={submission}
-            unsent={unsent.filter(item => !mayReply || item !== draft)}
+            outgoing={outgoing.filter(
+              item => !mayReply || item.status !== 'draft',
+            )}
             onRefresh={read.refresh}
             before={<SubmissionDetails submission={submission} />}
             after={

@@ -6,6 +6,12 @@ import {useMe} from '../../hooks/useMe';
 import {useText} from '../../translations/useText';
 import Bubble from './Bubble';
 
+const PROGRESS = {
+  draft: {icon: 'alert-circle-outline', word: 'state.notSent'},
+  waiting: {icon: 'clock-outline', word: 'state.waiting'},
+  sent: {icon: 'check', word: 'submissions.justSent'},
+};
+
 /** The replies, with sending up and closing marked where they happened. */
 const Entries = memo(function Entries({submission}) {
   const {t, format} = useText();
@@ -40,12 +46,19 @@ const Entries = memo(function Entries({submission}) {
 });
 
 /** The scrolling conversation. It moves to its end for an unread reply, and whenever one is added. */
-export default function Thread({submission, unsent, before, after, onRefresh}) {
+export default function Thread({
+  submission,
+  outgoing,
+  before,
+  after,
+  onRefresh,
+}) {
   const {t} = useText();
   const refreshControl = usePullToRefresh(onRefresh);
   const {replies, unread} = submission;
-  // One whose answer was lost is on the server and still in the outbox.
-  const queued = unsent.filter(item => !replies.some(({id}) => id === item.id));
+  const queued = outgoing.filter(
+    item => !replies.some(({id}) => id === item.id),
+  );
   const count = replies.length + queued.length;
   const scroller = useRef();
   const countSeen = useRef(unread ? 0 : count);
@@ -70,10 +83,8 @@ export default function Thread({submission, unsent, before, after, onRefresh}) {
           <Bubble
             key={id}
             body={values.body}
-            foot={t(status === 'waiting' ? 'state.waiting' : 'state.notSent')}
-            footIcon={
-              status === 'waiting' ? 'clock-outline' : 'alert-circle-outline'
-            }
+            foot={t(PROGRESS[status].word)}
+            footIcon={PROGRESS[status].icon}
           />
         ))}
         {after}
