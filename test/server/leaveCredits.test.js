@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {sql} from '../../server/db/sql.js';
+import {importCsv} from '../support/imports.js';
 import {balanceOf, leaveYearOf, ledgerOf} from '../support/leave.js';
 import {edit} from '../support/orders.js';
 import {createWorld} from '../support/world.js';
@@ -127,12 +127,17 @@ test('a credit never falls below nothing, and its line says why', async () => {
   assert.match(reason, /unpaid leave \(181\)/);
 });
 
-test('opening balances written in bulk are credited from their own dates', async () => {
+test('imported opening balances are credited from their own dates', async () => {
   await liveUntil('2027-03-01');
   const person = await addEmployee({leave: {HPL: 4}});
-  await world.db.run(sql`
-    insert into leave_ledger (employee_id, leave_code, date, change, kind, reason, created_at)
-    values (${person.id}, 'EL', '2025-08-15', 280, 'opening', 'Imported', ${world.clock.now()})`);
+  await importCsv(
+    admin,
+    [
+      'employeeCode,leaveCode,balance,date',
+      `${person.employeeCode},EL,280,15/08/2025`,
+    ],
+    {kind: 'leaveBalances'},
+  );
   await liveUntil('2027-03-01');
   assert.deepEqual(await ledgerOf(person), [
     '2025-08-15 opening 280 = 280',

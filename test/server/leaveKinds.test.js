@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {addServiceEvent} from '../../server/registers/serviceBook.js';
 import {upload} from '../support/attachments.js';
+import {importCsv} from '../support/imports.js';
 import {
   applyLeave,
   balanceOf,
@@ -61,19 +61,15 @@ test('paternity leave needs no account, and two applications cannot stretch one 
 test('child care leave counts legacy events towards its 730 days', async () => {
   const person = await addEmployee();
   const CCL = {leaveCode: 'CCL'};
-  for (const [effectiveDate, details] of [
-    ['2015-01-01', {...CCL, toDate: '2015-12-31'}],
-    ['2018-01-01', {leaveCode: 'ccl', days: '350'}],
-    ['2020-01-01', {leaveCode: 'EL', toDate: '2020-01-31'}],
-  ]) {
-    await addServiceEvent(world.context(), {
-      employeeId: person.id,
-      type: 'leave',
-      effectiveDate,
-      details,
-      source: 'legacy',
-    });
-  }
+  const rows = [
+    '2015-01-01,CCL,2015-12-31,',
+    '2018-01-01,ccl,,350',
+    '2020-01-01,EL,2020-01-31,',
+  ];
+  await importCsv(admin, [
+    'Employee Code,Type,Effective Date,Leave Code,To Date,Days',
+    ...rows.map(row => `${person.employeeCode},leave,${row}`),
+  ]);
   await applyLeave(person, '2027-02-01', '2027-02-05', CCL);
   const refused = await tryLeave(person, '2027-03-01', '2027-03-11', CCL);
   assertRefused(refused, 422, 'leave_career_limit');

@@ -54,13 +54,10 @@ const settleBatch = transactional(async (context, last) => {
   return due.at(-1);
 });
 
-async function settleInBatches(context) {
+/** Settles everyone who has not been since the half-year began. */
+export async function settleEveryone(context) {
   let last;
   do {
     last = await settleBatch(context, last);
   } while (last);
 }
-
-/** Settles everyone who has not been since the half-year began. One batch is worked out while another is written. */
-export const settleEveryone = context =>
-  Promise.all([settleInBatches(context), settleInBatches(context)]);
