@@ -1,24 +1,29 @@
 import assert from 'node:assert/strict';
-import {execFileSync} from 'node:child_process';
 import {writeFileSync} from 'node:fs';
 import {join} from 'node:path';
+import {getDocumentProxy} from 'unpdf';
 import {addPaySlips} from '../../server/registers/paySlips.js';
 
-export const pdfToText = (bytes, mode = '-raw') =>
-  execFileSync('pdftotext', [mode, '-', '-'], {
-    input: bytes,
-    encoding: 'utf8',
-    maxBuffer: Infinity,
-  });
+/**
+ * A PDF's `text`, its `pages`' texts, and its `runs` as {text, left, right}. Letters come in
+ * the order in which they are drawn, so look only for Hindi that shaping does not reorder.
+ */
+export async function readPdf(bytes) {
+  const pdf = await getDocumentProxy(new Uint8Array(bytes));
+  const pages = [];
+  const runs = [];
+  for (let number = 1; number <= pdf.numPages; number++) {
+    const {items} = await (await pdf.getPage(number)).getTextContent();
+    const text = items.map(({str, hasEOL}) => (hasEOL ? `${str} ` : str));
+    pages.push(text.join('').replace(/\s+/g, ' '));
+    for (const {str, transform, width} of items) {
+      runs.push({text: str, left: transform[4], right: transform[4] + width});
+    }
+  }
+  return {pages, runs, text: pages.join(' ')};
+}
 
-/** Each page's text, with every run of white space as one space. */
-export const pagesOf = bytes =>
-  pdfToText(bytes)
-    .split('\f')
-    .slice(0, -1)
-    .map(page => page.replace(/\s+/g, ' '));
-
-/** Fetches a paper as {bytes, pages, text}. With SCREENSHOTS set to a folder, it saves it there. */
+/** Fetches and reads a paper. With SCREENSHOTS set to a folder, it saves it there. */
 export async function readPaper(person, url) {
   const {status, headers, body, bytes} = await person.send('GET', url);
   assert.equal(status, 200, body.message);
@@ -27,13 +32,18 @@ export async function readPaper(person, url) {
     const [, name] = headers['content-disposition'].split('"');
     writeFileSync(join(process.env.SCREENSHOTS, name), bytes);
   }
-  const pages = pagesOf(bytes);
-  return {bytes, pages, text: pages.join(' ')};
+  return readPdf(bytes);
 }
+
+// The reader guesses at spaces, and finds some inside Hindi words.
+const unspaced = text => text.replaceAll(' ', '');
 
 export function assertSays(text, ...phrases) {
   for (const phrase of phrases) {
-    assert.ok(text.includes(phrase), `"${phrase}" is not in: ${text}`);
+    assert.ok(
+      unspaced(text).includes(unspaced(phrase)),
+      `"${phrase}" is not in: ${text}`,
+    );
   }
 }
 

@@ -10,19 +10,19 @@ alter table additional_charges
     (employee_id with =, office_id with =, daterange(from_date, to_date, '[]') with &&);
 create index on additional_charges (to_date, id);
 
-create index on applications (office_id, decided_at, seq) where decided_by is not null;
-create index on applications (decided_by, decided_at, seq) where decided_by is not null;
-create index on submissions (office_id, updated_at, seq) where answered_by is not null;
+-- The office whose officer decided it, which for a referred item is not the applicant's.
+alter table applications add column decided_in uuid;
+create index on applications (decided_in, decided_at, seq) where decided_in is not null;
 
 -- Everything that an officer has dealt with. The condition stands outside the union so
 -- that PostgreSQL can read both tables in index order and stop at the end of a page.
 create view decided_items as
   select * from (
-    select id, seq, kind, state, employee_id, office_id, decided_by, decided_at, particulars,
+    select id, seq, kind, state, employee_id, decided_in, decided_by, decided_at, particulars,
       sanction_order ->> 'number' as sanction_order_number
     from applications
     union all
-    select id, seq, kind, state, employee_id, office_id, answered_by, updated_at,
+    select id, seq, kind, state, employee_id, answered_in, answered_by, updated_at,
       jsonb_build_object('subject', subject, 'about', about, 'sentUp', sent_up_to is not null), null
     from submissions) items
-  where decided_by is not null and state not in ('open', 'cancelled');
+  where decided_in is not null and state not in ('open', 'cancelled');

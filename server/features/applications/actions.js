@@ -99,6 +99,7 @@ export const resubmitApplication = transactional(async (context, id, body) => {
     submittedAt: context.now,
     remark: null,
     decidedBy: null,
+    decidedIn: null,
     decidedAt: null,
     ...(await kind.assess(context, applicant, input, id)),
   });
@@ -161,6 +162,7 @@ export const decideApplication = transactional(async (context, id, input) => {
     state,
     remark,
     decidedBy: context.actor.id,
+    decidedIn: application.decidingOfficeId,
     decidedAt: context.now,
     ...(state === 'sanctioned' &&
       (await sanction(context, applicant, application, input))),

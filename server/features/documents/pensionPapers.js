@@ -1,7 +1,7 @@
 import {formatDate} from '@sevabahi/rules/dates.js';
 import {figureInEnglish} from '@sevabahi/rules/pension/inEnglish.js';
 import {PENSION_SHEET} from '@sevabahi/rules/texts/pensionSheet.js';
-import {createContext} from '../../context.js';
+import {localTimeOf} from '../../context.js';
 import {
   facts,
   heading,
@@ -83,10 +83,7 @@ const workedSheet = ({basis, isEstimate, figures, missing, gaps}) => [
   }),
 ];
 
-const dateOf = (context, instant) =>
-  createContext({...context, clock: {now: () => instant}}).today;
-
-const progress = (context, history) => [
+const progress = ({settings}, history) => [
   heading('History'),
   table({
     columns: [
@@ -96,7 +93,7 @@ const progress = (context, history) => [
       {title: 'Remark'},
     ],
     rows: history.map(({at, state, actorName, remark}) => [
-      formatDate(dateOf(context, at)),
+      formatDate(localTimeOf(settings, at)),
       labelOf(state),
       actorName,
       remark,

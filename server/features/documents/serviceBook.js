@@ -24,6 +24,7 @@ const DETAIL_LABELS = {
   loanName: 'Loan type',
   toDate: 'Until',
   qualifying: 'Counts for pension',
+  medical: 'On medical grounds',
   days: 'Length',
 };
 

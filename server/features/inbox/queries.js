@@ -28,14 +28,16 @@ export const referredUp = ({actor, today}, officeId) => sql`
   where employee_id <> ${actor.id}`;
 
 /** One page of `items` with their senders. `q` searches names, codes and the `searched` SQL values. */
-async function listItems({db}, items, {kind, q, searched, ...page}) {
+async function listItems({db, actor}, items, {kind, q, searched, ...page}) {
   const matching = q
     ? sql`and concat_ws(' ', e.full_name, e.employee_code, ${searched}) ilike ${containing(q)}`
     : empty;
   const found = await readPage(
     db,
     sql`
-      select i.*, e.full_name, e.employee_code, e.designation
+      select i.*, e.full_name, e.employee_code, e.designation,
+        case when e.office_id <> all (${actor.officerOf})
+          then (select name from offices where id = e.office_id) end as other_office_name
       from (${items}) i join employees e on e.id = i.employee_id
         ${when(kind, sql`and i.kind = ${kind}`)} ${matching}`,
     page,
@@ -68,19 +70,14 @@ const stillInReach = ({actor, today}) => sql`
     else d.decided_by = ${actor.id}
       or (select office_id from employees where id = d.employee_id) = any (${actor.officerOf}) end`;
 
-/** An office's past decisions, newest first. The officer's own office also lists what they decided elsewhere. */
-export function listDecided(context, officeId, query) {
-  const {actor} = context;
-  const elsewhere = when(
-    officeId === actor.officeId,
-    sql`or d.decided_by = ${actor.id} and d.office_id <> all (${actor.officerOf})`,
-  );
-  return listItems(
+/** What was decided in an office, referred items included. Newest first. */
+export const listDecided = (context, officeId, query) =>
+  listItems(
     context,
     sql`
       select id, seq, kind, state, employee_id, decided_at, particulars, sanction_order_number,
         (select full_name from employees where id = d.decided_by) as decided_by_name
-      from decided_items d where (d.office_id = ${officeId} ${elsewhere}) and ${stillInReach(context)}`,
+      from decided_items d where decided_in = ${officeId} and ${stillInReach(context)}`,
     {
       ...query,
       searched: sql`${SUBJECT}, i.sanction_order_number`,
@@ -88,4 +85,3 @@ export function listDecided(context, officeId, query) {
       descending: true,
     },
   );
-}

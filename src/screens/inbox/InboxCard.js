@@ -40,6 +40,10 @@ export default memo(function InboxCard({item, list}) {
       title={item.fullName}
       subtitle={`${title} · ${item.designation}`}
       facts={[
+        item.otherOfficeName && {
+          icon: 'office-building-outline',
+          value: item.otherOfficeName,
+        },
         isSubmission(item) && {icon: 'text', value: subtitle},
         ...facts,
         fact,

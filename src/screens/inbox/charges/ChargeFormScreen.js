@@ -5,16 +5,11 @@ import TextField from '../../../components/inputs/TextField';
 import {useToday} from '../../../hooks/useMe';
 import {useText} from '../../../translations/useText';
 import FormScreen from '../../frames/FormScreen';
-import SearchSelectField from '../../frames/SearchSelectField';
+import EmployeeField from '../../records/EmployeeField';
 import OfficeField from '../../records/OfficeField';
 import {ReasonField, useChargeForm} from './chargeForm';
 
 const ACTIVE_OFFICERS = {role: 'officer', status: 'active'};
-
-const describeOfficer = ({fullName, designation, officeName}) => ({
-  label: fullName,
-  description: `${designation} · ${officeName}`,
-});
 
 /** The `office` parameter, {id, name}, fills in the office. */
 export default function ChargeFormScreen({route}) {
@@ -38,13 +33,10 @@ export default function ChargeFormScreen({route}) {
       form={form}
       submitLabel={t('charges.give')}>
       <Note text={t('charges.about')} />
-      <SearchSelectField
+      <EmployeeField
         {...form.field('employeeId')}
         label={t('charges.officer')}
-        url="/admin/employees"
         params={ACTIVE_OFFICERS}
-        searchLabel={t('charges.searchOfficers')}
-        describe={describeOfficer}
         required
       />
       <OfficeField
