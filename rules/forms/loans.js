@@ -17,6 +17,8 @@ export const loanTypeForm = form({
   offered: flag(),
 });
 
+export const loanTypeEditForm = loanTypeForm.partial();
+
 export const repaymentForm = form({
   amount: rupees().required(),
   date: date().required(),

@@ -51,6 +51,8 @@ export const standingItemForm = form({
   ),
 });
 
+export const standingItemEditForm = standingItemForm.partial();
+
 export const payRunForm = form({month: month().required(), officeId: id()});
 
 const line = form({

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {monthlyRecoveryOf} from '@sevabahi/rules/loans.js';
+import {batchIds} from '../db/batchIds.js';
 import {sql} from '../db/sql.js';
 
 /** Selects Loans, as `l`, with what their ledgers say is recovered. */
@@ -27,10 +28,12 @@ export const readLoanTypes = ({db}) =>
  */
 export async function addRecoveries({db, now}, recoveries) {
   if (recoveries.length > 0) {
+    const newId = batchIds();
+    const rows = recoveries.map(row => ({...row, id: row.id ?? newId()}));
     await db.run(sql`
       insert into loan_recoveries (id, loan_id, kind, month, date, amount, slip_id, reverses_id, reason, created_at)
-      select coalesce(id, gen_random_uuid()), "loanId", kind, month, date, amount, "slipId", "reversesId", reason, ${now}
-      from json_to_recordset(${JSON.stringify(recoveries)}) as given (
+      select *, ${now}
+      from json_to_recordset(${JSON.stringify(rows)}) as given (
         id uuid, "loanId" uuid, kind text, month text, date date, amount int,
         "slipId" uuid, "reversesId" uuid, reason text)`);
   }

@@ -1,7 +1,7 @@
-import {randomUUID} from 'node:crypto';
 import {countsToward} from '@sevabahi/rules/loans.js';
 import {netOf, totalOf} from '@sevabahi/rules/pay/slips.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
+import {batchIds} from '../db/batchIds.js';
 import {columns, sql} from '../db/sql.js';
 import {addRecoveries, readLoansOf} from './loans.js';
 
@@ -70,8 +70,9 @@ async function recoverFrom(context, slips, entry) {
  * caller's transaction holds the employees' locks.
  */
 export async function addPaySlips(context, slips) {
+  const newId = batchIds();
   const rows = slips.map(slip => ({
-    id: randomUUID(),
+    id: newId(),
     employeeId: slip.employeeId,
     month: slip.month,
     earnings: slip.earnings,

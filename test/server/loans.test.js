@@ -56,6 +56,7 @@ test('a sanction opens the loan and enters the Service Book, once', async () => 
 });
 
 test('amount, instalments and type are checked at their fields', async () => {
+  await admin.patch('/admin/loan-types/computer', {ceiling: 50_000});
   const person = await world.addEmployee();
   const apply = fields =>
     person.send('POST', '/loan-applications', {...loanFields(), ...fields});

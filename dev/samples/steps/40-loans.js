@@ -3,8 +3,10 @@ import {
   decideApplication,
   submitApplication,
 } from '../../../server/features/applications/actions.js';
+import {changeLoanType} from '../../../server/features/loans/types.js';
 import {addLoans} from '../../../server/registers/loans.js';
 
+const CEILINGS = {houseBuilding: 2_500_000, computer: 50_000};
 const BROUGHT_FORWARD_MONTHS_AGO = 16;
 
 // Who, principal, instalments, and how many were paid before the loan was brought forward.
@@ -24,6 +26,9 @@ const APPLICATIONS = [
 ];
 
 export default async function addSampleLoans({today, people, as}) {
+  for (const [code, ceiling] of Object.entries(CEILINGS)) {
+    await changeLoanType(as('A101', 230), code, {ceiling});
+  }
   const recoveredAsOf = shiftMonth(monthOf(today), -BROUGHT_FORWARD_MONTHS_AGO);
   await addLoans(
     as('A101', 230),

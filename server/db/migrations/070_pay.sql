@@ -68,10 +68,10 @@ create table loan_types (
   offered boolean not null default true
 );
 create unique index loan_type_exists on loan_types (lower(name));
-insert into loan_types (code, name, ceiling) values
-  ('houseBuilding', 'House building advance', 2500000),
-  ('computer', 'Computer advance', 50000),
-  ('general', 'General advance', null);
+insert into loan_types (code, name) values
+  ('houseBuilding', 'House building advance'),
+  ('computer', 'Computer advance'),
+  ('general', 'General advance');
 
 create table loans (
   id uuid primary key default gen_random_uuid(),
@@ -104,11 +104,12 @@ create table loan_recoveries (
   date date,
   amount int not null check (amount > 0 or kind in ('correction', 'reversal')),
   slip_id uuid references pay_slips,
-  reverses_id uuid unique references loan_recoveries,
+  reverses_id uuid references loan_recoveries,
   reason text,
   created_at timestamptz not null
 );
 create index on loan_recoveries (loan_id, seq) include (amount);
+create unique index one_reversal on loan_recoveries (reverses_id) where kind = 'reversal';
 create unique index one_recovery_a_month on loan_recoveries (loan_id, month) where kind = 'slip';
 create trigger keep_history before update or delete or truncate on loan_recoveries
   execute function refuse_rewrite();

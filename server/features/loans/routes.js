@@ -1,6 +1,7 @@
 import {form, text, withSenderId} from '@sevabahi/rules/forms/fields.js';
 import {
   loanForm,
+  loanTypeEditForm,
   loanTypeForm,
   repaymentForm,
   reversalForm,
@@ -68,8 +69,8 @@ export default [
     route: 'PATCH /admin/loan-types/:code',
     access: ['admin'],
     params: form({code: text(40).required()}),
-    // The action checks the changes together with the fields that stay.
-    handle: (context, {params, request}) =>
-      changeLoanType(context, params.code, request.body),
+    body: loanTypeEditForm,
+    handle: (context, {params, body}) =>
+      changeLoanType(context, params.code, body),
   },
 ];

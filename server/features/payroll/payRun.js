@@ -16,7 +16,7 @@ import {addPostedMonths, termsFor, workingsOf} from './workings.js';
 
 /** A run for more people than this is a job. */
 const MOST_AT_ONCE = 5000;
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 500;
 // One batch is worked out while others wait on PostgreSQL.
 const LANES = 3;
 

@@ -9,6 +9,7 @@ import {
   houseRentForm,
   payRunForm,
   rateForm,
+  standingItemEditForm,
   standingItemForm,
 } from '@sevabahi/rules/forms/salary.js';
 import {RATES} from '@sevabahi/rules/rates.js';
@@ -90,9 +91,9 @@ const forAdmins = [
   },
   {
     route: 'PATCH /admin/standing-items/:id',
-    // The action checks the changes together with the fields that stay.
-    handle: (context, {params, request}) =>
-      changeStandingItem(context, params.id, request.body),
+    body: standingItemEditForm,
+    handle: (context, {params, body}) =>
+      changeStandingItem(context, params.id, body),
   },
   {
     route: 'DELETE /admin/standing-items/:id',

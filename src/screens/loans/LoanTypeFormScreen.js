@@ -1,18 +1,18 @@
-import {loanTypeForm} from '@sevabahi/rules/forms/loans.js';
+import {loanTypeEditForm, loanTypeForm} from '@sevabahi/rules/forms/loans.js';
 import CheckField from '../../components/inputs/CheckField';
 import RupeeField from '../../components/inputs/RupeeField';
 import TextField from '../../components/inputs/TextField';
 import {useText} from '../../translations/useText';
 import FormScreen from '../frames/FormScreen';
-import {useSavingForm} from '../payroll/useSavingForm';
+import {useRecordForm} from '../records/useRecordForm';
 
 export default function LoanTypeFormScreen({route}) {
   const {type} = route.params;
   const {t} = useText();
-  const form = useSavingForm({
-    ...(type
-      ? {url: `/admin/loan-types/${type.code}`, method: 'PATCH'}
-      : {url: '/admin/loan-types'}),
+  const form = useRecordForm({
+    url: '/admin/loan-types',
+    id: type?.code,
+    editSchema: loanTypeEditForm,
     schema: loanTypeForm,
     initialValues: type ?? {name: '', ceiling: '', offered: true},
     savedMessage: t('loans.types.saved'),

@@ -5,14 +5,14 @@ import TextField from '../../components/inputs/TextField';
 import {useToday} from '../../hooks/useMe';
 import {useText} from '../../translations/useText';
 import FormScreen from '../frames/FormScreen';
-import {useSavingForm} from '../payroll/useSavingForm';
+import {useRecordForm} from '../records/useRecordForm';
 import {loanName} from './loanName';
 
 export default function RepaymentScreen({route}) {
   const {loan} = route.params;
   const {t} = useText();
   const today = useToday();
-  const form = useSavingForm({
+  const form = useRecordForm({
     url: `/admin/loans/${loan.id}/repayments`,
     schema: repaymentForm,
     initialValues: {amount: '', date: today, reason: ''},

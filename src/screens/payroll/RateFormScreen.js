@@ -7,7 +7,7 @@ import {useToday} from '../../hooks/useMe';
 import {useText} from '../../translations/useText';
 import FormScreen from '../frames/FormScreen';
 import {seriesOf} from './series';
-import {useSavingForm} from './useSavingForm';
+import {useRecordForm} from '../records/useRecordForm';
 
 export default function RateFormScreen({route}) {
   const {t} = useText();
@@ -17,7 +17,7 @@ export default function RateFormScreen({route}) {
     t,
     route.params,
   );
-  const form = useSavingForm({
+  const form = useRecordForm({
     url,
     schema,
     initialValues: {...params, fromDate, value: ''},

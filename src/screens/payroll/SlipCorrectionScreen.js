@@ -20,7 +20,7 @@ import {useList} from '../../hooks/useRead';
 import {useText} from '../../translations/useText';
 import FormScreen from '../frames/FormScreen';
 import {lineLabel} from '../salary/lineLabel';
-import {useSavingForm} from './useSavingForm';
+import {useRecordForm} from '../records/useRecordForm';
 
 const linesForm = slipCorrectionForm.pick(['earnings', 'deductions']);
 
@@ -87,7 +87,7 @@ export default function SlipCorrectionScreen({route}) {
   const {id, employeeId, month, earnings, deductions, net} = route.params.slip;
   const {t, format} = useText();
   const loans = useList(`/employees/${employeeId}/loans`);
-  const form = useSavingForm({
+  const form = useRecordForm({
     url: `/admin/payslips/${id}/corrections`,
     schema: slipCorrectionForm,
     initialValues: {earnings, deductions, reason: ''},

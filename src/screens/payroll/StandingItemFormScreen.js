@@ -1,5 +1,8 @@
 import {monthOf, shiftMonth} from '@sevabahi/rules/dates.js';
-import {standingItemForm} from '@sevabahi/rules/forms/salary.js';
+import {
+  standingItemEditForm,
+  standingItemForm,
+} from '@sevabahi/rules/forms/salary.js';
 import {openMonths} from '@sevabahi/rules/pay/payRun.js';
 import {STANDING_KINDS} from '@sevabahi/rules/pay/slips.js';
 import {useMemo} from 'react';
@@ -10,7 +13,7 @@ import TextField from '../../components/inputs/TextField';
 import {useToday} from '../../hooks/useMe';
 import {useText} from '../../translations/useText';
 import FormScreen from '../frames/FormScreen';
-import {useSavingForm} from './useSavingForm';
+import {useRecordForm} from '../records/useRecordForm';
 
 const MONTHS_OFFERED = 40;
 
@@ -29,10 +32,12 @@ export default function StandingItemFormScreen({route}) {
   const {employee, item} = route.params;
   const {t, format} = useText();
   const today = useToday();
-  const form = useSavingForm({
-    ...(item
-      ? {url: `/admin/standing-items/${item.id}`, method: 'PATCH'}
-      : {url: `/admin/employees/${employee.id}/standing-items`}),
+  const form = useRecordForm({
+    url: item
+      ? '/admin/standing-items'
+      : `/admin/employees/${employee.id}/standing-items`,
+    id: item?.id,
+    editSchema: standingItemEditForm,
     schema: standingItemForm,
     initialValues: item ?? {
       kind: 'deduction',
