@@ -119,11 +119,12 @@ const WATCHED = {
     service.months,
     service.days,
   ],
+  earnedLeave: ({basis}) => [basis.earnedLeave === null],
   gaps: ({gaps}) => [gaps.length],
   rates: ({basis}) => Object.keys(PENSION_RATES).map(name => basis.rates[name]),
 };
 
-/** What differs between an approved summary and today's. Leave and loans move every month, and are not watched. */
+/** What differs between an approved summary and today's. Leave and loan balances move every month, and are not watched. */
 export const changesSince = (approved, current) =>
   Object.keys(WATCHED).filter(
     name => WATCHED[name](approved).join() !== WATCHED[name](current).join(),

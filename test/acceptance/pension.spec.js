@@ -111,6 +111,10 @@ test('the four steps check what is typed, and survive a restart', async ({
   await phone.fill('Share (%)', '40');
   await phone.tap('Next');
   await phone.sees('Step 2 of 4', 'The shares must add up to 100%');
+  await expect(phone.control('textbox', 'Guardian’s name')).toHaveAttribute(
+    'aria-invalid',
+    'true',
+  );
   await phone.inspect('pension-family-faults');
   await phone.fill('Share (%)', '50');
   await phone.fill('Guardian’s name', 'Kamla Gupta');
@@ -133,7 +137,7 @@ test('the four steps check what is typed, and survive a restart', async ({
   await phone.fill('Account number again', '00123456789');
   await phone.tap('Next');
   await phone.sees('Guardian: Kamla Gupta', 'SBIN0001234', /^40%$/);
-  await scrollTo(phone, 'Amounts');
+  await scrollTo(phone, 'Estimated amounts');
   await phone.inspect('pension-review');
   await phone.tap('Submit');
   await phone.sees('Accept the declaration to submit');

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
+import {loadJobs} from '../../server/jobs/worker.js';
 import {decide} from '../support/leave.js';
 import {
   addRetiring,
@@ -268,4 +269,18 @@ test('a gap that opens after submitting blocks approval, but not a return', asyn
     'service_gaps',
   );
   assert.equal((await decideCase(authority, sent, 'return')).state, 'returned');
+});
+
+test('leave is still there to encash long after retirement', async () => {
+  const later = await createWorld();
+  const person = await addRetiring(later, {leave: {EL: 120}});
+  later.clock.set('2028-02-01T05:00:00Z');
+  for (const [name, {schedule}] of Object.entries(await loadJobs())) {
+    if (schedule) {
+      await later.runJob(name);
+    }
+  }
+  assert.equal((await person.get('/me')).status, 'retired');
+  const {serviceSummary} = await submitPapers(person);
+  assert.equal(serviceSummary.basis.earnedLeave, 120);
 });

@@ -13,9 +13,6 @@ import {useText} from '../../translations/useText';
 import {Check} from './Checklist';
 import {describeGap} from './sheet/ServiceCard';
 
-const postOf = ({designation, employeeCode, officeName}) =>
-  [designation, employeeCode, officeName].join(' · ');
-
 export const CaseCard = memo(function CaseCard({item}) {
   const navigation = useNavigation();
   const {t, format} = useText();
@@ -23,9 +20,12 @@ export const CaseCard = memo(function CaseCard({item}) {
     <RecordCard
       icon={SUBJECTS.pension.icon}
       title={item.fullName}
-      subtitle={postOf(item)}
-      state={item.flagged ? 'flagged' : item.state}
+      subtitle={`${item.designation} · ${item.employeeCode}`}
+      state={
+        item.flagged ? 'flagged' : item.state !== 'submitted' && item.state
+      }
       facts={[
+        {icon: 'office-building-outline', value: item.officeName},
         {
           icon: 'calendar-outline',
           label: t('employee.retirementDate'),
@@ -64,7 +64,10 @@ export const RetiringCard = memo(function RetiringCard({person}) {
       title={fullName}
       state={returnedCaseId && 'returned'}
       rows={[
-        {label: person.designation, value: person.employeeCode},
+        ...['employeeCode', 'designation'].map(field => ({
+          label: t(`employee.${field}`),
+          value: person[field],
+        })),
         {label: t('employee.office'), value: person.officeName},
         {
           label: t('employee.retirementDate'),

@@ -9,6 +9,8 @@ const FIELDS_OF_STEP = {
   declaration: /^declarationAccepted/,
 };
 
+const CLEAR_BY_THEMSELVES = ['shares_not_100', 'declaration_required'];
+
 export const STEPS = Object.keys(FIELDS_OF_STEP);
 
 /** Walks the papers' form step by step. The step is one of its values, so a draft reopens where it was left. */
@@ -33,7 +35,10 @@ export function usePensionSteps(form) {
     );
     setStoppedAt(faulty);
     if (faulty) {
-      form.touch(faultsOf(faulty));
+      // Touching a whole list would forget which of its fields were touched.
+      form.touch(
+        faultsOf(faulty).filter(path => !Array.isArray(form.values[path])),
+      );
       goTo(faulty);
     } else if (step === STEPS.at(-1)) {
       form.submit();
@@ -56,16 +61,16 @@ export function usePensionSteps(form) {
     }
   }, [catchesBack]);
 
-  const faults = stoppedAt === step ? faultsOf(step) : [];
-  return {
-    step,
-    number: index + 1,
-    next,
-    back,
-    // The field at fault may be scrolled out of sight, so a lone fault is spelt out by the button.
-    failure:
-      faults.length > 1
-        ? {code: 'check_fields'}
-        : (form.problems?.[faults[0]] ?? (form.valid ? form.failure : null)),
-  };
+  // What is at fault may be scrolled out of sight, so it is also said by the button.
+  function failure() {
+    const [fault, another] = stoppedAt === step ? faultsOf(step) : [];
+    if (!fault) {
+      return form.valid ? form.failure : undefined;
+    }
+    const problem = form.problems[fault];
+    return !another && CLEAR_BY_THEMSELVES.includes(problem.code)
+      ? problem
+      : {code: 'check_fields'};
+  }
+  return {step, number: index + 1, next, back, failure: failure()};
 }

@@ -19,7 +19,9 @@ export default function DeclarationStep({form, schema, summary}) {
         <GapsRequest requestId={summary.gapsRequestId} />
       </ServiceCard>
       <DetailCard
-        title={t('pension.amounts')}
+        title={t(
+          summary.isEstimate ? 'pension.estimatedAmounts' : 'pension.amounts',
+        )}
         rows={[
           summary.mayCommute && {
             label: t('pensionField.commutePercent'),
