@@ -9,6 +9,12 @@ import {failedRefreshCounted} from '../redux/slices/connection';
 
 const FRESH_MS = 5000;
 
+/** A time still in the future was noted before the phone's clock was set back, so it is the older. */
+function cameBefore(first, second) {
+  const now = Date.now();
+  return first > now || (first < second && second <= now);
+}
+
 /** Of the {data, asOf} at hand, the newest. When no more can be loaded, a whole list is better than a newer part of it. */
 function choose({live, kept, whole, failed}) {
   const newest = live ?? (!kept || whole?.asOf > kept.asOf ? whole : kept);
@@ -37,7 +43,9 @@ function useCachedQuery(endpoint, url, {params, keep = false} = {}) {
       ),
     );
   const refreshIfOlderThan = useEffectEvent((time, {background}) => {
-    const stale = query.startedTimeStamp < Math.max(time, changedAt);
+    const stale = [time, changedAt].some(instant =>
+      cameBefore(query.startedTimeStamp, instant),
+    );
     if (focused && !isUninitialized && !isFetching && stale) {
       readAgain(background);
     }

@@ -49,6 +49,26 @@ test('a screen that the server fails to refresh says how old it is', async ({
   await phone.doesNotSee('This could not be refreshed');
 });
 
+test('setting the phone’s clock back does not make a screen reload without end', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone('O301');
+  await goOffline(phone);
+  await phone.sees('No connection');
+  await goOnline(phone);
+  await phone.doesNotSee('No connection');
+  await phone.page.clock.setSystemTime(Date.now() - 60 * MINUTE_MS);
+  let loads = 0;
+  phone.page.on(
+    'request',
+    request => (loads += /\/api\/inbox(\?|$)/.test(request.url())),
+  );
+  await phone.tab('Inbox');
+  await phone.tap(/^Deepak Mishra.*General advance/);
+  await expect(phone.button('Sanction')).toBeVisible();
+  expect(loads).toBe(1);
+});
+
 test('Home needs one call, and only what the user does keeps the session alive', async ({
   openPhone,
   server,

@@ -7,6 +7,9 @@ import ProgressBar from '../basics/ProgressBar';
 import Spinner from '../basics/Spinner';
 import LinkButton from '../buttons/LinkButton';
 
+// The bar does not scroll, so at full scale it would leave a small phone no room for the screen.
+const MOST_TEXT_SCALE = 1.3;
+
 function Bar({fill, icon, title, lines, onRetry}) {
   const {t} = useText();
   const [retrying, setRetrying] = useState(false);
@@ -20,11 +23,18 @@ function Bar({fill, icon, title, lines, onRetry}) {
     <Row role="status" bg={fill} minHeight={56} px="l" py="xs" gap="m">
       <Icon name={icon} size={20} color={ink} />
       <Box flex={1}>
-        <Text variant="label" color={ink}>
+        <Text
+          variant="label"
+          color={ink}
+          maxFontSizeMultiplier={MOST_TEXT_SCALE}>
           {title}
         </Text>
         {lines.filter(Boolean).map(line => (
-          <Text key={line} variant="caption" color={ink}>
+          <Text
+            key={line}
+            variant="caption"
+            color={ink}
+            maxFontSizeMultiplier={MOST_TEXT_SCALE}>
             {line}
           </Text>
         ))}
