@@ -50,6 +50,7 @@ const DETAIL_FORMATS = new Map(
     amount: 'rupees',
     instalments: 'text',
     toDate: 'date',
+    medical: 'flag',
     qualifying: 'flag',
     orderNumber: 'text',
     remarks: 'text',

@@ -94,5 +94,5 @@ export const retireSomeDue = ({db, today, now}, most) =>
       update employees e set status = 'retired' from due where e.id = due.id
       returning e.id, due.status as earlier_status)
     insert into audit_entries (entity, entity_id, employee_id, before, after, at)
-    select 'employee', id, id, jsonb_build_object('status', earlier_status), '{"status": "retired"}', ${now}
+    select 'employee', id, id, json_build_object('status', earlier_status), '{"status": "retired"}', ${now}
     from retired`);

@@ -6,16 +6,14 @@ test('Home leads to an unfinished record, which is set up step by step', async (
   server,
 }) => {
   const meera = await server.findByCode('A101');
-  await server
-    .as(meera)
-    .post(
-      '/admin/employees',
-      employeeFields({
-        fullName: 'Asha Rao',
-        joiningDate: '1997-07-01',
-        officeId: meera.officeId,
-      }),
-    );
+  await server.as(meera).post(
+    '/admin/employees',
+    employeeFields({
+      fullName: 'Asha Rao',
+      joiningDate: '1997-07-01',
+      officeId: meera.officeId,
+    }),
+  );
   const admin = await openPhone('A101');
   await admin.sees('Nobody to decide', 'No opening balance', 'No basic pay');
   await admin.inspect('admin-home');
@@ -73,7 +71,7 @@ test('an account is unlocked and its mobile changed, and the audit log says so i
   await admin.tap('Back');
 
   await admin.tab('Audit log');
-  await admin.sees('Sign-in account changed');
+  await expect(admin.button(/^Account unlocked Arjun Patel/)).toBeVisible();
   await admin.inspect('audit-log');
   await admin.tap('Filter');
   await admin.choose('Whose record', 'Arjun Patel');

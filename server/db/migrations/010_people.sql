@@ -92,8 +92,9 @@ create table audit_entries (
   entity_id text not null,
   -- Whose record it was, if anyone's.
   employee_id uuid references employees,
-  before jsonb,
-  after jsonb,
+  -- Not jsonb, which would lose the order of the fields.
+  before json,
+  after json,
   reason text,
   at timestamptz not null
 );

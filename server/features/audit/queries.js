@@ -33,7 +33,7 @@ export function listAudit(context, query) {
   });
 }
 
-/** One entry, with `names` for the offices, people and posts whose ids it holds. */
+/** One entry, with `names` for the offices, posts and loan types whose ids it holds. */
 export async function readAuditEntry(context, id) {
   const {db} = context;
   const entry = await db.one(sql`${auditEntries(context)} where a.id = ${id}`);
@@ -43,9 +43,8 @@ export async function readAuditEntry(context, id) {
   const ids = JSON.stringify([entry.before, entry.after]).match(UUIDS) ?? [];
   const names = await db.value(sql`
     select coalesce(json_object_agg(id, name), '{}') from (
-      select id, name from offices
-      union all select id, full_name from employees
-      union all select id, title from posts) named
-    where id = any (${ids}::uuid[])`);
+      select id::text, name from offices where id = any (${ids})
+      union all select id::text, title from posts where id = any (${ids})
+      union all select code, name from loan_types where code = any (${ids})) named`);
   return {...entry, names};
 }

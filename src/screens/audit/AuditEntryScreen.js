@@ -5,16 +5,14 @@ import {useText} from '../../translations/useText';
 import RecordScreen from '../frames/RecordScreen';
 import {changedFields, fieldsOf} from './changedFields';
 import Changes from './Changes';
-import {describeEntry} from './entities';
+import {describeEntry} from './describeEntry';
+import {ENTITIES} from './entities';
 
 function EntryBody({entry}) {
   const text = useText();
   const {t, format} = text;
   const {title, author} = describeEntry(entry, text);
-  const changed =
-    entry.before && entry.after
-      ? changedFields(entry, text).map(({name}) => name)
-      : [];
+  const changed = changedFields(entry, text).map(({name}) => name);
   const rest = fieldsOf(entry.after ?? entry.before, entry, text).filter(
     ({name}) => !changed.includes(name),
   );
@@ -49,19 +47,21 @@ function EntryBody({entry}) {
 export default function AuditEntryScreen({navigation, route}) {
   const {t} = useText();
   const read = useRecord(`/admin/audit/${route.params.id}`);
+
+  function linkFor({entity, entityId, employeeId}) {
+    const screen = ENTITIES[entity]?.screen;
+    const open = () =>
+      screen
+        ? navigation.push(screen, {id: entityId})
+        : navigation.push('Employee', {id: employeeId});
+    return (
+      (screen || employeeId) && (
+        <Button kind="secondary" label={t('audit.openRecord')} onPress={open} />
+      )
+    );
+  }
   return (
-    <RecordScreen
-      title={t('audit.entry')}
-      read={read}
-      footer={({employeeId}) =>
-        employeeId && (
-          <Button
-            kind="secondary"
-            label={t('audit.openEmployee')}
-            onPress={() => navigation.push('Employee', {id: employeeId})}
-          />
-        )
-      }>
+    <RecordScreen title={t('audit.entry')} read={read} footer={linkFor}>
       {entry => <EntryBody entry={entry} />}
     </RecordScreen>
   );

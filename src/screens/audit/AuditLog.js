@@ -9,7 +9,7 @@ import {useForm} from '../../hooks/useForm';
 import {useList} from '../../hooks/useRead';
 import {useText} from '../../translations/useText';
 import AuditFilter from './AuditFilter';
-import {describeEntry} from './entities';
+import {describeEntry} from './describeEntry';
 
 const NO_FILTER = {
   employeeId: null,

@@ -1,5 +1,7 @@
 import {isDate, isMonth} from '@sevabahi/rules/dates.js';
+import {lineLabel} from '../salary/lineLabel';
 import {eventRows, eventTitle, yesOrNo} from '../serviceBook/describeEvent';
+import {ENTITIES} from './entities';
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
@@ -13,50 +15,23 @@ const UNSHOWN = [
   'recordedOn',
 ];
 
-const RUPEES = [
-  'amount',
-  'principal',
-  'recovered',
-  'outstanding',
-  'net',
-  'ceiling',
-];
-
-const WORDS = {
-  role: (value, t) => t(`role.${value}`),
-  status: (value, t) => t(`state.${value}`),
-  pensionScheme: (value, t) => t(`pensionScheme.${value}`),
-};
-
 /** For a name that a newer server sends: "fileName" reads "File name". */
 export const spellOut = name =>
   name
     .replace(/[A-Z]/g, letter => ` ${letter.toLowerCase()}`)
     .replace(/^./, first => first.toUpperCase());
 
-function inWords(name, value, entry, text) {
-  const {t, format} = text;
-  if (Array.isArray(value)) {
-    return value.map(item => inWords(name, item, entry, text)).join('\n');
-  }
-  if (typeof value === 'object') {
-    return fieldsOf(value, entry, text)
-      .map(field => field.value)
-      .join(': ');
-  }
+function plainly(value, {t, format}, _, names) {
   if (typeof value === 'boolean') {
     return yesOrNo(value, t);
   }
-  if (typeof value === 'number') {
-    return RUPEES.includes(name) ? format.rupees(value) : String(value);
-  }
   if (UUID.test(value)) {
-    return entry.names?.[value];
+    return names?.[value];
   }
-  if (isDate(value) || isMonth(value)) {
-    return (isDate(value) ? format.date : format.month)(value);
+  if (isDate(value)) {
+    return format.date(value);
   }
-  return WORDS[name]?.(value, t) ?? value;
+  return isMonth(value) ? format.month(value) : String(value);
 }
 
 const eventFields = (event, text) => [
@@ -73,11 +48,29 @@ const eventFields = (event, text) => [
   },
 ];
 
+/** Each line of a pay slip is a field of its own. Lines of one name are added up. */
+function payLineFields(heading, lines, {t, format}) {
+  const totals = new Map();
+  for (const line of lines) {
+    const label = t('common.labelled', {
+      label: heading,
+      value: lineLabel(t, line),
+    });
+    totals.set(label, (totals.get(label) ?? 0) + line.amount);
+  }
+  return [...totals].map(([label, amount]) => ({
+    name: label,
+    label,
+    value: format.rupees(amount),
+  }));
+}
+
 /** One side of an audit entry, as {name, label, value} in words. */
 export function fieldsOf(record, entry, text) {
   if (entry.entity === 'serviceEvent') {
     return eventFields(record, text);
   }
+  const words = ENTITIES[entry.entity]?.words;
   // The name that was kept with an id is the one it had on the day.
   const isNamed = name =>
     name.endsWith('Id') && name.replace(/Id$/, 'Name') in record;
@@ -86,22 +79,26 @@ export function fieldsOf(record, entry, text) {
       ([name, value]) =>
         value !== null && !UNSHOWN.includes(name) && !isNamed(name),
     )
-    .map(([name, value]) => ({
-      name,
-      label: text.t(
+    .flatMap(([name, value]) => {
+      const label = text.t(
         [`auditField.${name}`, `employee.${name}`, `leaveTypes.field.${name}`],
         {
           defaultValue: spellOut(name),
         },
-      ),
-      value: inWords(name, value, entry, text),
-      long: Array.isArray(value),
-    }))
+      );
+      const inWords = words?.[name] ?? plainly;
+      return Array.isArray(value)
+        ? payLineFields(label, value, text)
+        : {name, label, value: inWords(value, text, record, entry.names)};
+    })
     .filter(({value}) => value);
 }
 
-/** The fields that differ, as {name, label, before, after}. */
+/** The fields that differ, as {name, label, before, after}. A record added or removed has none. */
 export function changedFields(entry, text) {
+  if (!entry.before || !entry.after) {
+    return [];
+  }
   const fields = new Map();
   for (const side of ['after', 'before']) {
     for (const {name, label, value} of fieldsOf(entry[side], entry, text)) {

@@ -1,44 +1,106 @@
+import {RATES} from '@sevabahi/rules/rates.js';
 import {SUBJECTS} from '../../constants/subjects';
-import {changedFields, fieldsOf, spellOut} from './changedFields';
+import {showValue} from '../payroll/series';
 
-/** Each kind of audited record, with the field that tells one from another. */
+const rupees = (amount, {format}) => format.rupees(amount);
+
+const leaveType = (code, {t}) => t(`leaveType.${code}`, {defaultValue: code});
+
+/**
+ * Each kind of audited record.
+ *
+ *   knownBy   the fields that tell one from another
+ *   title     replaces "… added" and "… changed"
+ *   screen    its own page, opened with {id}
+ *   words     (value, text, record, names) => text, for each field that is not plain
+ */
 export const ENTITIES = {
-  employee: {icon: 'account-outline'},
-  account: {icon: 'lock-open-variant-outline'},
-  serviceEvent: {...SUBJECTS.serviceBook, knownBy: 'type'},
-  office: {icon: 'office-building-outline', knownBy: 'name'},
-  post: {icon: 'chair-rolling', knownBy: 'title'},
-  additionalCharge: {icon: 'account-switch-outline', knownBy: 'officeName'},
-  leaveEntry: {...SUBJECTS.leave, knownBy: 'leaveCode'},
-  leaveType: {...SUBJECTS.leave, knownBy: 'name'},
-  importBatch: {icon: 'file-upload-outline', knownBy: 'fileName'},
+  employee: {
+    icon: 'account-outline',
+    words: {
+      role: (role, {t}) => t(`role.${role}`),
+      status: (status, {t}) => t(`state.${status}`),
+      pensionScheme: (scheme, {t}) => t(`pensionScheme.${scheme}`),
+    },
+  },
+  account: {
+    icon: 'lock-open-variant-outline',
+    knownBy: [],
+    title: 'records.unlocked',
+  },
+  serviceEvent: {
+    ...SUBJECTS.serviceBook,
+    knownBy: ['type'],
+    screen: 'ServiceEvent',
+  },
+  office: {
+    icon: 'office-building-outline',
+    screen: 'Office',
+    knownBy: ['name'],
+  },
+  post: {icon: 'chair-rolling', knownBy: ['title']},
+  additionalCharge: {icon: 'account-switch-outline', knownBy: ['officeName']},
+  leaveEntry: {
+    ...SUBJECTS.leave,
+    knownBy: ['leaveCode'],
+    words: {leaveCode: leaveType},
+  },
+  leaveType: {
+    ...SUBJECTS.leave,
+    knownBy: ['name'],
+    words: {accountCode: leaveType},
+  },
+  loan: {
+    ...SUBJECTS.loans,
+    knownBy: ['loanName', 'principal'],
+    words: {
+      loanType: (code, {t}, _, names) => names?.[code] ?? t(`loanType.${code}`),
+      amount: rupees,
+      principal: rupees,
+      recovered: rupees,
+      outstanding: rupees,
+      monthlyRecovery: rupees,
+    },
+  },
+  loanType: {
+    ...SUBJECTS.loans,
+    knownBy: ['name'],
+    words: {code: () => null, ceiling: rupees},
+  },
+  payRun: {
+    ...SUBJECTS.salary,
+    knownBy: ['month', 'officeName'],
+    title: 'audit.payPosted',
+  },
+  paySlip: {...SUBJECTS.salary, knownBy: ['month'], words: {net: rupees}},
+  standingItem: {
+    ...SUBJECTS.salary,
+    knownBy: ['label'],
+    words: {
+      kind: (kind, {t}) => t(`payroll.items.kinds.${kind}`),
+      amount: rupees,
+    },
+  },
+  rate: {
+    icon: 'percent-outline',
+    knownBy: ['name'],
+    words: {
+      name: (name, {t}) => t(`rate.${name}`),
+      value: (value, text, {name}) => showValue(text, RATES[name], value),
+    },
+  },
+  houseRent: {
+    icon: 'home-outline',
+    knownBy: ['officeName'],
+    words: {value: (value, text) => showValue(text, 'percent', value)},
+  },
+  importBatch: {
+    icon: 'file-upload-outline',
+    screen: 'ImportBatch',
+    knownBy: ['kind', 'fileName'],
+    words: {
+      kind: (kind, {t}) => t(`imports.kind.${kind}.name`),
+      state: (state, {t}) => t(`imports.stage.${state}`),
+    },
+  },
 };
-
-function titleKeyOf({before, after}) {
-  if (!before || !after) {
-    return after ? 'audit.added' : 'audit.removed';
-  }
-  return after.struckOut ? 'audit.struckOut' : 'audit.changed';
-}
-
-export function describeEntry(entry, text) {
-  const {t} = text;
-  const {entity, before, after, employeeName, actorName} = entry;
-  const {icon = 'history', knownBy} = ENTITIES[entity] ?? {};
-  const about = knownBy
-    ? fieldsOf(after ?? before, entry, text).find(({name}) => name === knownBy)
-        ?.value
-    : before &&
-      after &&
-      changedFields(entry, text)
-        .map(({label}) => label)
-        .join(', ');
-  return {
-    icon,
-    title: t(titleKeyOf(entry), {
-      record: t(`auditEntity.${entity}`, {defaultValue: spellOut(entity)}),
-    }),
-    subject: [employeeName, about].filter(Boolean).join(' · '),
-    author: actorName ?? t('audit.system'),
-  };
-}

@@ -1,5 +1,6 @@
 import {eventHeading, shownDetails} from '@sevabahi/rules/serviceBook.js';
 import {leaveName} from '../leave/leaveName';
+import {loanName} from '../loans/loanName';
 
 export const EVENT_ICONS = {
   joining: 'account-plus-outline',
@@ -38,6 +39,9 @@ function inWords({name, value, format}, details, text) {
   const {t} = text;
   if (name === 'leaveName') {
     return leaveName(t, details.leaveCode, value);
+  }
+  if (name === 'loanName') {
+    return loanName(t, details.loanType, value);
   }
   if (name === 'toDate' && details.tillDate) {
     return t('serviceBook.tillDate', {date: value});
