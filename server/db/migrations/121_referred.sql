@@ -19,17 +19,15 @@ language sql stable as $$
   select above, below from way where above is not null
 $$;
 
--- What waiting_officers must hold. The triggers below keep it so.
-create view officers_ways_up as
-  select e.id as employee_id, way.* from employees e, way_up(e.office_id) way
-  where e.role = 'officer' and exists (select from pending_items where employee_id = e.id);
-
+-- The caller holds the officer's lock, or the advisory lock alone.
 create function track_waiting_officer(officer uuid) returns void language plpgsql as $$
 begin
-  perform from employees where id = officer for no key update;
   perform pg_advisory_xact_lock_shared(hashtext('sevabahi.waiting_officers'));
   delete from waiting_officers where employee_id = officer;
-  insert into waiting_officers select * from officers_ways_up where employee_id = officer;
+  insert into waiting_officers
+  select e.id, way.* from employees e, way_up(e.office_id) way
+  where e.id = officer and e.role = 'officer'
+    and exists (select from pending_items where employee_id = officer);
 end $$;
 
 create function track_item_of_officer() returns trigger language plpgsql as $$
@@ -55,9 +53,12 @@ create function track_moved_office() returns trigger language plpgsql as $$
 begin
   -- Waits for applications under way, which would otherwise keep the old tree.
   perform pg_advisory_xact_lock(hashtext('sevabahi.waiting_officers'));
-  delete from waiting_officers;
-  insert into waiting_officers select * from officers_ways_up;
+  perform track_waiting_officer(officer) from (
+    select employee_id from waiting_officers where office_above = new.id
+    union
+    select id from employees where office_id = new.id and role = 'officer') moved (officer);
   return null;
 end $$;
 create trigger track_moved_office after update of parent_office_id on offices
+  for each row when (old.parent_office_id is distinct from new.parent_office_id)
   execute function track_moved_office();

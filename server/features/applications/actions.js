@@ -101,7 +101,7 @@ export const resubmitApplication = transactional(async (context, id, body) => {
     decidedBy: null,
     decidedIn: null,
     decidedAt: null,
-    ...(await kind.assess(context, applicant, input, id)),
+    ...(await kind.assess(context, applicant, input, id, application)),
   });
   await notifyDeciders(
     context,
