@@ -1,4 +1,3 @@
-drop table if exists notifications;
 create table notifications (
   id uuid primary key default gen_random_uuid(),
   seq bigint generated always as identity,

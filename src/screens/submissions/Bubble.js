@@ -10,7 +10,11 @@ export default memo(function Bubble({author, body, foot, footIcon}) {
       alignItems="flex-end"
       justifyContent={author ? 'flex-start' : 'flex-end'}
       gap="s">
-      {author && <Avatar name={author} size={32} />}
+      {author && (
+        <Box borderRadius="round" borderWidth={2} borderColor="card">
+          <Avatar name={author} size={32} />
+        </Box>
+      )}
       <Box
         maxWidth="80%"
         p="m"
