@@ -3,7 +3,7 @@ import {test} from 'node:test';
 import {shiftMonth} from '@sevabahi/rules/dates.js';
 import {sql} from '../../server/db/sql.js';
 import {addPaySlips} from '../../server/registers/paySlips.js';
-import {applyLeave, decide} from '../support/leave.js';
+import {applyLeave, decide, giveBackRequest} from '../support/leave.js';
 import {
   addPayee,
   linesOf,
@@ -73,16 +73,21 @@ test('a back-dated rate brings arrears, and removing it recovers them', async ()
   );
 });
 
-test('unpaid leave sanctioned after the month was paid is recovered', async () => {
+test('unpaid leave sanctioned after the month was paid is recovered, and days given back are paid again', async () => {
   const person = await addPayee(world, 31_000);
   await person.run('2026-12');
   const leave = await applyLeave(person, '2026-12-01', '2026-12-10', {
     leaveCode: 'EOL',
   });
-  await decide(await person.addOfficer(), leave, 'sanction');
+  const officer = await person.addOfficer();
+  await decide(officer, leave, 'sanction');
   const lines = linesOf(await person.paidFor('2027-01'));
   assert.equal(lines['Recovery of overpaid pay'], -15_000);
   assert.equal(lines['Pension contribution refunded'], 1500);
+
+  const report = await person.post(...giveBackRequest(leave, '2026-12-07'));
+  await decide(officer, report, 'sanction');
+  assert.equal(linesOf(await person.paidFor('2027-02')).Arrears, 6000);
 });
 
 test('house rent follows a transfer from its date, and no further back', async () => {

@@ -59,7 +59,9 @@ export default function PaySlipScreen({navigation, route}) {
             <Text variant="lead" textAlign="center">
               {t('salary.netFor', {month: slip.month})}
             </Text>
-            <Text variant="figure">{format.rupees(slip.net)}</Text>
+            <Text variant="figure" maxFontSizeMultiplier={1.5}>
+              {format.rupees(slip.net)}
+            </Text>
             {slip.source === 'import' && (
               <Text variant="caption">{t('salary.imported')}</Text>
             )}

@@ -23,7 +23,9 @@ function YearCard({totals, slips}) {
         <Text variant="subtitle">
           {t('salary.netInYear', {year: yearName(totals.year)})}
         </Text>
-        <Text variant="figure">{format.rupees(totals.net)}</Text>
+        <Text variant="figure" maxFontSizeMultiplier={1.5}>
+          {format.rupees(totals.net)}
+        </Text>
       </Box>
       <Figures
         figures={[
