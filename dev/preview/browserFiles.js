@@ -107,7 +107,6 @@ export const browserFiles = {
     (await (await staging()).keys()).map(({url}) => url.split('/').pop()),
   discard: async id => (await staging()).delete(keyOf(id)),
   transfer,
-  saveText: async (name, type, text) => savedAs(name, new Blob([text], {type})),
   open: download,
   share: download,
   // Downloads are the browser's own once they are handed over.

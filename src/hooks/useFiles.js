@@ -66,8 +66,5 @@ export function useFiles() {
     share: tracked('share', async (url, saveAs) =>
       files.share(await call({url}, {saveAs})),
     ),
-    shareText: tracked('shareText', async (name, text, mime = 'text/csv') =>
-      files.share(await files.saveText(name, mime, text)),
-    ),
   };
 }

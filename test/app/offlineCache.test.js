@@ -1,8 +1,12 @@
+import {existsSync} from 'node:fs';
+import {fileURLToPath} from 'node:url';
 import {HOUR_MS, MINUTE_MS} from '@sevabahi/rules/dates.js';
+import {callServer} from '../../src/redux/api/callServer';
 import {fillCache, selectBookView} from '../../src/redux/api/offlineReads';
 import {reads} from '../../src/redux/api/reads';
 import {cacheKeyOf, readKept, selectKept} from '../../src/redux/slices/cache';
 import {signedOut} from '../../src/redux/slices/session';
+import {fileAdapter} from '../../src/services/fileAdapter';
 import {lostRequest, refusing, slowReply, webPage} from '../fake/faults';
 import {eachWithHandset} from './support/Handset';
 
@@ -123,15 +127,18 @@ test.each([
 ])(
   '%s clears the records and the downloads from the phone',
   async (_, change) => {
-    const {uri} = await phone.files.saveText('slip.csv', 'text/csv', '44500');
+    const adapter = fileAdapter(phone.files, {saveAs: 'slips.json'});
+    const {data} = await phone.dispatch(
+      callServer({url: '/payslips', adapter}),
+    );
+    const isDownloaded = () => existsSync(fileURLToPath(data.uri));
+    expect(isDownloaded()).toBe(true);
     await phone.settle();
     expect(cacheRows()).toHaveLength(1);
     change();
     await phone.settle();
     expect(cacheRows()).toEqual([]);
-    expect(
-      await phone.native.ReactNativeFs.exists(decodeURI(uri.slice(7))),
-    ).toBe(false);
+    expect(isDownloaded()).toBe(false);
   },
 );
 

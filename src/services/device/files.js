@@ -5,7 +5,6 @@ import {newId} from '../../utils/newId';
 import {fileFailure} from '../fileFailure';
 import {
   downloadsFolder,
-  newDownload,
   remove,
   stagedPath,
   stagingFolder,
@@ -39,12 +38,6 @@ export const files = {
   discard: id => remove(stagedPath(id)),
 
   transfer,
-
-  async saveText(name, mime, text) {
-    const {path} = await newDownload(name);
-    await fs.writeFile(path, text, 'utf8');
-    return {uri: uriOf(path), name, mime};
-  },
 
   open: ({uri, name, mime}) =>
     viewDocument({uri, mimeType: mime, headerTitle: name}).catch(({code}) => {
