@@ -23,6 +23,7 @@ export function LedgerRow({
   isCredit,
   amount,
   balance,
+  children,
 }) {
   return (
     <Row
@@ -35,6 +36,7 @@ export function LedgerRow({
         <Text variant="row">{title}</Text>
         {description ? <Text variant="subtitle">{description}</Text> : null}
         <Text variant="caption">{date}</Text>
+        {children}
       </Box>
       <Box alignItems="flex-end" maxWidth="50%">
         <Text variant="cardTitle" color={isCredit ? 'success' : 'error'}>
