@@ -18,13 +18,23 @@ export const LEDGER_ENTRY = columns(['id', 'seq', ...LINE_FIELDS]);
 
 export const LEDGER_ORDER = ['date', 'turn', 'seq'];
 
-/** A line with a reason in a person's own words. The caller holds the employee's lock. */
+/** The caller holds the employee's lock. */
 export const addLedgerEntry = (
   {db, now},
-  {id, employeeId, leaveCode, date, change, kind, reason},
+  {
+    id,
+    employeeId,
+    leaveCode,
+    date,
+    change,
+    kind,
+    reason,
+    explanation,
+    applicationId,
+  },
 ) =>
   db.one(sql`
-    insert into leave_ledger ${valuesOf({id, employeeId, leaveCode, date, change, kind, reason, createdAt: now})}
+    insert into leave_ledger ${valuesOf({id, employeeId, leaveCode, date, change, kind, reason, explanation, applicationId, createdAt: now})}
     returning ${LEDGER_ENTRY}`);
 
 /**
@@ -43,7 +53,10 @@ export async function addExplainedLines({db, now}, accounts) {
       ...line,
     })),
   );
-  if (rows.length > 0) {
+  // A sanction writes one line, for which COPY's extra round trip does not pay.
+  if (rows.length === 1) {
+    await addLedgerEntry({db, now}, rows[0]);
+  } else if (rows.length > 1) {
     await copyRows(db, 'leave_ledger', LINE_FIELDS, rows, {createdAt: now});
   }
 }

@@ -13,16 +13,18 @@ import {settleEmployee} from '../leaveYear/settle.js';
 import {debitLeave} from './charges.js';
 import {givingBack} from './givingBack.js';
 import {findSanctionedLeave, readStanding} from './queries.js';
-import {findLeaveType} from './types.js';
+import {findLeaveType, readLeaveTypes} from './types.js';
 
-async function assess(context, applicant, input, id) {
+async function assess(context, applicant, input, id, returned) {
   const {leaveCode, fromDate, toDate, reason, attachmentIds = []} = input;
   const standing = await readStanding(context, applicant, {toDate});
   const {type, days, accountDays, refusal} = assessLeave(input, standing);
   if (refusal) {
     throw refusal;
   }
-  await attachFiles(context, {type: 'application', id}, attachmentIds);
+  if (returned || attachmentIds.length > 0) {
+    await attachFiles(context, {type: 'application', id}, attachmentIds);
+  }
   return {
     particulars: {
       leaveCode,
@@ -45,12 +47,13 @@ async function sanction(context, applicant, application, {medical = false}) {
   if (outsideService) {
     throw outsideService;
   }
+  const types = await readLeaveTypes(context);
   if (application.accountCode) {
-    await debitLeave(context, application);
+    await debitLeave(context, application, types);
   }
   const {leaveCode, leaveName, fromDate, toDate, days} =
     application.particulars;
-  const unpaid = isUnpaid(await findLeaveType(context, leaveCode));
+  const unpaid = isUnpaid(types.find(({code}) => code === leaveCode));
   await addServiceEvent(context, {
     employeeId: applicant.id,
     type: 'leave',

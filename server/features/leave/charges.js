@@ -5,14 +5,18 @@ import {
   addExplainedLines,
   findLeaveBalance,
 } from '../../registers/leaveLedger.js';
-import {findLeaveType} from './types.js';
 
 /** One line for each period that the application's dates fall in, at the rate of `leave`. */
-async function enterDays(context, leave, application, {kind, sign, openedOn}) {
+async function enterDays(
+  context,
+  leave,
+  application,
+  {kind, sign, openedOn, types},
+) {
   const {employeeId, accountCode, accountDays} = leave;
   const {leaveCode, leaveName, days} = leave.particulars;
   const factor = accountDays / days;
-  const type = await findLeaveType(context, accountCode);
+  const type = types.find(({code}) => code === accountCode);
   const lines = splitByPeriod(type, application.particulars).map(part => ({
     date: laterOf(part.fromDate, openedOn),
     change: sign * factor * lengthOf(part),
@@ -31,21 +35,27 @@ async function enterDays(context, leave, application, {kind, sign, openedOn}) {
 const accountOf = (context, {employeeId, accountCode}) =>
   findLeaveBalance(context, employeeId, accountCode);
 
-export async function debitLeave(context, leave) {
+export async function debitLeave(context, leave, types) {
   // An administrator may have lowered the balance since the days were reserved.
   const {balance = 0, openedOn} = (await accountOf(context, leave)) ?? {};
   if (balance < leave.accountDays) {
     throw new Refusal('insufficient_balance', {values: {available: balance}});
   }
-  await enterDays(context, leave, leave, {kind: 'leave', sign: -1, openedOn});
+  await enterDays(context, leave, leave, {
+    kind: 'leave',
+    sign: -1,
+    openedOn,
+    types,
+  });
 }
 
 /** `request` is the joining report or the withdrawal that gives days of `leave` back. */
-export async function creditBack(context, leave, request) {
+export async function creditBack(context, leave, request, types) {
   const {openedOn} = await accountOf(context, leave);
   await enterDays(context, leave, request, {
     kind: 'givenBack',
     sign: 1,
+    types,
     openedOn,
   });
 }

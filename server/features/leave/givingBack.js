@@ -5,6 +5,7 @@ import {addServiceEvent} from '../../registers/serviceBook.js';
 import {settleEmployee} from '../leaveYear/settle.js';
 import {creditBack} from './charges.js';
 import {findSanctionedLeave} from './queries.js';
+import {readLeaveTypes} from './types.js';
 
 async function assess(context, applicant, input) {
   const {leaveApplicationId, rejoinedOn, reason} = input;
@@ -50,7 +51,7 @@ async function sanction(context, applicant, request) {
     update applications set held_dates = daterange(lower(held_dates), ${fromDate})
     where id = ${leaveApplicationId}`);
   if (leave.accountCode) {
-    await creditBack(context, leave, request);
+    await creditBack(context, leave, request, await readLeaveTypes(context));
   }
   await addServiceEvent(context, {
     employeeId: applicant.id,
