@@ -57,7 +57,11 @@ export async function keepAnAdministrator({db}, employee) {
   // Two administrators removing each other at once take turns.
   await db.run(sql`select pg_advisory_xact_lock(hashtext('sevabahi.admins'))`);
   const hasAnother = await db.value(sql`
-    select exists (select from employees where role = 'admin' and status = 'active' and id <> ${employee.id})`);
+    select exists (
+      select from employees e where role = 'admin' and status = 'active' and id <> ${employee.id}
+        and not exists (
+          select from service_events s join due_orders d on d.event_id = s.id
+          where s.employee_id = e.id and s.details ->> 'kind' = 'suspension'))`);
   if (!hasAnother) {
     throw new Refusal('last_administrator');
   }

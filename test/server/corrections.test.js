@@ -204,6 +204,9 @@ test('legacy postings stay open at "Till date", and end when the record was open
     tillDate: true,
   });
   await addLegacy(mover, 'joining', '2005-07-01', into(farPost));
+  await recordOrder(admin, mover, 'transfer', '2027-06-01', {
+    officeId: admin.officeId,
+  });
   assert.equal((await readPost(admin, post)).holderId, stayer.id);
   assert.equal((await readPost(admin, farPost)).holderId, null);
 });

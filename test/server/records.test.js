@@ -6,6 +6,7 @@ import {
   edit,
   into,
   recordOrder,
+  strikeOut,
   tryEdit,
   tryOrder,
 } from '../support/orders.js';
@@ -170,6 +171,19 @@ test('the last active administrator stays, also when two remove each other at on
     'last_administrator',
   );
   const second = await small.addEmployee({role: 'admin'});
+  const suspension = await recordOrder(
+    small.admin,
+    second,
+    'disciplinary',
+    '2027-03-01',
+    {kind: 'suspension'},
+  );
+  assertRefused(
+    await tryEdit(second, 'employees', small.admin, {role: 'employee'}),
+    409,
+    'last_administrator',
+  );
+  await strikeOut(small.admin, suspension);
   const answers = await Promise.all([
     tryEdit(small.admin, 'employees', second, {role: 'employee'}),
     tryEdit(second, 'employees', small.admin, {status: 'suspended'}),

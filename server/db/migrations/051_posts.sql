@@ -25,7 +25,10 @@ create view postings as
           where n.employee_id = s.employee_id and (n.effective_date, n.seq) > (s.effective_date, s.seq)
             and n.type in ('joining', 'promotion', 'transfer') and not n.struck_out
             and (n.type = 'transfer' or n.details ?| array['post', 'postId']
-              or coalesce(n.details ->> 'officeId', n.details ->> 'office') <> p.office_id::text))),
+              or coalesce(n.details ->> 'officeId', n.details ->> 'office') <> p.office_id::text)
+            -- An order still to come cannot keep open a legacy post that its holder has left.
+            and (s.source = 'live' or p.office_id = e.office_id
+              or not exists (select from due_orders where event_id = n.id)))),
       -- The paper book stops here, but the record was opened in another office.
       case when s.source = 'legacy' and p.office_id <> e.office_id then e.recorded_on - 1 end
     ) as to_date
