@@ -6,8 +6,9 @@ import loanKinds from '../loans/applicationKinds.js';
  *
  *   form         its yup form
  *   remarkField  what the API calls the officer's remark
- *   assess(context, applicant, input, applicationId)
- *                refuses it, or gives {particulars} and any columns that it holds
+ *   assess(context, applicant, input, applicationId, returned)
+ *                refuses it, or gives {particulars} and any columns that it holds;
+ *                `returned` is the application that is being resubmitted
  *   sanction(context, applicant, application, decision)
  *                writes the registers, and may give {particulars} to add
  *   afterChange(context, applicant, application)   optional; follows every state change

@@ -184,6 +184,7 @@ export async function runPay(
     }
   }
   const lanes = Array.from({length: LANES}, lane);
+  // A failure is reported only once no batch is still being written.
   await Promise.allSettled(lanes);
   await Promise.all(lanes);
   return {month, preview, ...(await run.report.finish(context))};

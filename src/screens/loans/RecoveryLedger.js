@@ -1,6 +1,6 @@
 import {reversalForm} from '@sevabahi/rules/forms/loans.js';
 import {isReversible} from '@sevabahi/rules/loans.js';
-import {Fragment, useState} from 'react';
+import {useState} from 'react';
 import {Text} from '../../components/basics';
 import SmallButton from '../../components/buttons/SmallButton';
 import TextField from '../../components/inputs/TextField';
@@ -54,28 +54,27 @@ export default function RecoveryLedger({loan, mayChange}) {
         </Text>
       )}
       {loan.recoveries.map(recovery => (
-        <Fragment key={recovery.id}>
-          <LedgerRow
-            title={t(`loans.recoveryKind.${recovery.kind}`)}
-            description={recovery.reason}
-            date={
-              recovery.date
-                ? format.date(recovery.date)
-                : format.month(recovery.month)
-            }
-            isCredit={recovery.amount > 0}
-            amount={format.rupees(Math.abs(recovery.amount))}
-            balance={t('loans.left', {amount: recovery.outstanding})}
-          />
+        <LedgerRow
+          key={recovery.id}
+          title={t(`loans.recoveryKind.${recovery.kind}`)}
+          description={recovery.reason}
+          date={
+            recovery.date
+              ? format.date(recovery.date)
+              : format.month(recovery.month)
+          }
+          isCredit={recovery.amount > 0}
+          amount={format.rupees(Math.abs(recovery.amount))}
+          balance={t('loans.left', {amount: recovery.outstanding})}>
           {mayChange && isReversible(recovery, loan) && (
             <SmallButton
               icon="undo-variant"
-              alignSelf="flex-end"
+              alignSelf="flex-start"
               label={t('loans.reversal.action', {amount: recovery.amount})}
               onPress={() => setReversing(recovery)}
             />
           )}
-        </Fragment>
+        </LedgerRow>
       ))}
       {reversing && (
         <ReversalDialog
