@@ -1,8 +1,10 @@
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
+import {MINUTE_MS} from '@sevabahi/rules/dates.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
 import Fastify, {LogController} from 'fastify';
 import {addRoute} from './http/addRoute.js';
+import {drainOnClose} from './http/drainOnClose.js';
 import {answerFailure} from './http/errors.js';
 import {loadFeatures} from './loadFeatures.js';
 
@@ -38,6 +40,8 @@ export async function buildApp(services) {
   const app = Fastify({
     loggerInstance: services.log,
     logController: new LogController({disableRequestLogging: true}),
+    // Idle time only, so a slow upload goes on but a phone that vanished is let go.
+    connectionTimeout: 5 * MINUTE_MS,
     bodyLimit: JSON_LIMIT_BYTES,
     trustProxy: services.settings.trustedProxies ?? false,
     frameworkErrors: answerFailure,
@@ -45,6 +49,7 @@ export async function buildApp(services) {
   await app.register(helmet);
   await app.register(multipart);
   acceptEmptyJson(app);
+  drainOnClose(app);
   app.decorateRequest('actionContext', null);
   app.addHook('onResponse', logAnswer);
   app.setErrorHandler(answerFailure);

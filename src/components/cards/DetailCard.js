@@ -2,17 +2,20 @@ import {Box, Row, Text} from '../basics';
 import Card from './Card';
 import StatusChip from './StatusChip';
 
+// A value that does not fit beside its label drops to a line of its own.
 function DetailRow({label, value, long, strong}) {
   return (
-    <Box flexDirection={long ? 'column' : 'row'} gap={long ? 'xs' : 'l'}>
+    <Box flexDirection="row" flexWrap="wrap" columnGap="l">
       <Text
         variant={strong ? 'strong' : 'subtitle'}
-        maxWidth={long ? undefined : '58%'}>
+        width={long ? '100%' : undefined}
+        maxWidth="100%">
         {label}
       </Text>
       <Text
         variant={strong ? 'strong' : 'value'}
-        flex={long ? undefined : 1}
+        flexGrow={1}
+        maxWidth="100%"
         textAlign={long ? 'left' : 'right'}>
         {value}
       </Text>
