@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {sql} from '../../server/db/sql.js';
+import {chargeFields} from '../support/charges.js';
 import {addSlip, assertSays, readPaper} from '../support/documents.js';
-import {applyLeave, decide} from '../support/leave.js';
+import {applyLeave, decide, giveBackRequest} from '../support/leave.js';
 import {
   addPost,
   edit,
@@ -10,6 +11,7 @@ import {
   recordOrder,
   strikeOut,
 } from '../support/orders.js';
+import {loanFields} from '../support/pay.js';
 import {
   addRetiring,
   BANK_ACCOUNT,
@@ -29,12 +31,10 @@ const LONG_NAME =
 const sanctioned = async application =>
   decide(officer, await application, 'sanction');
 const applyLoan = person =>
-  person.post('/loan-applications', {
-    loanType: 'general',
-    amount: 10_000,
-    instalments: 3,
-    purpose: 'बेटी की शादी',
-  });
+  person.post(
+    '/loan-applications',
+    loanFields(10_000, 3, {loanType: 'general'}),
+  );
 
 test('the Service Book prints with its leave and loan accounts, and marks what was struck out', async () => {
   const person = await addEmployee({fullName: 'सुनीता यादव', leave: {EL: 10}});
@@ -44,6 +44,11 @@ test('the Service Book prints with its leave and loan accounts, and marks what w
   await strikeOut(admin, await revise('2026-07-01', 999_999));
   await sanctioned(applyLeave(person, '2027-03-03', '2027-03-05'));
   await sanctioned(applyLoan(person));
+  const [loan] = (await person.get('/loans')).items;
+  for (const amount of [1500, 2500]) {
+    const repayment = {amount, date: '2027-01-07', reason: 'By challan'};
+    await admin.post(`/admin/loans/${loan.id}/repayments`, repayment);
+  }
 
   const {text} = await readPaper(person, '/documents/service-book');
   assertSays(
@@ -56,7 +61,9 @@ test('the Service Book prints with its leave and loan accounts, and marks what w
     'Leave Account: Earned leave',
     'Days in the account 7',
     'Loan Account: General advance',
-    'Outstanding ₹10,000',
+    'Outstanding ₹6,000',
+    'Jan 2027 Repayment ₹1,500 ₹8,500',
+    'Jan 2027 Repayment ₹2,500 ₹6,000',
   );
 });
 
@@ -95,6 +102,20 @@ test('a sanction order has its own number, and keeps the designations of its day
     'Earned leave for 3 days, from 3 Mar 2027 to 5 Mar 2027',
     'Assistant',
     officer.fullName,
+  );
+});
+
+test('an order made in additional charge comes from that office, and notes leave given back since', async () => {
+  const charged = await world.addOffice({name: 'Block Office, Bagli'});
+  await admin.post('/admin/charges', chargeFields(officer, charged));
+  const person = await addEmployee({officeId: charged.id, leave: {EL: 10}});
+  const leave = await sanctioned(applyLeave(person, '2027-03-03'));
+  await sanctioned(person.post(...giveBackRequest(leave)));
+  assertSays(
+    (await readPaper(person, `/documents/orders/${leave.id}`)).text,
+    'Block Office, Bagli Sanction Order',
+    'Sanctioning officer, in additional charge',
+    'the leave on 3 Mar 2027 has been given back',
   );
 });
 

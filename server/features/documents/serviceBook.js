@@ -52,7 +52,7 @@ const entries = events => [
   heading('Entries'),
   table({
     columns: [
-      figureColumn('No.', 38),
+      figureColumn('No.', 42),
       dateColumn('Effective'),
       {title: 'Event', width: 96},
       {title: 'Details'},

@@ -1,6 +1,7 @@
 import {SUBMISSION_KINDS} from '@sevabahi/rules/submissions.js';
 import {Row, Text} from '../../components/basics';
 import FilterButton from '../../components/buttons/FilterButton';
+import Toolbar from '../../components/lists/Toolbar';
 import {useText} from '../../translations/useText';
 import {KINDS} from '../applications/kinds';
 
@@ -14,23 +15,21 @@ export default function KindFilter({counts, value, onChange}) {
   }));
   const waiting = options.filter(option => counts?.[option.value]);
   return (
-    <Row gap="s">
-      <Row flex={1} flexWrap="wrap" columnGap="m">
+    <Toolbar>
+      <Row flexShrink={1} flexWrap="wrap" columnGap="m" py="xs">
         {waiting.map(option => (
           <Text key={option.value} variant="subtitle">
             {option.label} <Text variant="strong">{counts[option.value]}</Text>
           </Text>
         ))}
       </Row>
-      <Row maxWidth="55%">
-        <FilterButton
-          title={t('inbox.filter')}
-          allLabel={t('inbox.allKinds')}
-          options={options}
-          value={value}
-          onChange={onChange}
-        />
-      </Row>
-    </Row>
+      <FilterButton
+        title={t('inbox.filter')}
+        allLabel={t('inbox.allKinds')}
+        options={options}
+        value={value}
+        onChange={onChange}
+      />
+    </Toolbar>
   );
 }
