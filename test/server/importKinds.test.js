@@ -135,9 +135,10 @@ test('an opening balance is entered once, and the credits since its date follow'
       'N1,ML,10,',
       'N1,CL,2.3,',
       'N1,HPL,2,08/01/2027',
+      'N1,HPL,Nil,',
     ]),
     {
-      saved: 1,
+      saved: 2,
       duplicates: 0,
       errors: [
         '3 import_conflict',

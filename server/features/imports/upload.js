@@ -1,6 +1,6 @@
 import {IMPORT_LIMIT_BYTES} from '@sevabahi/rules/imports.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
-import {quoted} from './reader/RowProblem.js';
+import {storable} from './reader/RowProblem.js';
 import {tooLarge} from './storedFile.js';
 
 const MULTIPART_MARGIN_BYTES = 16 * 1024;
@@ -40,7 +40,7 @@ export async function readUpload(request) {
     throw noFile();
   }
   return {
-    fileName: part.filename ? quoted(part.filename) : undefined,
+    fileName: part.filename ? storable(part.filename.slice(0, 255)) : undefined,
     chunks: chunksOf(part.file),
   };
 }

@@ -54,7 +54,6 @@ const RESERVED = new Set([
   'postId',
   'tillDate',
   'leaveApplicationId',
-  '__proto__',
 ]);
 
 function parseObject(cell) {
@@ -75,8 +74,11 @@ function addDetail(details, title, value, given, file) {
   const name = BY_PLAIN_NAME.get(plainName(title).replace(/^details/, ''));
   if (!name) {
     anyText.read(cell);
-    details[RESERVED.has(title) ? `${title} (file)` : quoted(title)] =
-      typeof value === 'number' || typeof value === 'boolean' ? value : cell;
+    details[
+      RESERVED.has(title) || title in Object.prototype
+        ? `${title} (file)`
+        : quoted(title)
+    ] = typeof value === 'number' || typeof value === 'boolean' ? value : cell;
     return;
   }
   const read = DETAIL_COLUMNS[name].read(cell, given, file);

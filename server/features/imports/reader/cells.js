@@ -40,6 +40,8 @@ export function readCells(row, columns, file) {
       attempt(row, () => {
         given[name] = inColumn(name, () => column.read(cell, given, file));
       });
+    } else if (column.nilIsZero && /^nil$/i.test(cell)) {
+      given[name] = 0;
     } else if (column.required) {
       row.problem ??= new RowProblem('import_missing_value').at(name);
     }

@@ -105,6 +105,7 @@ const number = ({
   ...limits
 }) => ({
   format,
+  nilIsZero: limits.min === 0,
   read(cell) {
     const value = readNumber(cell, limits);
     if (value % step !== 0) {
