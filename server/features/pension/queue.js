@@ -1,7 +1,7 @@
 import {addMonths} from '@sevabahi/rules/dates.js';
 import {pensionHorizon} from '@sevabahi/rules/employees.js';
 import {readPage} from '../../db/paging.js';
-import {containing, sql, when} from '../../db/sql.js';
+import {containing, empty, sql} from '../../db/sql.js';
 import {gapsOf, readCareers} from './summary.js';
 
 // Someone who retires without submitting stays on the list this long.
@@ -12,10 +12,7 @@ const PERSON = sql`
   (select name from offices where id = e.office_id) as office_name`;
 
 const matching = q =>
-  when(
-    q,
-    sql`and (e.full_name || ' ' || e.employee_code || ' ' || e.mobile) ilike ${q && containing(q)}`,
-  );
+  q ? sql`and e.search_text like lower(${containing(q)})` : empty;
 
 /** The cases in a state, or the `flagged` ones, that the caller may decide: a condition on `pension_cases c`. */
 export const inQueue = ({actor, today}, state) => sql`
@@ -56,11 +53,11 @@ export async function listRetiringSoon(context, {q, ...page}) {
     ...page,
     by: ['retirementDate', 'id'],
   });
-  const careers = await readCareers(context, items);
+  const careerOf = await readCareers(context, items);
   return {
     items: items.map(person => ({
       ...person,
-      gaps: gapsOf(context, person, careers.get(person.id)),
+      gaps: gapsOf(context, person, careerOf(person.id)),
     })),
     next,
   };

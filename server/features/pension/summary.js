@@ -7,20 +7,14 @@ import {workOutSheet} from '@sevabahi/rules/pension/sheet.js';
 import {sql} from '../../db/sql.js';
 import {readLoansOf} from '../../registers/loans.js';
 import {readRatesOn} from '../../registers/rates.js';
+import {byEmployee} from '../payroll/byEmployee.js';
 import {openGapsRequestOf} from '../submissions/gapsRequest.js';
 
 const idsOf = employees => employees.map(({id}) => id);
 
-function byEmployee(employees, rows) {
-  const groups = new Map(employees.map(({id}) => [id, []]));
-  rows.forEach(row => groups.get(row.employeeId).push(row));
-  return groups;
-}
-
-/** Employee id → the events that stand in their Service Book, oldest first. */
+/** Gives a function from an employee's id to the events that stand in their Service Book, oldest first. */
 export const readCareers = async ({db}, employees) =>
   byEmployee(
-    employees,
     await db.all(sql`
       select id, seq, employee_id, type, effective_date, details, source_ref from service_events
       where employee_id = any (${idsOf(employees)}) and not struck_out
@@ -32,7 +26,6 @@ export const gapsOf = ({settings}, employee, events) =>
 
 const readEarnedLeave = async ({db}, employees) =>
   byEmployee(
-    employees,
     await db.all(sql`
       select employee_id, sum(change) as balance from leave_ledger
       where employee_id = any (${idsOf(employees)}) and leave_code = 'EL' group by employee_id`),
@@ -40,24 +33,21 @@ const readEarnedLeave = async ({db}, employees) =>
 
 /** Each employee's gaps, basis and worked sheet as they stand today, in the same order. */
 export async function workOutSummaries(context, employees, commutePercent) {
-  const careers = await readCareers(context, employees);
-  const leave = await readEarnedLeave(context, employees);
-  const loans = byEmployee(
-    employees,
-    await readLoansOf(context, idsOf(employees)),
-  );
+  const careerOf = await readCareers(context, employees);
+  const leaveOf = await readEarnedLeave(context, employees);
+  const loansOf = byEmployee(await readLoansOf(context, idsOf(employees)));
   const ratesOn = {};
   for (const {retirementDate} of employees) {
     ratesOn[retirementDate] ??= await readRatesOn(context, retirementDate);
   }
   return employees.map(employee => {
-    const events = careers.get(employee.id);
+    const events = careerOf(employee.id);
     const basis = basisOf({
       employee,
       events,
       rates: ratesOn[employee.retirementDate],
-      earnedLeave: leave.get(employee.id)[0]?.balance,
-      loans: loans.get(employee.id),
+      earnedLeave: leaveOf(employee.id)[0]?.balance,
+      loans: loansOf(employee.id),
       today: context.today,
     });
     return {

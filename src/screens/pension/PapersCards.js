@@ -13,7 +13,14 @@ function RelativesCard({title, people}) {
         <Row key={index} gap="m">
           <Avatar name={person.fullName} />
           <Box flex={1}>
-            <Text variant="label">{person.fullName}</Text>
+            <Row flexWrap="wrap" justifyContent="space-between" columnGap="s">
+              <Text variant="label" flexShrink={1}>
+                {person.fullName}
+              </Text>
+              {person.sharePercent && (
+                <Text variant="cardTitle">{person.sharePercent}%</Text>
+              )}
+            </Row>
             <Text variant="subtitle">
               {t('pension.relative', {
                 relation: t(`pensionSheet.relation.${person.relation}`),
@@ -26,9 +33,6 @@ function RelativesCard({title, people}) {
               </Text>
             )}
           </Box>
-          {person.sharePercent && (
-            <Text variant="cardTitle">{person.sharePercent}%</Text>
-          )}
         </Row>
       ))}
     </DetailCard>
@@ -52,6 +56,7 @@ export default function PapersCards({papers: {nominees, family, bankAccount}}) {
         rows={BANK_FIELDS.map(field => ({
           label: t(`pensionField.${field}`),
           value: bankAccount[field],
+          long: true,
         }))}
       />
     </>
