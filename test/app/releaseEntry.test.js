@@ -98,7 +98,9 @@ const press = async (name, role = 'button') =>
 test(`the release entry starts as ${Platform.OS}, signs in and applies for leave`, async () => {
   // A real server answers in its own time, outside any act().
   global.IS_REACT_ACT_ENVIRONMENT = false;
-  const complaints = ['warn', 'error'].map(level => jest.spyOn(console, level));
+  const complaints = ['warn', 'error'].map(level =>
+    jest.spyOn(console, level).mockImplementation(),
+  );
   const register = jest.spyOn(AppRegistry, 'registerComponent');
   require('../../index');
   const [name, provideRoot] = register.mock.calls[0];
