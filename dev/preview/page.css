@@ -18,6 +18,17 @@
   font-family: Nunito-SemiBold;
   src: url(../../assets/fonts/Nunito-SemiBold.ttf);
 }
+/* A phone draws Devanagari inside Nunito text with a system font, which a computer may lack. */
+@font-face {
+  font-family: Nunito-Regular;
+  src: url(../../assets/fonts/Poppins-Regular.ttf);
+  unicode-range: U+0900-097F;
+}
+@font-face {
+  font-family: Nunito-SemiBold;
+  src: url(../../assets/fonts/Poppins-Medium.ttf);
+  unicode-range: U+0900-097F;
+}
 @font-face {
   font-family: MaterialDesignIcons;
   src: url(@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf);
