@@ -57,12 +57,12 @@ export default function LiveNotifications() {
   const [chosen, setChosen] = useState(null);
 
   useNotifier(({notification, shown, tapped}) => {
+    const {name, params} = navigation.getCurrentRoute() ?? {};
+    const inView =
+      name === 'Notifications' || params?.id === notification.targetId;
     if (tapped) {
       setChosen(notification);
-    } else if (
-      !shown &&
-      navigation.getCurrentRoute()?.params?.id !== notification.targetId
-    ) {
+    } else if (!shown && !inView) {
       setArrived(notification);
     }
   });

@@ -3,7 +3,13 @@ import {Box, Icon, Row, Text} from '../../components/basics';
 import Avatar from '../../components/cards/Avatar';
 
 /** One reply. It is the reader's own unless it has an `author`. */
-export default memo(function Bubble({author, body, foot, footIcon}) {
+export default memo(function Bubble({
+  author,
+  body,
+  foot,
+  footIcon,
+  fill = 'primary',
+}) {
   const [ink, faintInk] = author ? ['text', 'muted'] : ['white', 'white'];
   return (
     <Row
@@ -21,8 +27,8 @@ export default memo(function Bubble({author, body, foot, footIcon}) {
         gap="xs"
         borderRadius="l"
         borderWidth={1}
-        borderColor={author ? 'hairline' : 'primary'}
-        bg={author ? 'card' : 'primary'}>
+        borderColor={author ? 'hairline' : fill}
+        bg={author ? 'card' : fill}>
         {author && <Text variant="strong">{author}</Text>}
         <Text selectable color={ink}>
           {body}

@@ -7,7 +7,7 @@ import {useText} from '../../translations/useText';
 import Bubble from './Bubble';
 
 const PROGRESS = {
-  draft: {icon: 'alert-circle-outline', word: 'state.notSent'},
+  draft: {icon: 'alert-circle-outline', word: 'state.notSent', fill: 'red'},
   waiting: {icon: 'clock-outline', word: 'state.waiting'},
   sent: {icon: 'check', word: 'submissions.justSent'},
 };
@@ -85,6 +85,7 @@ export default function Thread({
             body={values.body}
             foot={t(PROGRESS[status].word)}
             footIcon={PROGRESS[status].icon}
+            fill={PROGRESS[status].fill}
           />
         ))}
         {after}
