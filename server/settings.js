@@ -66,7 +66,11 @@ const ENVIRONMENT = yup.object({
   SMS_GATEWAY_TO_FIELD: yup.string().default('to'),
   SMS_GATEWAY_TEXT_FIELD: yup.string().default('text'),
   SMS_GATEWAY_TO_PREFIX: yup.string().default(''),
-  SMTP_URL: address('smtp', 'smtps'),
+  SMTP_URL: address('smtp', 'smtps').test(
+    'readable',
+    '${path} must be a valid address, with any #, / or ? in its password percent-encoded',
+    value => value === undefined || URL.canParse(value),
+  ),
   MAIL_FROM: yup.string().default(`Sevabahi <no-reply@${hostname()}>`),
 });
 
