@@ -31,10 +31,7 @@ const LONG_NAME =
 const sanctioned = async application =>
   decide(officer, await application, 'sanction');
 const applyLoan = person =>
-  person.post(
-    '/loan-applications',
-    loanFields(10_000, 3, {loanType: 'general'}),
-  );
+  person.post('/loan-applications', loanFields(10_000, 3));
 
 test('the Service Book prints with its leave and loan accounts, and marks what was struck out', async () => {
   const person = await addEmployee({fullName: 'सुनीता यादव', leave: {EL: 10}});

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {beforeEach, test} from 'node:test';
 import {sql} from '../../server/db/sql.js';
 import {START} from '../support/clock.js';
@@ -153,4 +154,16 @@ test('Referred holds a lone officer’s leave and a grievance sent up, and names
   assert.deepEqual(othersAway, {total: 1, items: []});
   await decide(above.officer, leave, 'sanction');
   assert.deepEqual(await idsAt(above.officer, '/inbox/decided'), [leave.id]);
+});
+
+test('retrying a decision with the same request id is idempotent', async () => {
+  const {officer, asha} = await newDesk();
+  const url = `/applications/${(await unpaidLeave(asha, '2027-03-01')).id}`;
+  const decision = {id: randomUUID(), decision: 'sanction'};
+  const firstResponse = await officer.post(`${url}/decision`, decision);
+  assert.deepEqual(
+    await officer.post(`${url}/decision`, decision),
+    firstResponse,
+  );
+  assert.equal((await asha.get(url)).history.length, 2);
 });

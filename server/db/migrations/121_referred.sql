@@ -19,7 +19,7 @@ language sql stable as $$
   select above, below from way where above is not null
 $$;
 
--- The caller holds the officer's lock, or the advisory lock alone.
+-- The caller holds the officer's lock, or holds the advisory lock exclusively.
 create function track_waiting_officer(officer uuid) returns void language plpgsql as $$
 begin
   perform pg_advisory_xact_lock_shared(hashtext('sevabahi.waiting_officers'));

@@ -42,6 +42,11 @@ async function lockApplication(context, id, neededParty) {
   return {application, applicant};
 }
 
+// `input.id` is not an idempotency key when the client echoes the application's own id.
+const isRetriedAction = (context, applicationId, action, input) =>
+  input.id !== applicationId &&
+  isRepeat(context, `${action} ${applicationId}`, input);
+
 async function changeState(context, applicant, id, changes) {
   const changed = await context.db.one(sql`
     with history as (${stateChangeOf(context, id, changes.state, changes.remark)})
@@ -89,8 +94,7 @@ export const resubmitApplication = transactional(async (context, id, body) => {
   );
   const kind = KINDS[application.kind];
   const input = readForm(withSenderId(kind.form), body);
-  // A client that sends the whole record back gives the application's id, not a request's.
-  if (input.id !== id && (await isRepeat(context, `resubmit ${id}`, input))) {
+  if (await isRetriedAction(context, id, 'resubmit', input)) {
     return presentApplication(application);
   }
   const resubmitted = await changeState(context, applicant, id, {
@@ -154,6 +158,9 @@ export const decideApplication = transactional(async (context, id, input) => {
     id,
     'officer',
   );
+  if (await isRetriedAction(context, id, 'decide', input)) {
+    return presentApplication(application);
+  }
   if (revision && revision !== application.revision) {
     throw new Refusal('state_conflict');
   }

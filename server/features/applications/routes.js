@@ -1,4 +1,5 @@
 import {decisionForm} from '@sevabahi/rules/forms/applications.js';
+import {withSenderId} from '@sevabahi/rules/forms/fields.js';
 import {SIGNED_IN} from '../../http/access.js';
 import {
   cancelApplication,
@@ -16,7 +17,7 @@ export default [
   {
     route: 'POST /applications/:id/decision',
     access: ['officer'],
-    body: decisionForm,
+    body: withSenderId(decisionForm),
     handle: (context, {params, body}) =>
       decideApplication(context, params.id, body),
   },
