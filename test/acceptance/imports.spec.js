@@ -43,7 +43,7 @@ test('check 9: of ten rows, nine are saved as legacy and the one without a date 
   await admin.sees('No files imported yet');
   await admin.inspect('imports-empty');
   await admin.tap('Import a file');
-  await admin.sees('employeeCode, type, effectiveDate');
+  await admin.sees('Employee code, Type, Effective date');
   await admin.inspect('import-choose');
   expect(await sharedText(admin, 'Get the template')).toContain(
     'employeeCode,type,effectiveDate',

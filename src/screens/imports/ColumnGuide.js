@@ -4,8 +4,9 @@ import Note, {FailureNote} from '../../components/cards/Note';
 import {useFiles} from '../../hooks/useFiles';
 import {useRecord} from '../../hooks/useRead';
 import {useText} from '../../translations/useText';
+import {spellOut} from '../audit/changedFields';
 
-/** The headers that a kind of file takes, exactly as they are typed, and its template. */
+/** The headers that a kind of file takes, which are English in every language, and its template. */
 export default function ColumnGuide({kind}) {
   const {t} = useText();
   const url = `/admin/import-kinds/${kind}`;
@@ -15,7 +16,7 @@ export default function ColumnGuide({kind}) {
   function namesLine(label, required) {
     const names = columns
       .filter(column => column.required === required)
-      .map(({name}) => name);
+      .map(({name}) => spellOut(name));
     return (
       names.length > 0 && (
         <Text>

@@ -1,4 +1,4 @@
-import {Box, Text} from '../../components/basics';
+import {Row, Text} from '../../components/basics';
 import Card from '../../components/cards/Card';
 import DetailCard from '../../components/cards/DetailCard';
 import IconDisc from '../../components/cards/IconDisc';
@@ -7,13 +7,15 @@ import {useText} from '../../translations/useText';
 import {chipOf, counted, grouped, isBatch} from './describeImport';
 
 const Count = ({icon, fill, label, count}) => (
-  <Card accessible flexGrow={1} minWidth="28%" maxWidth="100%" p="m" gap="none">
+  <Row accessible gap="m">
     <IconDisc icon={icon} fill={count > 0 ? fill : 'mist'} size={32} />
-    <Text variant="headline" mt="xs">
-      {grouped(count)}
-    </Text>
-    <Text variant="caption">{label}</Text>
-  </Card>
+    <Row flex={1} flexWrap="wrap" justifyContent="space-between" columnGap="m">
+      <Text variant="label" flexShrink={1}>
+        {label}
+      </Text>
+      <Text variant="title">{grouped(count)}</Text>
+    </Row>
+  </Row>
 );
 
 /** What became of a file's rows, or would, and anything to know of how it was read. */
@@ -30,7 +32,7 @@ export default function ImportReport({batch}) {
   ].filter(Boolean);
   return (
     <>
-      <Box flexDirection="row" flexWrap="wrap" gap="s">
+      <Card py="m" gap="s">
         <Count
           icon="check"
           fill="jade"
@@ -49,7 +51,7 @@ export default function ImportReport({batch}) {
           label={t('imports.errors')}
           count={errorCount}
         />
-      </Box>
+      </Card>
       {notes.map(note => (
         <Note key={note} text={note} />
       ))}

@@ -1,13 +1,17 @@
 import {SUBMISSION_KINDS} from '@sevabahi/rules/submissions.js';
+import {useWindowDimensions} from 'react-native';
 import {Row, Text} from '../../components/basics';
 import FilterButton from '../../components/buttons/FilterButton';
 import Toolbar from '../../components/lists/Toolbar';
 import {useText} from '../../translations/useText';
 import {KINDS} from '../applications/kinds';
 
+const COUNTS_WIDTH = 150;
+
 /** Filters by kind. Given `counts`, it says how many of each are waiting. */
 export default function KindFilter({counts, value, onChange}) {
   const {t} = useText();
+  const {fontScale} = useWindowDimensions();
   const options = [...Object.keys(KINDS), ...SUBMISSION_KINDS].map(kind => ({
     value: kind,
     label: t(`inbox.kind.${kind}`),
@@ -16,7 +20,13 @@ export default function KindFilter({counts, value, onChange}) {
   const waiting = options.filter(option => counts?.[option.value]);
   return (
     <Toolbar>
-      <Row flexShrink={1} flexWrap="wrap" columnGap="m" py="xs">
+      <Row
+        flexBasis={COUNTS_WIDTH * fontScale}
+        flexGrow={1}
+        flexShrink={1}
+        flexWrap="wrap"
+        columnGap="m"
+        py="xs">
         {waiting.map(option => (
           <Text key={option.value} variant="subtitle">
             {option.label} <Text variant="strong">{counts[option.value]}</Text>
