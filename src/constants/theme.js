@@ -64,6 +64,12 @@ export const inkOn = fill => (PALE_FILLS.includes(fill) ? 'ink' : 'white');
 
 export const TOUCH_SIZE = 48;
 
+export const MAX_FONT_SCALE = 2;
+/** For headers and bars. They do not scroll, so at full scale they would fill a small screen. */
+export const MAX_PINNED_FONT_SCALE = 1.3;
+// Large text grows less than body text, as on Android 14, so that a word still fits on a line.
+const MAX_FONT_SIZE_INCREASE = 14;
+
 function textVariants(language) {
   const face = (fontFamily, fontSize, lineHeight, color = 'text') => ({
     fontFamily,
@@ -94,6 +100,14 @@ function textVariants(language) {
     activeTab: face('Poppins-SemiBold', 12, 18, 'link'),
   };
 }
+
+const BASE_VARIANTS = textVariants('en');
+
+export const getMaxFontScale = (variant = 'defaults') =>
+  Math.min(
+    MAX_FONT_SCALE,
+    1 + MAX_FONT_SIZE_INCREASE / BASE_VARIANTS[variant].fontSize,
+  );
 
 export const buildTheme = ({dark, language}) =>
   createTheme({

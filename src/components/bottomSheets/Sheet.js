@@ -3,6 +3,7 @@ import {useEffect, useRef} from 'react';
 import {Keyboard, useWindowDimensions} from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {MAX_PINNED_FONT_SCALE} from '../../constants/theme';
 import {useText} from '../../translations/useText';
 import {Row, Text} from '../basics';
 import IconButton from '../buttons/IconButton';
@@ -47,7 +48,11 @@ function OpenSheet({onClose, title, contentHeight, children}) {
         },
       }}>
       <Row pl="xl" pr="m" py="s" borderBottomWidth={1} borderColor="hairline">
-        <Text role="heading" variant="title" flex={1}>
+        <Text
+          role="heading"
+          variant="title"
+          flex={1}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
           {title}
         </Text>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />

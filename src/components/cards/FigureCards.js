@@ -1,5 +1,5 @@
 import {ScrollView} from 'react-native';
-import {Box, Row, Text} from '../basics';
+import {Box, Icon, Row, Text} from '../basics';
 import Card from './Card';
 import IconDisc from './IconDisc';
 
@@ -24,7 +24,14 @@ export default function FigureCards({figures}) {
                 })}>
                 <Row gap="s" mb="xs">
                   <IconDisc icon={icon} fill={fill} size={32} />
-                  <Text>{label}</Text>
+                  <Text flexGrow={1}>{label}</Text>
+                  {chosen !== undefined && (
+                    <Icon
+                      name={chosen ? 'radiobox-marked' : 'radiobox-blank'}
+                      size={20}
+                      color={chosen ? 'link' : 'muted'}
+                    />
+                  )}
                 </Row>
                 <Text variant="figure">{figure}</Text>
                 {caption && <Text variant="caption">{caption}</Text>}

@@ -1,4 +1,5 @@
 import {Box, Icon, Text} from '../basics';
+import {useIsTextLarge} from '../basics/useIsTextLarge';
 import Avatar from './Avatar';
 import Card from './Card';
 import StatusChip from './StatusChip';
@@ -7,9 +8,10 @@ export default function PersonCard({
   person: {fullName, designation, employeeCode, officeName, status},
   onPress,
 }) {
+  const isTextLarge = useIsTextLarge();
   return (
     <Card flexDirection="row" alignItems="center" onPress={onPress}>
-      <Avatar name={fullName} size={56} />
+      {!isTextLarge && <Avatar name={fullName} size={56} />}
       <Box flex={1} alignItems="flex-start">
         <Text variant="heading">{fullName}</Text>
         <Text variant="subtitle">

@@ -1,4 +1,5 @@
 import {Box, Icon, Row, Text} from '../basics';
+import {useIsTextLarge} from '../basics/useIsTextLarge';
 import Card from './Card';
 import IconDisc from './IconDisc';
 import StatusChip from './StatusChip';
@@ -35,20 +36,22 @@ export default function RecordCard({
   facts = [],
   onPress,
 }) {
+  const isTextLarge = useIsTextLarge();
+  const lineCount = isTextLarge ? 4 : 2;
   const shown = facts.filter(Boolean);
   return (
     <Card borderRadius="l" onPress={onPress}>
       <Row gap="m">
-        <IconDisc icon={icon} />
+        {!isTextLarge && <IconDisc icon={icon} />}
         <Box flex={1}>
           <Row flexWrap="wrap" justifyContent="space-between" columnGap="s">
-            <Text variant="cardTitle" numberOfLines={2} flexShrink={1}>
+            <Text variant="cardTitle" numberOfLines={lineCount} flexShrink={1}>
               {title}
             </Text>
             {state && <StatusChip state={state} label={stateLabel} />}
           </Row>
           {subtitle ? (
-            <Text variant="subtitle" numberOfLines={2}>
+            <Text variant="subtitle" numberOfLines={lineCount}>
               {subtitle}
             </Text>
           ) : null}

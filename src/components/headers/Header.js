@@ -1,3 +1,4 @@
+import {MAX_PINNED_FONT_SCALE} from '../../constants/theme';
 import {useText} from '../../translations/useText';
 import {Box, Row, Text} from '../basics';
 import IconButton from '../buttons/IconButton';
@@ -6,6 +7,7 @@ import IconButton from '../buttons/IconButton';
 export default function Header({title, subtitle, onBack, onClose, actions}) {
   const {t} = useText();
   const isTab = !onBack && !onClose;
+  const textAlign = onClose ? 'center' : 'left';
   return (
     <Row
       bg="card"
@@ -25,16 +27,19 @@ export default function Header({title, subtitle, onBack, onClose, actions}) {
       {onClose && (
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       )}
-      <Box flex={1} alignItems={onClose ? 'center' : 'stretch'}>
+      <Box flex={1}>
         <Text
           role="heading"
           variant={isTab ? 'title' : 'heading'}
-          numberOfLines={2}
-          textAlign={onClose ? 'center' : 'left'}>
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          textAlign={textAlign}>
           {title}
         </Text>
         {subtitle && (
-          <Text variant="subtitle" numberOfLines={1} maxWidth="100%">
+          <Text
+            variant="subtitle"
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            textAlign={textAlign}>
             {subtitle}
           </Text>
         )}

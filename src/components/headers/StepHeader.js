@@ -1,3 +1,4 @@
+import {MAX_PINNED_FONT_SCALE} from '../../constants/theme';
 import {useText} from '../../translations/useText';
 import {Box, Row, Text} from '../basics';
 import ProgressBar from '../basics/ProgressBar';
@@ -16,7 +17,11 @@ export default function StepHeader({step, steps, onBack}) {
         onPress={onBack}
       />
       <ProgressBar flex={1} label={label} share={step / steps} />
-      <Text variant="label" color="muted" ml="xs">
+      <Text
+        variant="label"
+        color="muted"
+        ml="xs"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
         {label}
       </Text>
     </Row>

@@ -1,14 +1,11 @@
 import {useState} from 'react';
-import {inkOn} from '../../constants/theme';
+import {inkOn, MAX_PINNED_FONT_SCALE} from '../../constants/theme';
 import {describeFailure} from '../../translations/describeFailure';
 import {useText} from '../../translations/useText';
 import {Box, Icon, Row, Text} from '../basics';
 import ProgressBar from '../basics/ProgressBar';
 import Spinner from '../basics/Spinner';
 import LinkButton from '../buttons/LinkButton';
-
-// The bar does not scroll, so at full scale it would leave a small phone no room for the screen.
-const MOST_TEXT_SCALE = 1.3;
 
 function Bar({fill, icon, title, lines, onRetry}) {
   const {t} = useText();
@@ -26,7 +23,7 @@ function Bar({fill, icon, title, lines, onRetry}) {
         <Text
           variant="label"
           color={ink}
-          maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
           {title}
         </Text>
         {lines.filter(Boolean).map(line => (
@@ -34,7 +31,7 @@ function Bar({fill, icon, title, lines, onRetry}) {
             key={line}
             variant="caption"
             color={ink}
-            maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             {line}
           </Text>
         ))}
@@ -55,7 +52,10 @@ function UploadBar({place, count, share}) {
     <Row bg="linkTint" minHeight={56} px="l" py="s" gap="m">
       <Icon name="cloud-upload-outline" size={20} color="link" />
       <Box flex={1} gap="xs">
-        <Text role="status" variant="label">
+        <Text
+          role="status"
+          variant="label"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
           {title}
         </Text>
         <ProgressBar label={title} share={share} />

@@ -1,7 +1,7 @@
 import {useTheme} from '@shopify/restyle';
 import {useState} from 'react';
 import {TextInput} from 'react-native';
-import {TOUCH_SIZE} from '../../constants/theme';
+import {MAX_FONT_SCALE, TOUCH_SIZE} from '../../constants/theme';
 import {Box} from '../basics';
 import Field, {fieldBox} from './Field';
 
@@ -38,6 +38,7 @@ export default function TextField({
             setFocused(false);
             onBlur?.();
           }}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.placeholder}
           style={{
             flex: 1,

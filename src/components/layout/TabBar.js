@@ -1,8 +1,10 @@
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, Row, Tappable, Text} from '../basics';
+import {useIsTextLarge} from '../basics/useIsTextLarge';
 
 export default function TabBar({tabs, value, onChange}) {
   const {bottom} = useSafeAreaInsets();
+  const isTextLarge = useIsTextLarge();
   return (
     <Row
       role="tablist"
@@ -17,7 +19,9 @@ export default function TabBar({tabs, value, onChange}) {
             role="tab"
             aria-selected={chosen}
             onPress={() => onChange(tab.value)}
-            flex={1}
+            flexGrow={1}
+            flexShrink={1}
+            flexBasis={isTextLarge ? 'auto' : 0}
             minHeight={60}
             py="s"
             alignItems="center">

@@ -1,4 +1,5 @@
-import {Box, Row, Text} from '../basics';
+import {Box, Text} from '../basics';
+import {useIsTextLarge} from '../basics/useIsTextLarge';
 
 export function LedgerBand({title}) {
   return (
@@ -25,20 +26,21 @@ export function LedgerRow({
   balance,
   children,
 }) {
+  const isTextLarge = useIsTextLarge();
   return (
-    <Row
-      alignItems="flex-start"
-      gap="m"
+    <Box
+      flexDirection={isTextLarge ? 'column' : 'row'}
+      columnGap="m"
       pb="m"
       borderBottomWidth={1}
       borderColor="hairline">
-      <Box flex={1}>
+      <Box flex={isTextLarge ? undefined : 1}>
         <Text variant="row">{title}</Text>
         {description ? <Text variant="subtitle">{description}</Text> : null}
         <Text variant="caption">{date}</Text>
         {children}
       </Box>
-      <Box alignItems="flex-end" maxWidth="50%">
+      <Box alignItems="flex-end" maxWidth={isTextLarge ? '100%' : '50%'}>
         <Text variant="cardTitle" color={isCredit ? 'success' : 'error'}>
           {(isCredit ? '+' : '−') + amount}
         </Text>
@@ -46,6 +48,6 @@ export function LedgerRow({
           {balance}
         </Text>
       </Box>
-    </Row>
+    </Box>
   );
 }

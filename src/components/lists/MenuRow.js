@@ -1,4 +1,5 @@
 import {Box, Icon, Tappable, Text} from '../basics';
+import {useIsTextLarge} from '../basics/useIsTextLarge';
 
 /** A row of a menu or a sheet. Given `chosen`, it is one of a set of choices. */
 export default function MenuRow({
@@ -10,6 +11,7 @@ export default function MenuRow({
   first,
   onPress,
 }) {
+  const isTextLarge = useIsTextLarge();
   const color = danger ? 'error' : 'text';
   const isChoice = chosen !== undefined;
   const mark = chosen ? 'radiobox-marked' : 'radiobox-blank';
@@ -24,7 +26,7 @@ export default function MenuRow({
       py="s"
       borderTopWidth={first ? 0 : 1}
       borderColor="hairline">
-      {icon && (
+      {icon && !isTextLarge && (
         <Box
           bg="page"
           width={40}
