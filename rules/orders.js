@@ -116,6 +116,31 @@ function findRuling(book, field, today) {
     : {};
 }
 
+/** Whether the order in force on `today` in `book` suspends the employee. */
+export function isSuspendedByOrder(book, today) {
+  const {value, isOrder} = findRuling(book, 'status', today);
+  return value === 'suspended' && isOrder;
+}
+
+const getEnteredValueKey = (field, orderId) => `${field} ${orderId}`;
+
+/**
+ * Maps the date of each posting whose office an administrator later edited to the edited
+ * office, or returns undefined. `postings` are the applied {id, fromDate, value}s, oldest first.
+ */
+export function findOfficeOverrides({officeId, enteredValues}, postings) {
+  const overrides = postings.flatMap(({id, fromDate, value}, index) => {
+    const nextPosting = postings[index + 1];
+    const editedOfficeId = nextPosting
+      ? (enteredValues[getEnteredValueKey('officeId', id)] ?? value)
+      : officeId;
+    return editedOfficeId === value || nextPosting?.fromDate === fromDate
+      ? []
+      : [[fromDate, editedOfficeId]];
+  });
+  return overrides.length > 0 ? Object.fromEntries(overrides) : undefined;
+}
+
 /**
  * The changes that bring an employee's designation, office and status into line
  * when their book, oldest first, goes from `before` to `after` by the event `changedId`.
@@ -126,17 +151,32 @@ function findRuling(book, field, today) {
 export function followBook(employee, {before, after, changedId, today}) {
   const enteredValues = {...employee.enteredValues};
   const changes = {};
+  const isExpiredSuspension = after.some(
+    event =>
+      event.id === changedId &&
+      !event.struckOut &&
+      isSuspension(event) &&
+      event.details.toDate < today,
+  );
   for (const field of Object.keys(SAYS)) {
     const current = employee[field];
     const was = findRuling(before, field, today);
     const is = findRuling(after, field, today);
     // Importing a paper book changes no record, so its events count as no order at all.
-    const under = ({id, isOrder}) => (isOrder ? `${field} ${id}` : field);
+    const under = ({id, isOrder}) =>
+      isOrder ? getEnteredValueKey(field, id) : field;
     let value;
     if (is.isOrder && is.id === changedId && is.id !== was.id) {
       enteredValues[under(was)] =
         was.isOrder && current === was.value ? undefined : current;
       value = is.value;
+    } else if (
+      field === 'status' &&
+      isExpiredSuspension &&
+      was.id === changedId
+    ) {
+      // A status typed before the order was recorded must not outlast its end date.
+      value = is.isOrder ? is.value : 'active';
     } else if (current === was.value) {
       const isUndone = was.isOrder && was.id === changedId && is.id !== was.id;
       value = (isUndone && enteredValues[under(is)]) || is.value;

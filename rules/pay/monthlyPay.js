@@ -47,11 +47,19 @@ const hundredths = (percent = 0) => Math.round(percent * 100);
  *   record  joiningDate, retirementDate, the histories `basicPay` and `postings`
  *           (of office ids), and `leave` as {fromDate, toDate, payPercent}s
  *   rates   the histories of PAY_RATES, and `houseRent` by office id
- *   terms   the month, whether the employee `contributes` to a pension fund, and
- *           the `officeId` for days before the first posting
+ *   terms   the month, whether the employee `contributes` to a pension fund, the
+ *           `officeId` for days before the first posting, and optionally `officeOverrides`,
+ *           from a posting's date to the office that an administrator's edit put in its place
  */
-export function payForMonth(record, rates, {month, officeId, contributes}) {
-  const {basicPay, postings, leave} = record;
+export function payForMonth(record, rates, terms) {
+  const {month, officeId, officeOverrides, contributes} = terms;
+  const {basicPay, leave} = record;
+  const postings = officeOverrides
+    ? record.postings.map(({fromDate, value}) => ({
+        fromDate,
+        value: officeOverrides[fromDate] ?? value,
+      }))
+    : record.postings;
   const dates = datesOf(month);
   // Only compared and subtracted, so it may be the 32nd.
   const dayAfter = date =>

@@ -22,8 +22,13 @@ export const standingIn = (items, month) => {
   );
 };
 
-function statusException({status, retirementDate}, today) {
-  if (status === 'suspended') {
+function findStatusException(record, month, today) {
+  const {status, retirementDate, suspensions = []} = record;
+  const isSuspendedInMonth = suspensions.some(
+    ({fromDate, toDate}) =>
+      monthOf(fromDate) <= month && month <= monthOf(toDate),
+  );
+  if (status === 'suspended' || isSuspendedInMonth) {
     return {code: 'pay_suspended'};
   }
   return status === 'retired' && retirementDate > today
@@ -37,7 +42,8 @@ const worthALine = lines => lines.filter(({amount}) => amount > 0);
  * One employee's slip for the month of `terms`: {earnings, deductions, drawn}, or an
  * {exception} as a refusal's code and values. Someone who has retired gets one only for
  * arrears, and otherwise nothing. Besides what `payForMonth` reads, `record` has the
- * employee's `status`, `standingItems`, `loans`, and the `posted` months to look back on.
+ * employee's `status`, `suspensions`, `standingItems`, `loans`, and the `posted` months
+ * to look back on.
  */
 export function buildSlip(record, rates, terms, today) {
   const {month} = terms;
@@ -47,7 +53,8 @@ export function buildSlip(record, rates, terms, today) {
   if (!serving && arrears && Object.keys(arrears).length === 0) {
     return undefined;
   }
-  const exception = statusException(record, today) ?? missing ?? missingBefore;
+  const exception =
+    findStatusException(record, month, today) ?? missing ?? missingBefore;
   if (exception) {
     return {exception};
   }

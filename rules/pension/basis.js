@@ -50,7 +50,7 @@ export function basisOf({employee, events, rates, earnedLeave, loans, today}) {
     dateOfBirth,
     joiningDate,
     retirementDate,
-    nonQualifying: findNonQualifying(employee, events),
+    nonQualifying: findNonQualifying(employee, events, today),
     lastPay: valueOn(history, retirementDate) ?? null,
     averagePay: averagePay(history, retirementDate),
     earnedLeave: earnedLeave ?? null,

@@ -1,4 +1,6 @@
-import {addMonths, completedMonths, countDays} from '../dates.js';
+import {addDays, addMonths, completedMonths, countDays} from '../dates.js';
+import {isSuspension} from '../orders.js';
+import {findSuspensions} from '../suspensions.js';
 import {statedPeriod} from './gaps.js';
 import {partsInside, partsOutside} from './periods.js';
 
@@ -12,18 +14,39 @@ function isNonQualifying(event) {
   return !isGivenBack(event) && (qualifying ?? !isExtraordinary) === false;
 }
 
+/** The period of imported leave that states `days` in place of an end date. */
+function getPeriodFromDays({type, effectiveDate, details}, retirementDate) {
+  const dayCount = Math.min(
+    Math.floor(details.days),
+    countDays(effectiveDate, retirementDate),
+  );
+  return type === 'leave' && dayCount >= 1
+    ? {fromDate: effectiveDate, toDate: addDays(effectiveDate, dayCount - 1)}
+    : undefined;
+}
+
 /** The periods of service that do not count, each day once. Leave given back counts again. */
-export function findNonQualifying({joiningDate, retirementDate}, events) {
+export function findNonQualifying(employee, events, today) {
+  const {joiningDate, retirementDate} = employee;
   const standing = events.filter(({struckOut}) => !struckOut);
   const givenBack = standing.filter(isGivenBack);
-  const periods = standing.filter(isNonQualifying).flatMap(event => {
-    const period = statedPeriod(event);
-    const returned = givenBack
-      .filter(({details}) => details.leaveApplicationId === event.sourceRef)
-      .flatMap(other => statedPeriod(other) ?? []);
-    return period ? partsOutside(period, returned) : [];
-  });
-  return partsInside({fromDate: joiningDate, toDate: retirementDate}, periods);
+  const periods = standing
+    .filter(event => isNonQualifying(event) && !isSuspension(event))
+    .flatMap(event => {
+      const period =
+        statedPeriod(event) ?? getPeriodFromDays(event, retirementDate);
+      const returned = givenBack
+        .filter(({details}) => details.leaveApplicationId === event.sourceRef)
+        .flatMap(other => statedPeriod(other) ?? []);
+      return period ? partsOutside(period, returned) : [];
+    });
+  const suspensions = findSuspensions(employee, standing, today).filter(
+    ({qualifying}) => qualifying === false,
+  );
+  return partsInside({fromDate: joiningDate, toDate: retirementDate}, [
+    ...periods,
+    ...suspensions,
+  ]);
 }
 
 /** A period's length in calendar months and the days left over. */

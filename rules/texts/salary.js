@@ -12,7 +12,7 @@ export const refusals = {
     422,
     'No dearness allowance rate is in force on {{date, date}}. Add one under Rates.',
   ],
-  pay_suspended: [422, 'The employee is suspended.'],
+  pay_suspended: [422, 'The employee is suspended, now or during this month.'],
   pay_retired_early: [
     422,
     'The employee is marked retired, but the retirement date is {{date, date}}.',

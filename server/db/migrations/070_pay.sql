@@ -56,6 +56,7 @@ create trigger correct_with_audit before update on pay_slips
 -- The few events besides basic pay that a pay run reads.
 create index ordered_postings on service_events (employee_id)
   where source = 'live' and type in ('joining', 'promotion', 'transfer');
+create index disciplinary_events on service_events (employee_id) where type = 'disciplinary';
 create index legacy_leave_by_end on service_events (employee_id, (details ->> 'toDate'))
   where source = 'legacy' and type = 'leave' and details ? 'leaveCode';
 

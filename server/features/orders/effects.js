@@ -8,7 +8,7 @@ import {updateEmployee} from '../../registers/employees.js';
 import {SERVICE_EVENT} from '../../registers/serviceBook.js';
 import {openAccountsOnJoining} from '../leaveYear/joining.js';
 
-const readOrders = ({db}, employeeId) =>
+export const readOrders = ({db}, employeeId) =>
   db.all(sql`
     select ${SERVICE_EVENT}, d.due_on
     from service_events s left join due_orders d on d.event_id = s.id

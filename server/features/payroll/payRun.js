@@ -67,9 +67,16 @@ async function* batchesOf({db}, run) {
 async function addHouseRents(context, records, known) {
   const offices = new Set();
   const want = office => office && !known[office] && offices.add(office);
-  for (const {officeId, officeBeforeOrders, postings, lastRun} of records) {
+  for (const {
+    officeId,
+    officeBeforeOrders,
+    officeOverrides,
+    postings,
+    lastRun,
+  } of records) {
     want(officeId);
     want(officeBeforeOrders);
+    Object.values(officeOverrides ?? {}).forEach(want);
     postings.forEach(({value}) => want(value));
     lastRun?.offices.forEach(want);
   }
@@ -127,7 +134,7 @@ const runBatch = transactional(async (context, run, ids) => {
 
   const slips = [];
   for (const record of records) {
-    const terms = termsFor(record, month, today);
+    const terms = termsFor(record, month);
     const built = buildSlip(record, rates, terms, today);
     if (built?.exception) {
       report.addException(record, built.exception);

@@ -1,5 +1,7 @@
 import {earlierOf, firstDayOf} from '@sevabahi/rules/dates.js';
-import {basicPayHistory, valueOn} from '@sevabahi/rules/pay/history.js';
+import {findOfficeOverrides} from '@sevabahi/rules/orders.js';
+import {basicPayHistory} from '@sevabahi/rules/pay/history.js';
+import {findSuspensions} from '@sevabahi/rules/suspensions.js';
 import {sql} from '../../db/sql.js';
 import {readLoansOf} from '../../registers/loans.js';
 import {byEmployee} from './byEmployee.js';
@@ -7,7 +9,7 @@ import {byEmployee} from './byEmployee.js';
 const readEmployees = ({db}, ids, month) =>
   db.all(sql`
     select e.id, e.employee_code, e.full_name, e.office_id, e.joining_date, e.retirement_date,
-      e.status, e.pension_scheme, e.entered_values ->> 'officeId' as office_before_orders,
+      e.status, e.pension_scheme, e.entered_values,
       p.id as previous_id, p.month as previous_month,
       p.gross as previous_gross, p.net as previous_net,
       (select workings from pay_slips where employee_id = e.id and source = 'run'
@@ -34,17 +36,26 @@ const readPayEvents = ({db}, records) =>
 // A paper book can stop short of the present office, so only orders count.
 const readPostings = ({db}, ids) =>
   db.all(sql`
-    select employee_id, effective_date as from_date, details ->> 'officeId' as value
-    from service_events
+    select id, employee_id, effective_date as from_date, details ->> 'officeId' as value,
+      due_on is null as is_applied
+    from service_events left join due_orders on event_id = id
     where employee_id = any (${ids}) and source = 'live' and type in ('joining', 'promotion', 'transfer')
       and details ->> 'officeId' is not null and not struck_out
     order by effective_date, seq`);
 
-// An administrator's correction of the office outranks the orders that it contradicts.
-const unlessCorrected = (orders, officeId, today) =>
-  (valueOn(orders, today) ?? officeId) === officeId
-    ? orders
-    : orders.filter(({fromDate}) => fromDate > today);
+const readDisciplinaryEvents = ({db}, ids) =>
+  db.all(sql`
+    select employee_id, type, effective_date, details, source from service_events
+    where employee_id = any (${ids}) and type = 'disciplinary' and not struck_out
+    order by effective_date, seq`);
+
+const selectLegacyLeave = (ids, toDate) => sql`
+  select employee_id, details ->> 'leaveCode', effective_date, ${toDate} from service_events
+  where employee_id = any (${ids}) and source = 'legacy' and type = 'leave' and details ? 'leaveCode'
+    and not struck_out`;
+
+// Imported leave may state `days` in place of an end date.
+const END_DATE_FROM_DAYS = sql`to_char(effective_date + floor((details -> 'days')::numeric)::int - 1, 'YYYY-MM-DD')`;
 
 const readReducedPayLeave = ({db}, ids, since) =>
   db.all(sql`
@@ -53,10 +64,10 @@ const readReducedPayLeave = ({db}, ids, since) =>
       from applications
       where employee_id = any (${ids}) and kind = 'leave' and state = 'sanctioned' and upper(held_dates) > ${since}
       union all
-      select employee_id, details ->> 'leaveCode', effective_date, details ->> 'toDate'
-      from service_events
-      where employee_id = any (${ids}) and source = 'legacy' and type = 'leave' and details ? 'leaveCode'
-        and details ->> 'toDate' >= ${since} and not struck_out) taken
+      ${selectLegacyLeave(ids, sql`details ->> 'toDate'`)} and details ->> 'toDate' >= ${since}
+      union all
+      ${selectLegacyLeave(ids, END_DATE_FROM_DAYS)}
+        and details ->> 'toDate' is null and ${END_DATE_FROM_DAYS} >= ${since}) taken
     join leave_types t on t.code = leave_code and pay_percent < 100
     order by from_date, to_date, pay_percent`);
 
@@ -84,11 +95,14 @@ export async function readPayRecords(context, employeeIds, month) {
   const since = records.map(record => record.since).reduce(earlierOf);
   const payEventsOf = byEmployee(await readPayEvents(context, records));
   const postingsOf = byEmployee(await readPostings(context, ids));
+  const disciplinaryEventsOf = byEmployee(
+    await readDisciplinaryEvents(context, ids),
+  );
   const leaveOf = byEmployee(await readReducedPayLeave(context, ids, since));
   const itemsOf = byEmployee(await readStandingItems(context, ids));
   const loansOf = byEmployee(await readLoansOf(context, ids));
   for (const record of records) {
-    const {id, officeId} = record;
+    const {id} = record;
     record.basicPay = basicPayHistory(
       payEventsOf(id).map(({effectiveDate, seq, basicPay}) => ({
         effectiveDate,
@@ -96,7 +110,16 @@ export async function readPayRecords(context, employeeIds, month) {
         details: {basicPay},
       })),
     );
-    record.postings = unlessCorrected(postingsOf(id), officeId, context.today);
+    record.postings = postingsOf(id);
+    const appliedPostings = record.postings.filter(({isApplied}) => isApplied);
+    record.officeBeforeOrders =
+      appliedPostings.length > 0 ? record.enteredValues.officeId : undefined;
+    record.officeOverrides = findOfficeOverrides(record, appliedPostings);
+    record.suspensions = findSuspensions(
+      record,
+      disciplinaryEventsOf(id),
+      context.today,
+    );
     record.leave = leaveOf(id);
     record.standingItems = itemsOf(id);
     record.loans = loansOf(id);

@@ -11,9 +11,9 @@ import {sql} from '../../db/sql.js';
 
 // A run's slip keeps its workings:
 //
-//   drawn, corrected, contributes   what `arrearsOf` reads
+//   drawn, corrected, contributes, officeOverrides   what `arrearsOf` reads
 //   fromMonth, toMonth   the span of this employee's runs so far
-//   offices              the `officeId`s of their terms, this slip's last
+//   offices              the offices that their terms name, with this slip's `officeId` last
 //   basis                a digest of all that decided pay over that span
 //   oldBasis             the same without its last six months
 //
@@ -57,27 +57,32 @@ function basisOf(record, rates, {fromMonth, offices}, toMonth) {
 }
 
 /** The terms of a new slip. Days before a first posting were served in the office that it replaced. */
-export const termsFor = (record, month, today) => ({
+export const termsFor = (record, month) => ({
   month,
-  officeId:
-    (record.postings[0]?.fromDate <= today && record.officeBeforeOrders) ||
-    record.officeId,
+  officeId: record.officeBeforeOrders ?? record.officeId,
+  officeOverrides: record.officeOverrides,
   contributes: record.pensionScheme !== 'ops',
 });
 
 export function workingsOf(record, rates, terms, drawn) {
-  const {month, officeId, contributes} = terms;
+  const {month, officeId, officeOverrides, contributes} = terms;
   const {
     fromMonth = month,
     toMonth = month,
     offices = [],
   } = record.lastRun ?? {};
+  const otherOffices = new Set([
+    ...offices,
+    ...Object.values(officeOverrides ?? {}),
+  ]);
+  otherOffices.delete(officeId);
   const workings = {
     drawn,
     contributes,
+    officeOverrides,
     fromMonth: earlierOf(fromMonth, month),
     toMonth: laterOf(toMonth, month),
-    offices: [...offices.filter(office => office !== officeId), officeId],
+    offices: [...otherOffices, officeId],
   };
   workings.basis = basisOf(record, rates, workings, workings.toMonth);
   workings.oldBasis = basisOf(record, rates, workings, lastOldMonth(workings));
@@ -109,7 +114,7 @@ export async function addPostedMonths({db}, records, rates) {
   const found = await db.all(sql`
     select (
       select json_agg(json_build_array(month, workings -> 'offices' -> -1, workings -> 'contributes',
-        workings -> 'drawn', workings -> 'corrected'))
+        workings -> 'drawn', workings -> 'corrected', workings -> 'officeOverrides'))
       from pay_slips where employee_id = wanted.id and source = 'run' and seq >= (
         select min(seq) filter (where source = 'run') from pay_slips
         where employee_id = wanted.id and month > settled_to)) as slips
@@ -118,12 +123,13 @@ export async function addPostedMonths({db}, records, rates) {
     order by place`);
   changed.forEach((record, index) => {
     record.posted = found[index].slips.map(
-      ([month, officeId, contributes, drawn, corrected]) => ({
+      ([month, officeId, contributes, drawn, corrected, officeOverrides]) => ({
         month,
         officeId,
         contributes,
         drawn,
         corrected,
+        officeOverrides,
       }),
     );
   });

@@ -16,7 +16,7 @@ const idsOf = employees => employees.map(({id}) => id);
 export const readCareers = async ({db}, employees) =>
   byEmployee(
     await db.all(sql`
-      select id, seq, employee_id, type, effective_date, details, source_ref from service_events
+      select id, seq, employee_id, type, effective_date, details, source, source_ref from service_events
       where employee_id = any (${idsOf(employees)}) and not struck_out
       order by employee_id, effective_date, seq`),
   );

@@ -6,6 +6,7 @@ import {
 } from '@sevabahi/rules/employees.js';
 import {readForm} from '@sevabahi/rules/forms/checkForm.js';
 import {employeeForm} from '@sevabahi/rules/forms/records.js';
+import {isSuspendedByOrder} from '@sevabahi/rules/orders.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
 import {transactional} from '../../db/database.js';
 import {isRepeat} from '../../db/receipts.js';
@@ -21,6 +22,7 @@ import {
 } from '../../registers/employees.js';
 import {findHeldPost} from '../../registers/incumbency.js';
 import {notify} from '../../registers/notifications.js';
+import {readOrders} from '../orders/effects.js';
 import {guardChangedMobile} from './accounts.js';
 
 /** Writes no event and no credit: those come from orders and opening balances. */
@@ -82,6 +84,14 @@ export const editEmployee = transactional(
       throw new Refusal('own_record');
     }
     await keepInPost(context, employee, changes);
+    // Retirement replaced the status, so a later retirement date must not lift a suspension.
+    if (
+      changes.status === 'active' &&
+      !edits.status &&
+      isSuspendedByOrder(await readOrders(context, id), context.today)
+    ) {
+      changes.status = 'suspended';
+    }
     const edited = await updateEmployee(context, employee, changes, reason);
     if (actingRole(edited) !== 'admin') {
       await keepAnAdministrator(context, employee);
