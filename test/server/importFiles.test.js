@@ -39,6 +39,7 @@ const AS_PEOPLE_SAVE_IT = {
   'Hindi digits and a repeated header': `${COLUMNS}\n${COLUMNS}\n@,payRevision,३ अप्रैल २०१९,१२३१००,,वेतन वृद्धि`,
   'a ruled line and an exponent with every digit': `${COLUMNS}\n---,---\n@,payRevision,2019/4/3,1.23100E+05,,वेतन वृद्धि`,
   'details as JSON': `${HEADER},details\n@,payRevision,2019-04-03,"{""basicPay"": 123100, ""remarks"": ""वेतन वृद्धि""}"`,
+  'column aliases as JSON keys': `Emp. No.,Event,Effective From,Details\n@,payRevision,2019-04-03,"{""basic"": 123100, ""Remark"": ""वेतन वृद्धि""}"`,
 };
 
 for (const [name, file] of Object.entries(AS_PEOPLE_SAVE_IT)) {
@@ -102,7 +103,39 @@ test('any date and any amount reads back, however it is written', () => {
   );
 });
 
+test('the effective date is not taken from a plain Date column beside it', async () => {
+  const {events} = await importFor([
+    'employeeCode,type,Order No,Date,Date of effect',
+    '@,promotion,17,2019-06-20,2019-04-03',
+  ]);
+  assert.equal(events[0].effectiveDate, '2019-04-03');
+});
+
+test('one month-first date in a day-first file is only a row error', async () => {
+  const dates = ['25/04/2008', '13/01/2009', '03/04/2010', '12/25/2011'];
+  const result = await importFor([
+    HEADER,
+    ...dates.map(date => `@,other,${date}`),
+  ]);
+  assert.deepEqual(summary(result), {
+    saved: 3,
+    duplicates: 0,
+    errors: ['5 import_invalid_date'],
+  });
+});
+
 const REFUSED_FILES = [
+  [
+    'import_month_first',
+    [
+      `${HEADER},toDate`,
+      'X,other,25/1/1998,4/3/1998',
+      'X,other,25/1/1999,4/30/1999',
+      'X,other,25/1/2000,5/31/2000',
+      'X,other,25/1/2001,6/30/2001',
+    ],
+    /month first: row 3 has 4\/30\/1999/,
+  ],
   [
     'import_month_first',
     `${HEADER}\nX,other,4/3/1998\nX,other,1/31/2004`,

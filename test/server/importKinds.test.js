@@ -212,3 +212,39 @@ test('imported slips recover a loan up to its principal and no further', async (
     0,
   );
 });
+
+const INVALID_ROWS = {
+  posts: {
+    'Nowhere,Clerk': 'import_unknown_office',
+    'Ujjain Divisional Office,': 'import_missing_value',
+  },
+  loans: {
+    'E511,Computer advance,50000,24,2025-10,12000,2026-03': 'import_conflict',
+    'O501,General,1000,10,2025-10,1001,2026-03': 'import_over_principal',
+    'O501,General,1000,10,2025-10,100,2025-09': 'end_month_before_start',
+    'O501,General,1000,10,2025-10,100,2027-02': 'import_future_month',
+    'O501,Scooter,1000,10,2025-10,100,2026-03': 'import_unknown_choice',
+  },
+  standingItems: {
+    'O501,deduction,gpf,16000,Apr-26,': 'import_conflict',
+    'O502,deduction,GPF,15000,2026-04,2026-03': 'end_month_before_start',
+    'O502,deduction,GPF,15000,4/1/2026,': 'import_invalid_month',
+    'O502,deduction,GPF,-15000,2026-04,': 'too_small',
+  },
+};
+
+for (const [kind, codesByRow] of Object.entries(INVALID_ROWS)) {
+  test(`${kind}: each invalid row is reported with its reason`, async () => {
+    const [header] = sampleFile(kind).split('\n');
+    assert.deepEqual(
+      await outcomeOf(kind, [header, ...Object.keys(codesByRow)]),
+      {
+        saved: 0,
+        duplicates: 0,
+        errors: Object.values(codesByRow).map(
+          (code, index) => `${index + 2} ${code}`,
+        ),
+      },
+    );
+  });
+}

@@ -48,6 +48,14 @@ const BY_PLAIN_NAME = new Map(
   Object.keys(DETAIL_COLUMNS).map(name => [plainName(name), name]),
 );
 
+const NAMES_BY_ALIAS = new Map(
+  Object.entries(DETAIL_COLUMNS).flatMap(([name, {aliases}]) =>
+    aliases.map(alias => [plainName(alias), name]),
+  ),
+);
+
+const resolveAlias = key => NAMES_BY_ALIAS.get(plainName(key)) ?? key;
+
 // Details that the server alone sets. A file's column of such a name is kept under another.
 const RESERVED = new Set([
   'officeId',
@@ -97,8 +105,8 @@ export function gatherDetails(given, cells, file) {
   }
   if (given.details?.startsWith('{')) {
     inColumn('details', () =>
-      Object.entries(parseObject(given.details)).forEach(entry =>
-        addDetail(details, ...entry, given, file),
+      Object.entries(parseObject(given.details)).forEach(([key, value]) =>
+        addDetail(details, resolveAlias(key), value, given, file),
       ),
     );
   } else if (given.details) {

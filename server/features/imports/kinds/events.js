@@ -58,7 +58,16 @@ export default {
   columns: {
     employeeCode,
     type: required(choice('event', EVENT_TYPES), 'eventType', 'event'),
-    effectiveDate: required(date(), 'wef', 'fromDate', 'startDate', 'date'),
+    effectiveDate: required(
+      date(),
+      'wef',
+      'withEffectFrom',
+      'effectiveFrom',
+      'dateOfEffect',
+      'fromDate',
+      'startDate',
+      'date',
+    ),
     ...DETAIL_COLUMNS,
     details: optional(paragraph(4000)),
   },

@@ -5,7 +5,15 @@ import {RowProblem} from '../reader/RowProblem.js';
 
 const LONGEST_PADDED_CODE = 16;
 
-export const CODE_ALIASES = ['empCode', 'employeeNo', 'employeeNumber', 'code'];
+export const CODE_ALIASES = [
+  'empCode',
+  'employeeNo',
+  'employeeNumber',
+  'empNo',
+  'employeeId',
+  'empId',
+  'code',
+];
 
 /** Some exports write ="004512" or '004512 to keep the zeros. */
 export const bareCode = (cell = '') =>

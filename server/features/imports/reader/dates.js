@@ -17,6 +17,8 @@ for (const language of ['en', 'hi']) {
 }
 
 const WORKING_AGES = {from: 14, to: 80};
+const MIN_TYPO_ALLOWANCE = 2;
+const MAX_TYPO_RATE = 0.01;
 // A time in UTC may fall on another day here, so only its midnight is let through.
 const TIME_OF_DAY =
   /(t00:00(:00(\.0+)?)?z|[ t]\d{1,2}:\d\d(:\d\d(\.\d+)?)?( ?[ap]m|\+05:?30)?)$/;
@@ -63,8 +65,9 @@ export const createDateTally = () => ({
 });
 
 /**
- * Refuses a file that is month first, since its 4/3/1998 would be misread. A few
- * such dates among others that cannot be misread are only those rows' mistakes.
+ * Refuses a file that is month first in whole or in part (one column, or rows pasted
+ * from another sheet), since its 4/3/1998 would be misread. Isolated month-first
+ * dates are typos, and only their rows are rejected.
  */
 export function refuseMonthFirst({
   dayFirst,
@@ -73,7 +76,11 @@ export function refuseMonthFirst({
   spelled,
   example,
 }) {
-  if (monthFirst > dayFirst && (either > 0 || monthFirst > spelled)) {
+  const isMonthFirst =
+    monthFirst > dayFirst && (either > 0 || monthFirst > spelled);
+  const maxTypoCount = Math.max(MIN_TYPO_ALLOWANCE, dayFirst * MAX_TYPO_RATE);
+  const isMixed = either > 0 && monthFirst > maxTypoCount;
+  if (isMonthFirst || isMixed) {
     throw new Refusal('import_month_first', {values: example});
   }
 }
