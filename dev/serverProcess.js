@@ -5,8 +5,11 @@ import {fileURLToPath} from 'node:url';
 
 const MAIN = fileURLToPath(new URL('../server/main.js', import.meta.url));
 
-/** Starts the production server on loopback, on a free port unless `PORT` is given. `stop` gives its exit code. */
-export async function startServerProcess(environment) {
+/**
+ * Starts the production server on loopback, on a free port unless `PORT` is given.
+ * `onLogLine` receives each line of its log. `stop` returns its exit code.
+ */
+export async function startServerProcess(environment, {onLogLine} = {}) {
   const child = spawn(process.execPath, [MAIN], {
     env: {
       ...process.env,
@@ -14,14 +17,18 @@ export async function startServerProcess(environment) {
       PROCESSES: '1',
       ...environment,
       HOST: '127.0.0.1',
-      LOG_LEVEL: 'info',
+      // The URL is read from a line of level "info".
+      LOG_LEVEL: environment.LOG_LEVEL === 'debug' ? 'debug' : 'info',
     },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exited = once(child, 'exit');
+  const exited = once(child, 'close');
   async function stop(signal = 'SIGTERM') {
     child.kill(signal);
     return (await exited)[0];
+  }
+  if (onLogLine) {
+    createInterface({input: child.stdout}).on('line', onLogLine);
   }
   const lines = createInterface({input: child.stdout});
   for await (const line of lines) {

@@ -1,6 +1,7 @@
 import {userInfo} from 'node:os';
 import pg from 'pg';
 import {toField} from './sql.js';
+import {startWatchdog} from './watchdog.js';
 
 const {DATE, INT8, NUMERIC} = pg.types.builtins;
 pg.types.setTypeParser(DATE, date => date);
@@ -10,6 +11,14 @@ pg.types.setTypeParser(NUMERIC, Number);
 pg.defaults.user ??= userInfo().username;
 
 const CONNECT_TIMEOUT_MS = 3000;
+const SESSION_OPTIONS = [
+  // Compiling a plan takes longer than any of our statements takes to run.
+  '-c jit=off',
+  // PostgreSQL releases the locks of an unreachable server after a minute, not two hours.
+  '-c tcp_keepalives_idle=30',
+  '-c tcp_keepalives_interval=10',
+  '-c tcp_keepalives_count=3',
+].join(' ');
 const MOST_NAMED_STATEMENTS = 1000;
 const statementNames = new Map();
 
@@ -47,18 +56,35 @@ function queriesOn(client) {
   };
 }
 
+// pg deprecates overlapping queries on one client, which `Promise.all` in a transaction would send.
+function serializeQueries(client) {
+  let previous = Promise.resolve();
+  return {
+    query(statement) {
+      const sendQuery = () => client.query(statement);
+      previous = previous.then(sendQuery, sendQuery);
+      return previous;
+    },
+  };
+}
+
 async function runTransaction(pool, work) {
   const client = await pool.connect();
+  const serialClient = serializeQueries(client);
   // An action called by another joins its caller's transaction.
-  const db = {...queriesOn(client), client, transaction: inner => inner(db)};
+  const db = {
+    ...queriesOn(serialClient),
+    client,
+    transaction: inner => inner(db),
+  };
   let lost;
   try {
-    await client.query('begin');
+    await serialClient.query('begin');
     const result = await work(db);
-    await client.query('commit');
+    await serialClient.query('commit');
     return result;
   } catch (error) {
-    await client.query('rollback').catch(failure => (lost = failure));
+    await serialClient.query('rollback').catch(failure => (lost = failure));
     throw error;
   } finally {
     client.release(lost);
@@ -66,12 +92,16 @@ async function runTransaction(pool, work) {
 }
 
 export function openDatabase({databaseUrl, databaseConnections}, log) {
-  const pool = new pg.Pool({
+  const connectionOptions = {
     connectionString: databaseUrl,
-    max: databaseConnections,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    // Compiling a plan takes longer than any of our statements takes to run.
-    options: '-c jit=off',
+  };
+  const watchdog = startWatchdog(connectionOptions);
+  const pool = new pg.Pool({
+    ...connectionOptions,
+    max: databaseConnections,
+    options: SESSION_OPTIONS,
+    stream: watchdog.createSocket,
   });
   // Unheard, a lost connection would end the process. Its query still fails.
   pool.on('connect', client =>
@@ -84,7 +114,9 @@ export function openDatabase({databaseUrl, databaseConnections}, log) {
     ...queriesOn(pool),
     pool,
     transaction: work => runTransaction(pool, work),
-    close: () => pool.end(),
+    /** The `stream` option for a pg client outside the pool. */
+    createSocket: watchdog.createSocket,
+    close: () => pool.end().finally(watchdog.stop),
   };
 }
 

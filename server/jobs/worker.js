@@ -1,7 +1,10 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import {Logger, parseCronItems, run} from 'graphile-worker';
 import {createContext} from '../context.js';
 import {loadFeatures} from '../loadFeatures.js';
 import {queueJob} from './queue.js';
+
+const RESTART_DELAY_MS = 2000;
 
 /**
  * Every feature's jobs, as name → {run(context, payload), schedule?}. A job with
@@ -28,8 +31,7 @@ export const workerOptions = (services, jobs) => ({
   ),
 });
 
-export async function startWorker(services) {
-  const jobs = await loadJobs();
+async function startRunner(services, jobs) {
   const scheduled = Object.keys(jobs).filter(name => jobs[name].schedule);
   for (const name of scheduled) {
     await queueJob(services, name, {}, {key: name});
@@ -37,6 +39,9 @@ export async function startWorker(services) {
   return run({
     ...workerOptions(services, jobs),
     concurrency: 2,
+    // With batching on, a failure to record a job's result stops the runner.
+    // With it off, that failure is an unhandled rejection and ends the process.
+    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
     parsedCronItems: parseCronItems(
       scheduled.map(name => ({
         task: name,
@@ -45,4 +50,39 @@ export async function startWorker(services) {
       })),
     ),
   });
+}
+
+/** Runs the job queue, and restarts it if a database outage stops it. `stop` waits for running jobs. */
+export async function startWorker(services) {
+  const jobs = await loadJobs();
+  let runner = await startRunner(services, jobs);
+  let isStopping = false;
+
+  async function restartRunner() {
+    try {
+      runner = await startRunner(services, jobs);
+      services.log.info('The job worker was restarted');
+    } catch (error) {
+      services.log.error({err: error}, 'The job worker could not be restarted');
+    }
+  }
+
+  async function superviseRunner() {
+    while (!isStopping) {
+      await runner.promise;
+      await sleep(RESTART_DELAY_MS, undefined, {ref: false});
+      if (!isStopping) {
+        await restartRunner();
+      }
+    }
+  }
+
+  superviseRunner();
+  return {
+    async stop() {
+      isStopping = true;
+      // It rejects if an outage has already stopped the runner.
+      await runner.stop().catch(error => services.log.warn(error.message));
+    },
+  };
 }

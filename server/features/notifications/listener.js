@@ -4,7 +4,6 @@ import {NOTIFICATION_CHANNEL} from '../../registers/notifications.js';
 
 const MOST_WATCHES_EACH = 20;
 const ANSWER_TIMEOUT_MS = 3000;
-const KEEP_ALIVE_MS = 30_000;
 
 function deferred() {
   let resolve;
@@ -16,7 +15,7 @@ function deferred() {
  * Hears PostgreSQL announce notifications, on one connection however many people
  * wait. Losing that connection ends every watch, and the next watch opens another.
  */
-export function createListener({settings, log}) {
+export function createListener({db, settings, log}) {
   const watches = new Map();
   let connection;
   let stopped = false;
@@ -30,8 +29,7 @@ export function createListener({settings, log}) {
       application_name: 'sevabahi notifications',
       connectionTimeoutMillis: ANSWER_TIMEOUT_MS,
       query_timeout: ANSWER_TIMEOUT_MS,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
+      stream: db.createSocket,
     });
     const closed = deferred();
     function close() {
