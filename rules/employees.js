@@ -38,6 +38,10 @@ export function withEmployeeDefaults(employee, today) {
   };
 }
 
+/** Whether `status` is retired although `retirementDate` has not passed. */
+export const isPrematurelyRetired = ({status, retirementDate}, today) =>
+  status === 'retired' && retirementDate >= today;
+
 /** All that anyone may change in their own record. */
 export const CONTACT_FIELDS = ['mobile', 'email'];
 

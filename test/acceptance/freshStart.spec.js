@@ -55,7 +55,7 @@ test('check 11: a new employee in an empty database signs in to empty lists with
 
   await admin.tap('Open or adjust a balance');
   await admin.fill('Opening balance in days', '42');
-  await admin.tap('Save');
+  await admin.tap('Save and continue');
   await admin.sees('Entry saved');
   await phone.page.reload();
   await expect(phone.button(/^Earned leave 42 /)).toBeVisible();

@@ -100,11 +100,11 @@ test('an administrator keeps rates and house rent, and a back-dated one shows as
   await admin.fill('In force from', '01/07/2027');
   await admin.inspect('rate-form');
   await admin.tap('Save');
-  await admin.sees('66%', 'To come');
+  await admin.sees('66%', 'Upcoming');
   await admin.inspect('rate-history');
   await admin.tap('Remove 66% from 1 Jul 2027');
   await admin.tap('Remove');
-  await admin.doesNotSee('To come');
+  await admin.doesNotSee('Upcoming');
   await admin.tap('Back');
   await admin.tap('Back');
 
@@ -152,10 +152,7 @@ test('an administrator keeps standing items and corrects a slip', async ({
   await admin.tap('Other deduction');
   await admin.fill('Name of the new line', 'Flag Day fund');
   await admin.fill('Flag Day fund', '100');
-  await admin.fill(
-    'Reason for the correction',
-    'The treasury held the instalment over',
-  );
+  await admin.fill('Reason', 'The treasury held the instalment over');
   await admin.inspect('slip-correction-foot');
   await admin.tap('Replace the slip');
   await admin.sees(

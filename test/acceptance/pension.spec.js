@@ -139,6 +139,9 @@ test('the four steps check what is typed, and survive a restart', async ({
   await phone.sees('Guardian: Kamla Gupta', 'SBIN0001234', /^40%$/);
   await scrollTo(phone, 'Estimated amounts');
   await phone.inspect('pension-review');
+  await phone.tap('Change bank details');
+  await phone.sees('Step 3 of 4');
+  await phone.tap('Next');
   await phone.tap('Submit');
   await phone.sees('Accept the declaration to submit');
   await accept(phone);

@@ -46,3 +46,21 @@ test('an entry names the records whose ids it holds', async () => {
   assert.deepEqual(names, {[office.id]: office.name, [post.id]: 'Clerk'});
   assert.equal(actorName, admin.fullName);
 });
+
+test('a listed entry names a leave type that an administrator added', async () => {
+  const {items: types} = await admin.get('/admin/leave-types');
+  await admin.post('/admin/leave-types', {
+    ...types.find(({code}) => code === 'CL'),
+    code: 'FL',
+    accountCode: 'FL',
+    name: 'Field leave',
+  });
+  await admin.post(`/admin/employees/${officer.id}/leave-entries`, {
+    leaveCode: 'FL',
+    date: '2027-01-07',
+    change: 4,
+    reason: 'Opening balance',
+  });
+  const {items} = await admin.get('/admin/audit?entity=leaveEntry');
+  assert.deepEqual(items[0].leaveNames, {FL: 'Field leave'});
+});

@@ -126,6 +126,23 @@ test('an employee’s row is held to the form’s rules, and never overwrites', 
   );
 });
 
+test('a retired employee’s row needs a retirement date before today', async () => {
+  const fields = 'Ravi,Clerk,Head Office,15/06/1975,01/07/2002,9876543210';
+  assert.deepEqual(
+    await outcomeOf('employees', [
+      'Code,Name,Designation,Office,DOB,DOJ,Mobile,Status,DOR',
+      `R1,${fields},retired,`,
+      `R2,${fields},retired,07/01/2027`,
+      `R3,${fields},retired,06/01/2027`,
+    ]),
+    {
+      saved: 1,
+      duplicates: 0,
+      errors: ['2 not_yet_retired', '3 not_yet_retired'],
+    },
+  );
+});
+
 test('an opening balance is entered once, and the credits since its date follow', async () => {
   assert.deepEqual(
     await outcomeOf('leaveBalances', [

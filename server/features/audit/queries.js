@@ -5,12 +5,14 @@ import {empty, sql, when} from '../../db/sql.js';
 
 const UUIDS = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
-/** An AuditEntry with its people's names and its day on the server's calendar. */
+/** An AuditEntry with the names of its people and leave types, and its day on the server's calendar. */
 const auditEntries = ({settings}) => sql`
   select a.id, a.seq, a.actor_id, a.entity, a.entity_id, a.employee_id, a.before, a.after, a.reason, a.at,
     (a.at at time zone ${settings.timeZone})::date as date,
     (select full_name from employees where id = a.actor_id) as actor_name,
-    (select full_name from employees where id = a.employee_id) as employee_name
+    (select full_name from employees where id = a.employee_id) as employee_name,
+    (select coalesce(json_object_agg(code, name), '{}') from leave_types
+      where code in (a.after ->> 'leaveCode', a.before ->> 'accountCode', a.after ->> 'accountCode')) as leave_names
   from audit_entries a`;
 
 export function listAudit(context, query) {

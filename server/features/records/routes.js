@@ -16,6 +16,7 @@ import {listQuery} from '../../db/paging.js';
 import {SIGNED_IN} from '../../http/access.js';
 import {unlockAccount} from './accounts.js';
 import {countAttention, listAttention} from './attention.js';
+import {readDepartmentSetUp} from './departmentSetUp.js';
 import {createEmployee, editEmployee} from './employees.js';
 import {createOffice, editOffice, listOffices, readOffice} from './offices.js';
 import {listEmployees, readEmployee} from './queries.js';
@@ -83,7 +84,14 @@ export default [
     access: SIGNED_IN,
     handle: (context, {params}) => readEmployee(context, params.id),
   },
-  {route: 'GET /admin/attention', access: ['admin'], handle: countAttention},
+  {
+    route: 'GET /admin/attention',
+    access: ['admin'],
+    handle: async context => ({
+      ...(await countAttention(context)),
+      ...(await readDepartmentSetUp(context)),
+    }),
+  },
   {
     route: 'GET /admin/attention/:kind',
     access: ['admin'],

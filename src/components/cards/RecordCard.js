@@ -1,18 +1,9 @@
 import {Box, Icon, Row, Text} from '../basics';
 import {useIsTextLarge} from '../basics/useIsTextLarge';
 import Card from './Card';
+import FactList from './FactList';
 import IconDisc from './IconDisc';
 import StatusChip from './StatusChip';
-
-const Fact = ({icon, label, value}) => (
-  <Row gap="s">
-    <Icon name={icon} size={17} color="muted" />
-    <Text variant="value" flex={1}>
-      {label && <Text variant="subtitle">{label}: </Text>}
-      {value}
-    </Text>
-  </Row>
-);
 
 const Chevron = () => (
   <Box
@@ -59,19 +50,7 @@ export default function RecordCard({
         {onPress && shown.length === 0 && <Chevron />}
       </Row>
       {shown.length > 0 && (
-        <Row
-          alignItems="flex-end"
-          gap="s"
-          pt="m"
-          borderTopWidth={1}
-          borderColor="hairline">
-          <Box flex={1} gap="s">
-            {shown.map((fact, index) => (
-              <Fact key={index} {...fact} />
-            ))}
-          </Box>
-          {onPress && <Chevron />}
-        </Row>
+        <FactList facts={shown}>{onPress && <Chevron />}</FactList>
       )}
     </Card>
   );

@@ -71,6 +71,7 @@ export function fieldsOf(record, entry, text) {
     return eventFields(record, text);
   }
   const words = ENTITIES[entry.entity]?.words;
+  const names = {...entry.names, ...entry.leaveNames};
   // The name that was kept with an id is the one it had on the day.
   const isNamed = name =>
     name.endsWith('Id') && name.replace(/Id$/, 'Name') in record;
@@ -89,7 +90,7 @@ export function fieldsOf(record, entry, text) {
       const inWords = words?.[name] ?? plainly;
       return Array.isArray(value)
         ? payLineFields(label, value, text)
-        : {name, label, value: inWords(value, text, record, entry.names)};
+        : {name, label, value: inWords(value, text, record, names)};
     })
     .filter(({value}) => value);
 }

@@ -29,8 +29,6 @@ export default function ColumnGuide({kind}) {
   return (
     <>
       <Note text={t(`imports.kind.${kind}.guide`)}>
-        {namesLine(t('imports.neededColumns'), true)}
-        {namesLine(t('imports.optionalColumns'), false)}
         <Row>
           <SmallButton
             icon="share-variant-outline"
@@ -39,6 +37,8 @@ export default function ColumnGuide({kind}) {
             onPress={() => share(`${url}/template.csv`, `${kind}-template.csv`)}
           />
         </Row>
+        {namesLine(t('imports.neededColumns'), true)}
+        {namesLine(t('imports.optionalColumns'), false)}
       </Note>
       <FailureNote failure={failure} />
     </>

@@ -4,43 +4,73 @@ import DateField from '../../components/inputs/DateField';
 import SelectField from '../../components/inputs/SelectField';
 import TextField from '../../components/inputs/TextField';
 import {useToday} from '../../hooks/useMe';
-import {useOnlineForm} from '../../hooks/useOnlineForm';
 import {useRecord} from '../../hooks/useRead';
-import {useToast} from '../../providers/ToastProvider';
+import {useSavingForm} from '../../hooks/useSavingForm';
 import {useText} from '../../translations/useText';
 import {registerUrl} from '../../utils/registerUrl';
 import FormScreen from '../frames/FormScreen';
+import ReasonField from '../records/ReasonField';
 import FollowingLines from './FollowingLines';
 import {leaveName} from './leaveName';
 
 const openingForm = leaveEntryForm.omit(['reason']);
 
-/** An administrator opens an employee's leave account, or adjusts one that is open. */
-export default function LeaveEntryScreen({navigation, route}) {
-  const {employee} = route.params;
+const isUnopened = account => !account.openedOn;
+
+/**
+ * Opens or adjusts a leave account of `employee`; `leaveCode` and `date` prefill
+ * the form. Saving an opening balance continues with the next unopened account.
+ */
+export default function LeaveEntryScreen({navigation, route: {params}}) {
+  const {employee} = params;
   const {t} = useText();
-  const confirm = useToast();
   const today = useToday();
   const read = useRecord(registerUrl('/leave/standing', employee));
-  const accounts = employee.leaveBalances;
-  const unopened = accounts.find(({openedOn}) => !openedOn);
-  const form = useOnlineForm({
+  const accounts = read.data?.balances ?? employee.leaveBalances;
+  const findAccount = code =>
+    accounts.find(({leaveCode}) => leaveCode === code);
+  const getDefaultReason = account =>
+    isUnopened(account) ? t('leave.entry.openingReason') : '';
+
+  const initialAccount =
+    findAccount(params.leaveCode) ??
+    employee.leaveBalances.find(isUnopened) ??
+    employee.leaveBalances[0];
+  const form = useSavingForm({
     url: `/admin/employees/${employee.id}/leave-entries`,
     schema: leaveEntryForm,
     initialValues: {
-      leaveCode: (unopened ?? accounts[0]).leaveCode,
-      date: today,
+      leaveCode: initialAccount.leaveCode,
+      date: params.date ?? today,
       change: '',
-      reason: unopened ? t('leave.entry.openingReason') : '',
+      reason: getDefaultReason(initialAccount),
     },
-    onDone() {
-      confirm(t('leave.entry.saved'));
-      navigation.goBack();
-    },
+    savedMessage: t('leave.entry.saved'),
+    onSaved: ({date}) =>
+      nextAccount
+        ? navigation.replace('LeaveEntry', {
+            employee,
+            leaveCode: nextAccount.leaveCode,
+            date,
+          })
+        : navigation.goBack(),
   });
-  const {openedOn, balance} = accounts.find(
-    ({leaveCode}) => leaveCode === form.values.leaveCode,
-  );
+  const selectedAccount = findAccount(form.values.leaveCode) ?? initialAccount;
+  const {openedOn, balance} = selectedAccount;
+  const nextAccount =
+    !openedOn &&
+    accounts.slice(accounts.indexOf(selectedAccount) + 1).find(isUnopened);
+
+  function selectAccount(leaveCode) {
+    const {reason} = form.values;
+    const isReasonEdited = reason !== getDefaultReason(selectedAccount);
+    form.setValues({
+      leaveCode,
+      reason: isReasonEdited
+        ? reason
+        : getDefaultReason(findAccount(leaveCode)),
+    });
+  }
   const opening = !openedOn && checkForm(openingForm, form.values).value;
   const options = accounts.map(account => ({
     value: account.leaveCode,
@@ -54,12 +84,14 @@ export default function LeaveEntryScreen({navigation, route}) {
       title={t(`leave.entryKind.${openedOn ? 'adjustment' : 'opening'}`)}
       subtitle={employee.fullName}
       form={form}
-      read={read}>
+      read={read}
+      submitLabel={t(nextAccount ? 'records.saveAndContinue' : 'common.save')}>
       <SelectField
         {...form.field('leaveCode')}
         label={t('leave.type')}
         required
         options={options}
+        onChange={selectAccount}
       />
       <TextField
         {...form.field('change')}
@@ -90,12 +122,7 @@ export default function LeaveEntryScreen({navigation, route}) {
           today={today}
         />
       )}
-      <TextField
-        {...form.field('reason')}
-        label={t('leave.reason')}
-        required
-        multiline
-      />
+      <ReasonField form={form} />
     </FormScreen>
   );
 }

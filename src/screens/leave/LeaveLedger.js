@@ -1,6 +1,10 @@
+import {useNavigation} from '@react-navigation/native';
+import {actingRole} from '@sevabahi/rules/access.js';
 import {useState} from 'react';
+import Button from '../../components/buttons/Button';
 import {LedgerBand, LedgerRow} from '../../components/lists/Ledger';
 import PagedList from '../../components/lists/PagedList';
+import {useMe} from '../../hooks/useMe';
 import {useList} from '../../hooks/useRead';
 import {useText} from '../../translations/useText';
 import {registerUrl} from '../../utils/registerUrl';
@@ -10,7 +14,11 @@ import {leaveName} from './leaveName';
 import Outlook from './Outlook';
 
 export default function LeaveLedger({employee, balances, outlooks, firstCode}) {
+  const navigation = useNavigation();
   const {t, format} = useText();
+  const me = useMe();
+  const mayAdjust =
+    employee && employee.id !== me.id && actingRole(me) === 'admin';
   const [chosenCode, setChosenCode] = useState(firstCode);
   const {leaveCode, name} =
     balances.find(balance => balance.leaveCode === chosenCode) ?? balances[0];
@@ -29,6 +37,18 @@ export default function LeaveLedger({employee, balances, outlooks, firstCode}) {
             onChoose={setChosenCode}
           />
           <Outlook {...outlooks[leaveCode]} />
+          {mayAdjust && (
+            <Button
+              kind="secondary"
+              label={t('records.leaveEntry')}
+              onPress={() =>
+                navigation.navigate('LeaveEntry', {
+                  employee: {...employee, leaveBalances: balances},
+                  leaveCode,
+                })
+              }
+            />
+          )}
           <LedgerBand
             title={t('leave.accountOf', {name: leaveName(t, leaveCode, name)})}
           />

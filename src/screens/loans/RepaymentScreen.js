@@ -5,6 +5,7 @@ import TextField from '../../components/inputs/TextField';
 import {useToday} from '../../hooks/useMe';
 import {useText} from '../../translations/useText';
 import FormScreen from '../frames/FormScreen';
+import {useOwnerSubtitle} from '../records/useOwnerSubtitle';
 import {useRecordForm} from '../records/useRecordForm';
 import {loanName} from './loanName';
 
@@ -12,6 +13,10 @@ export default function RepaymentScreen({route}) {
   const {loan} = route.params;
   const {t} = useText();
   const today = useToday();
+  const subtitle = useOwnerSubtitle(
+    loan.employeeId,
+    loanName(t, loan.loanType, loan.loanName),
+  );
   const form = useRecordForm({
     url: `/admin/loans/${loan.id}/repayments`,
     schema: repaymentForm,
@@ -21,7 +26,7 @@ export default function RepaymentScreen({route}) {
   return (
     <FormScreen
       title={t('loans.repayment.title')}
-      subtitle={loanName(t, loan.loanType, loan.loanName)}
+      subtitle={subtitle}
       form={form}>
       <RupeeField
         {...form.field('amount')}

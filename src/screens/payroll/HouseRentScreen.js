@@ -1,10 +1,9 @@
-import {Box} from '../../components/basics';
 import RecordCard from '../../components/cards/RecordCard';
-import SearchField from '../../components/inputs/SearchField';
 import PagedList from '../../components/lists/PagedList';
 import {useSearch} from '../../hooks/useSearch';
 import {useText} from '../../translations/useText';
 import Screen from '../frames/Screen';
+import SearchBar from '../records/SearchBar';
 
 export default function HouseRentScreen({navigation}) {
   const {t} = useText();
@@ -13,11 +12,7 @@ export default function HouseRentScreen({navigation}) {
     <Screen
       title={t('payroll.task.houseRent.title')}
       asOf={found.list.asOf}
-      top={
-        <Box px="l" pb="m">
-          <SearchField {...search} label={t('records.searchOffices')} />
-        </Box>
-      }>
+      top={<SearchBar {...search} label={t('records.searchOffices')} />}>
       <PagedList
         {...found}
         renderItem={office => (

@@ -1,12 +1,16 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {Box, Text} from '../../components/basics';
 import ProgressBar from '../../components/basics/ProgressBar';
 import Spinner from '../../components/basics/Spinner';
 import Button from '../../components/buttons/Button';
 import IconButton from '../../components/buttons/IconButton';
-import Note, {FailureNote} from '../../components/cards/Note';
+import Note from '../../components/cards/Note';
+import {Pending} from '../../components/layout/Loaded';
 import ScrollBody from '../../components/layout/ScrollBody';
+import EmptyState from '../../components/lists/EmptyState';
 import ConfirmDialog from '../../components/modals/ConfirmDialog';
+import {describeFailure} from '../../translations/describeFailure';
 import {useText} from '../../translations/useText';
 import Screen from '../frames/Screen';
 import PayRunReport from './PayRunReport';
@@ -34,32 +38,48 @@ function Working({preview, share}) {
   );
 }
 
+function RunFailure({failure, preview, onRetry}) {
+  const navigation = useNavigation();
+  const {t} = useText();
+  if (failure.code === 'no_dearness_rate') {
+    return (
+      <EmptyState
+        text={describeFailure(t, failure)}
+        action={t('payroll.run.addRate')}
+        onPress={() =>
+          navigation.navigate('RateForm', {
+            name: 'dearnessAllowance',
+            fromDate: failure.values.date,
+          })
+        }
+      />
+    );
+  }
+  return (
+    <>
+      {!preview && <Note text={t('payroll.run.safeToRetry')} />}
+      <Pending read={{failure, refresh: onRetry}} />
+    </>
+  );
+}
+
 export default function PayRunReportScreen({navigation, route}) {
   const {month, office} = route.params;
   const {t} = useText();
   const {preview, start, report, failure, share} = usePayRun(month, office?.id);
   const [asking, setAsking] = useState(false);
 
-  function mainAction() {
-    if (failure?.code === 'no_dearness_rate') {
-      return {
-        label: t('payroll.run.addRate'),
-        onPress: () =>
-          navigation.navigate('RateForm', {
-            name: 'dearnessAllowance',
-            fromDate: failure.values.date,
-          }),
-      };
-    }
-    if (failure) {
-      return {label: t('common.retry'), onPress: () => start(preview)};
-    }
+  function getMainAction() {
     return preview && report.posted > 0
       ? {
           label: t('payroll.run.post', {count: report.posted}),
           onPress: () => setAsking(true),
         }
-      : {label: t('common.done'), onPress: navigation.goBack};
+      : {
+          label: t('common.done'),
+          // After posting, the month and office form is closed too.
+          onPress: () => navigation.pop(preview ? 1 : 2),
+        };
   }
   function post() {
     setAsking(false);
@@ -79,11 +99,14 @@ export default function PayRunReportScreen({navigation, route}) {
           />
         )
       }
-      footer={(failure || report) && <Button {...mainAction()} />}>
+      footer={!failure && report && <Button {...getMainAction()} />}>
       {failure ? (
         <ScrollBody>
-          <FailureNote failure={failure} />
-          {!preview && <Note text={t('payroll.run.safeToRetry')} />}
+          <RunFailure
+            failure={failure}
+            preview={preview}
+            onRetry={() => start(preview)}
+          />
         </ScrollBody>
       ) : report ? (
         <PayRunReport report={report} onRefresh={() => start(true)} />
@@ -100,8 +123,14 @@ export default function PayRunReportScreen({navigation, route}) {
           })}
           confirmLabel={t('payroll.run.confirm')}
           onConfirm={post}
-          onCancel={() => setAsking(false)}
-        />
+          onCancel={() => setAsking(false)}>
+          {report.exceptionCount > 0 && (
+            <Note
+              tone="problem"
+              text={t('payroll.run.unpaid', {count: report.exceptionCount})}
+            />
+          )}
+        </ConfirmDialog>
       )}
     </Screen>
   );

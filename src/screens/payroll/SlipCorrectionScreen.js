@@ -19,6 +19,8 @@ import Toolbar from '../../components/lists/Toolbar';
 import {useList} from '../../hooks/useRead';
 import {useText} from '../../translations/useText';
 import FormScreen from '../frames/FormScreen';
+import ReasonField from '../records/ReasonField';
+import {useOwnerSubtitle} from '../records/useOwnerSubtitle';
 import {lineLabel} from '../salary/lineLabel';
 import {useRecordForm} from '../records/useRecordForm';
 
@@ -86,6 +88,7 @@ function LineFields({form, side, title, offers}) {
 export default function SlipCorrectionScreen({route}) {
   const {id, employeeId, month, earnings, deductions, net} = route.params.slip;
   const {t, format} = useText();
+  const subtitle = useOwnerSubtitle(employeeId, format.month(month));
   const loans = useList(`/employees/${employeeId}/loans`);
   const form = useRecordForm({
     url: `/admin/payslips/${id}/corrections`,
@@ -108,7 +111,7 @@ export default function SlipCorrectionScreen({route}) {
   return (
     <FormScreen
       title={t('payroll.correction.title')}
-      subtitle={format.month(month)}
+      subtitle={subtitle}
       form={form}
       submitLabel={t('payroll.correction.replace')}
       disabled={Boolean(refusal)}>
@@ -131,19 +134,18 @@ export default function SlipCorrectionScreen({route}) {
         typed && (
           <Note
             title={t('salary.net')}
-            text={t('payroll.run.wasBefore', {
-              previous: net,
-              amount: netOf(typed),
-            })}
+            text={
+              netOf(typed) === net
+                ? format.rupees(net)
+                : t('payroll.run.wasBefore', {
+                    previous: net,
+                    amount: netOf(typed),
+                  })
+            }
           />
         )
       )}
-      <TextField
-        {...form.field('reason')}
-        label={t('payroll.correction.reason')}
-        required
-        multiline
-      />
+      <ReasonField form={form} />
     </FormScreen>
   );
 }

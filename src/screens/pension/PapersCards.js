@@ -2,10 +2,11 @@ import {Box, Row, Text} from '../../components/basics';
 import Avatar from '../../components/cards/Avatar';
 import DetailCard from '../../components/cards/DetailCard';
 import {useText} from '../../translations/useText';
+import ChangeButton from './ChangeButton';
 
 const BANK_FIELDS = ['holderName', 'bankName', 'accountNumber', 'ifsc'];
 
-function RelativesCard({title, people}) {
+function RelativesCard({title, people, children}) {
   const {t} = useText();
   return (
     <DetailCard title={title}>
@@ -35,19 +36,24 @@ function RelativesCard({title, people}) {
           </Box>
         </Row>
       ))}
+      {children}
     </DetailCard>
   );
 }
 
-/** What the employee filled in: nominees, the rest of the family, and the bank account. */
-export default function PapersCards({papers: {nominees, family, bankAccount}}) {
+/** What the employee filled in: nominees, the rest of the family, and the bank account. `onChangeStep` makes them editable. */
+export default function PapersCards({
+  papers: {nominees, family, bankAccount},
+  onChangeStep,
+}) {
   const {t} = useText();
   return (
     <>
-      <RelativesCard
-        title={t('pensionList.nominees.title')}
-        people={nominees}
-      />
+      <RelativesCard title={t('pensionList.nominees.title')} people={nominees}>
+        {onChangeStep && (
+          <ChangeButton step="family" onChangeStep={onChangeStep} />
+        )}
+      </RelativesCard>
       {family.length > 0 && (
         <RelativesCard title={t('pensionList.family.title')} people={family} />
       )}
@@ -57,8 +63,11 @@ export default function PapersCards({papers: {nominees, family, bankAccount}}) {
           label: t(`pensionField.${field}`),
           value: bankAccount[field],
           long: true,
-        }))}
-      />
+        }))}>
+        {onChangeStep && (
+          <ChangeButton step="bank" onChangeStep={onChangeStep} />
+        )}
+      </DetailCard>
     </>
   );
 }

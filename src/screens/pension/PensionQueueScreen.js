@@ -3,13 +3,13 @@ import {useState} from 'react';
 import FilterButton from '../../components/buttons/FilterButton';
 import SmallButton from '../../components/buttons/SmallButton';
 import TabStrip from '../../components/headers/TabStrip';
-import SearchField from '../../components/inputs/SearchField';
 import PagedList from '../../components/lists/PagedList';
 import Toolbar from '../../components/lists/Toolbar';
 import {useHome, useMe} from '../../hooks/useMe';
 import {useSearch} from '../../hooks/useSearch';
 import {useText} from '../../translations/useText';
 import Screen from '../frames/Screen';
+import SearchBar from '../records/SearchBar';
 import {CaseCard, RetiringCard} from './QueueCards';
 
 const CASES = '/pension-queue';
@@ -58,15 +58,15 @@ export default function PensionQueueScreen() {
     <Screen
       title={t('pensionQueue.title')}
       asOf={found.list.asOf}
-      top={<TabStrip tabs={tabs} value={url} onChange={setUrl} />}>
+      top={
+        <>
+          <TabStrip tabs={tabs} value={url} onChange={setUrl} />
+          <SearchBar {...search} label={t('pensionQueue.search')} />
+        </>
+      }>
       <PagedList
         {...found}
-        header={
-          <>
-            <SearchField {...search} label={t('pensionQueue.search')} />
-            {showsCases && <StateFilter value={state} onChange={setState} />}
-          </>
-        }
+        header={showsCases && <StateFilter value={state} onChange={setState} />}
         renderItem={item =>
           showsCases ? <CaseCard item={item} /> : <RetiringCard person={item} />
         }

@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import SmallButton from '../../components/buttons/SmallButton';
-import DetailCard from '../../components/cards/DetailCard';
+import FactList from '../../components/cards/FactList';
 import {FailureNote} from '../../components/cards/Note';
+import PersonCard from '../../components/cards/PersonCard';
 import RecordCard from '../../components/cards/RecordCard';
 import Toolbar from '../../components/lists/Toolbar';
 import {SUBJECTS} from '../../constants/subjects';
@@ -59,25 +60,26 @@ export const RetiringCard = memo(function RetiringCard({person}) {
       confirm(t('pensionQueue.reminderSent', {fullName}));
     }
   }
+  const facts = [
+    {
+      icon: 'calendar-outline',
+      label: t('employee.retirementDate'),
+      value: format.date(person.retirementDate),
+    },
+    returnedCaseId && {
+      icon: 'undo-variant',
+      label: t('pension.papers'),
+      value: t('state.returned'),
+    },
+    remindedOn && {
+      icon: 'bell-outline',
+      label: t('pensionQueue.reminded'),
+      value: format.date(remindedOn),
+    },
+  ];
   return (
-    <DetailCard
-      title={fullName}
-      state={returnedCaseId && 'returned'}
-      rows={[
-        ...['employeeCode', 'designation'].map(field => ({
-          label: t(`employee.${field}`),
-          value: person[field],
-        })),
-        {label: t('employee.office'), value: person.officeName},
-        {
-          label: t('employee.retirementDate'),
-          value: format.date(person.retirementDate),
-        },
-        remindedOn && {
-          label: t('pensionQueue.reminded'),
-          value: format.date(remindedOn),
-        },
-      ]}>
+    <PersonCard compact person={person}>
+      <FactList facts={facts.filter(Boolean)} />
       <Check
         name="gaps"
         findings={gaps.map(gap => ({label: describeGap(gap, text)}))}
@@ -99,6 +101,6 @@ export const RetiringCard = memo(function RetiringCard({person}) {
           />
         )}
       </Toolbar>
-    </DetailCard>
+    </PersonCard>
   );
 });

@@ -1,3 +1,6 @@
+import {useNavigation} from '@react-navigation/native';
+import SmallButton from '../../components/buttons/SmallButton';
+import FactList from '../../components/cards/FactList';
 import Note from '../../components/cards/Note';
 import PagedList from '../../components/lists/PagedList';
 import {useList} from '../../hooks/useRead';
@@ -6,33 +9,61 @@ import Screen from '../frames/Screen';
 import EmployeeCard from './EmployeeCard';
 import OfficeCard from './OfficeCard';
 
-const DATES = ['dateOfBirth', 'joiningDate', 'retirementDate'];
+const DATE_FIELDS = ['dateOfBirth', 'joiningDate', 'retirementDate'];
+
+/** Attention kind → the import kind that resolves it in bulk. */
+const IMPORT_KIND_FOR = {
+  withoutBalance: 'leaveBalances',
+  withoutBasicPay: 'events',
+};
+
+function HelpNote({kind}) {
+  const navigation = useNavigation();
+  const {t} = useText();
+  const importKind = IMPORT_KIND_FOR[kind];
+  return (
+    <Note text={t(`attention.${kind}.help`)}>
+      {importKind && (
+        <SmallButton
+          icon="file-upload-outline"
+          label={t('imports.importFile')}
+          alignSelf="flex-start"
+          onPress={() => navigation.navigate('ImportFile', {kind: importKind})}
+        />
+      )}
+    </Note>
+  );
+}
+
+function ServiceDates({employee}) {
+  const {t, format} = useText();
+  return (
+    <FactList
+      facts={DATE_FIELDS.map(field => ({
+        icon: 'calendar-outline',
+        label: t(`employee.${field}`),
+        value: format.date(employee[field]),
+      }))}
+    />
+  );
+}
 
 export default function AttentionScreen({route}) {
   const {kind} = route.params;
-  const {t, format} = useText();
+  const {t} = useText();
   const list = useList(`/admin/attention/${kind}`);
-  const datesOf = employee =>
-    DATES.map(name => ({
-      icon: 'calendar-outline',
-      label: t(`employee.${name}`),
-      value: format.date(employee[name]),
-    }));
   return (
     <Screen title={t(`attention.${kind}.title`)} asOf={list.asOf}>
       <PagedList
         list={list}
-        header={
-          list.data?.length > 0 && <Note text={t(`attention.${kind}.help`)} />
-        }
+        header={list.data?.length > 0 && <HelpNote kind={kind} />}
         renderItem={record =>
           kind === 'withoutOfficer' ? (
             <OfficeCard office={record} />
           ) : (
-            <EmployeeCard
-              employee={record}
-              facts={kind === 'doubtfulDates' ? datesOf(record) : undefined}
-            />
+            <EmployeeCard employee={record}>
+              {kind === 'doubtfulDates' && <ServiceDates employee={record} />}
+            </EmployeeCard>
           )
         }
         empty={{text: t('attention.done')}}

@@ -1,21 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import RecordCard from '../../components/cards/RecordCard';
+import PersonCard from '../../components/cards/PersonCard';
 
-export default memo(function EmployeeCard({employee, withoutOffice, facts}) {
+export default memo(function EmployeeCard({employee, withoutOffice, children}) {
   const navigation = useNavigation();
-  const {id, fullName, employeeCode, designation, officeName, status} =
-    employee;
   return (
-    <RecordCard
-      icon="account-outline"
-      title={fullName}
-      subtitle={[employeeCode, designation, !withoutOffice && officeName]
-        .filter(Boolean)
-        .join(' · ')}
-      state={status === 'active' ? undefined : status}
-      facts={facts}
-      onPress={() => navigation.navigate('Employee', {id})}
-    />
+    <PersonCard
+      compact
+      person={withoutOffice ? {...employee, officeName: null} : employee}
+      onPress={() => navigation.navigate('Employee', {id: employee.id})}>
+      {children}
+    </PersonCard>
   );
 });

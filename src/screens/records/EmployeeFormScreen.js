@@ -11,9 +11,9 @@ import EmploymentFields from './EmploymentFields';
 import ReasonField from './ReasonField';
 import {useRecordForm} from './useRecordForm';
 
-/** Adds an employee, or edits the `employee` parameter. */
+/** Edits the `employee` parameter, or adds an employee, to `office` if that is given. */
 export default function EmployeeFormScreen({navigation, route}) {
-  const employee = route.params?.employee;
+  const {employee, office} = route.params ?? {};
   const {t} = useText();
   const isOwn = useMe().id === employee?.id;
   const form = useRecordForm({
@@ -21,7 +21,9 @@ export default function EmployeeFormScreen({navigation, route}) {
     id: employee?.id,
     schema: employeeForm,
     editSchema: employeeEditForm,
-    initialValues: employee ? withoutDefaults(employee) : {role: 'employee'},
+    initialValues: employee
+      ? withoutDefaults(employee)
+      : {role: 'employee', officeId: office?.id},
     savedMessage: t('records.employeeSaved'),
     onAdded: ({id}) => navigation.replace('Employee', {id}),
   });
@@ -51,7 +53,13 @@ export default function EmployeeFormScreen({navigation, route}) {
         />
       )}
       <TextField {...field('email')} inputMode="email" autoCapitalize="none" />
-      {!isOwn && <EmploymentFields form={form} employee={employee} />}
+      {!isOwn && (
+        <EmploymentFields
+          form={form}
+          employee={employee}
+          officeName={employee?.officeName ?? office?.name}
+        />
+      )}
       {employee && <ReasonField form={form} />}
     </FormScreen>
   );

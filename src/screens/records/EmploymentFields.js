@@ -16,8 +16,8 @@ import OfficeField from './OfficeField';
 // Retirement comes from its date.
 const SERVING = ['active', 'suspended'];
 
-/** `employee` is the record being edited, if it is not a new one. */
-export default function EmploymentFields({form, employee}) {
+/** `employee` is the record being edited, if it is not a new one. `officeName` names the initial office. */
+export default function EmploymentFields({form, employee, officeName}) {
   const {t} = useText();
   const today = useToday();
   const field = name => ({...form.field(name), label: t(`employee.${name}`)});
@@ -35,7 +35,7 @@ export default function EmploymentFields({form, employee}) {
       <OfficeField
         {...form.field('officeId')}
         label={t('employee.office')}
-        firstLabel={employee?.officeName}
+        firstLabel={officeName}
         hint={employee && t('records.orderHint')}
         required
       />

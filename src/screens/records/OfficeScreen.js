@@ -52,9 +52,19 @@ function OfficeSummary({office}) {
             onPress: open('Incumbency', {tab: 'staff'}),
           },
           {
+            icon: 'account-plus-outline',
+            label: t('records.addEmployee'),
+            onPress: open('EmployeeForm'),
+          },
+          {
             icon: 'account-switch-outline',
             label: t('records.giveCharge'),
             onPress: open('ChargeForm'),
+          },
+          {
+            icon: 'home-city-outline',
+            label: t('payroll.task.houseRent.title'),
+            onPress: open('RateHistory'),
           },
           {icon: 'history', label: t('audit.title'), onPress: open('Audit')},
         ]}

@@ -1,7 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useOnlineForm} from '../../hooks/useOnlineForm';
-import {useToast} from '../../providers/ToastProvider';
+import {useSavingForm} from '../../hooks/useSavingForm';
 
 const changesFrom = (initial, values) =>
   Object.fromEntries(
@@ -27,12 +25,9 @@ export function useRecordForm({
   id,
   schema,
   editSchema,
-  savedMessage,
   onAdded,
   ...options
 }) {
-  const navigation = useNavigation();
-  const confirm = useToast();
   const [request] = useState(() =>
     id
       ? {
@@ -42,18 +37,7 @@ export function useRecordForm({
             changesFrom(options.initialValues, values),
           ),
         }
-      : {url, schema},
+      : {url, schema, onSaved: onAdded},
   );
-  return useOnlineForm({
-    ...options,
-    ...request,
-    onDone(record) {
-      confirm(savedMessage);
-      if (onAdded && !id) {
-        onAdded(record);
-      } else {
-        navigation.goBack();
-      }
-    },
-  });
+  return useSavingForm({...options, ...request});
 }

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {
+  isPrematurelyRetired,
   PENSION_SCHEMES,
   ROLES,
   STATUSES,
@@ -69,11 +70,11 @@ export default {
       const [[field, problem]] = Object.entries(problems);
       throw new RowProblem(problem.code, problem.values).at(field);
     }
-    return {
-      id: randomUUID(),
-      ...withEmployeeDefaults(value, today),
-      officeName,
-    };
+    const record = withEmployeeDefaults(value, today);
+    if (isPrematurelyRetired(record, today)) {
+      throw new RowProblem('not_yet_retired').at('status');
+    }
+    return {id: randomUUID(), ...record, officeName};
   },
 
   keyOf,

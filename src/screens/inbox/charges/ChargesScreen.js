@@ -1,11 +1,10 @@
-import {Box} from '../../../components/basics';
 import PlusButton from '../../../components/buttons/PlusButton';
 import RecordCard from '../../../components/cards/RecordCard';
-import SearchField from '../../../components/inputs/SearchField';
 import PagedList from '../../../components/lists/PagedList';
 import {useSearch} from '../../../hooks/useSearch';
 import {useText} from '../../../translations/useText';
 import Screen from '../../frames/Screen';
+import SearchBar from '../../records/SearchBar';
 
 const CHIP_LOOKS = {running: 'active', upcoming: 'open', ended: 'closed'};
 
@@ -40,11 +39,7 @@ export default function ChargesScreen({navigation}) {
     <Screen
       title={t('charges.title')}
       asOf={found.list.asOf}
-      top={
-        <Box px="l" pb="m">
-          <SearchField {...search} label={t('charges.search')} />
-        </Box>
-      }>
+      top={<SearchBar {...search} label={t('charges.search')} />}>
       <PagedList
         {...found}
         renderItem={card}

@@ -1,4 +1,4 @@
-import {Box} from '../../../components/basics';
+import {Box, Text} from '../../../components/basics';
 import DetailCard from '../../../components/cards/DetailCard';
 import Note from '../../../components/cards/Note';
 import {useText} from '../../../translations/useText';
@@ -12,7 +12,17 @@ const GROUPS = {
   family: ['familyPension', 'enhancedFamilyPension'],
 };
 
-/** The figures of a summary. `commutation` is a control to show just above the figures that it moves. */
+function CommutedShare({percent}) {
+  const {t} = useText();
+  return (
+    <Box accessible>
+      <Text variant="subtitle">{t('pensionField.commutePercent')}</Text>
+      <Text variant="heading">{percent}%</Text>
+    </Box>
+  );
+}
+
+/** The figures of a summary. `commutation` is an input that replaces the read-only commuted share. */
 export default function WorkedSheet({summary, commutation}) {
   const {t} = useText();
   const {figures, isEstimate, basis} = summary;
@@ -36,9 +46,11 @@ export default function WorkedSheet({summary, commutation}) {
           <Box>
             {listed.map(figure => (
               <Box key={figure.name}>
-                {figure.name === 'commutedLumpSum' && commutation && (
+                {figure.name === 'commutedLumpSum' && (
                   <Box borderTopWidth={1} borderColor="hairline" py="m">
-                    {commutation}
+                    {commutation || (
+                      <CommutedShare percent={summary.commutePercent} />
+                    )}
                   </Box>
                 )}
                 <FigureRow figure={figure} />

@@ -4,6 +4,7 @@ import PersonCard from '../../../components/cards/PersonCard';
 import CheckField from '../../../components/inputs/CheckField';
 import {useMe} from '../../../hooks/useMe';
 import {useText} from '../../../translations/useText';
+import ChangeButton from '../ChangeButton';
 import GapsRequest from '../GapsRequest';
 import PapersCards from '../PapersCards';
 import {say} from '../sheet/say';
@@ -12,6 +13,7 @@ import ServiceCard from '../sheet/ServiceCard';
 export default function DeclarationStep({form, schema, summary}) {
   const {t} = useText();
   const me = useMe();
+  const changeStep = step => form.setValues({step});
   return (
     <>
       <PersonCard person={me} />
@@ -31,9 +33,15 @@ export default function DeclarationStep({form, schema, summary}) {
             label: t(`pensionSheet.figure.${figure.name}`),
             value: say(t, figure.shown),
           })),
-        ]}
+        ]}>
+        {summary.mayCommute && (
+          <ChangeButton step="summary" onChangeStep={changeStep} />
+        )}
+      </DetailCard>
+      <PapersCards
+        papers={schema.cast(form.values, {assert: false})}
+        onChangeStep={changeStep}
       />
-      <PapersCards papers={schema.cast(form.values, {assert: false})} />
       <DetailCard title={t('pensionStep.declaration.title')}>
         <Text>{t('pensionSheet.declaration')}</Text>
         <CheckField

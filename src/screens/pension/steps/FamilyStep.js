@@ -17,7 +17,7 @@ import {useToday} from '../../../hooks/useMe';
 import {useText} from '../../../translations/useText';
 import {keepSharesEqual, typedRelative} from '../typedPapers';
 
-function RelativeFields({field, person, isNominee}) {
+function RelativeFields({field, person, isNominee, showsShare}) {
   const {t} = useText();
   const today = useToday();
   const labelled = name => ({
@@ -43,7 +43,7 @@ function RelativeFields({field, person, isNominee}) {
           autoCapitalize="words"
         />
       )}
-      {isNominee && (
+      {showsShare && (
         <TextField
           {...labelled('sharePercent')}
           inputMode="numeric"
@@ -89,6 +89,8 @@ function Relatives({form, list, least, most}) {
               field={name => form.field(`${list}[${index}].${name}`)}
               person={person}
               isNominee={isNominee}
+              // A sole nominee's share is always 100%.
+              showsShare={isNominee && people.length > 1}
             />
           </Card>
         );
