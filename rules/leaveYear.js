@@ -98,6 +98,9 @@ export function workOutPeriods(account, lastDate) {
       ({date}) => span.fromDate <= date && date <= span.toDate,
     );
     const credit = creditFor(account, period);
+    // `broughtForward` still includes the days reserved before `since`.
+    const reservedSpan =
+      periods.length === 0 ? {...span, fromDate: BEFORE_ANY_DATE} : span;
     periods.push({
       fromDate: span.fromDate,
       toDate: span.toDate,
@@ -108,7 +111,10 @@ export function workOutPeriods(account, lastDate) {
         (periods.length === 0 ? broughtForward : 0) +
         (credit?.days ?? 0) +
         changeOf(lines.filter(line => !isCredit(line) && !isLapse(line))) -
-        sumOf(account.reserved, held => held.factor * daysWithin(held, span)),
+        sumOf(
+          account.reserved,
+          held => held.factor * daysWithin(held, reservedSpan),
+        ),
     });
   }
   return carryThrough(periods).map((ending, index) =>

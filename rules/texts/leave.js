@@ -92,6 +92,8 @@ export const notices = {
 export const LEDGER_TEXTS = {
   joining:
     'Credit on joining. Completed months up to {{toDate, date}}: {{months}}',
+  joiningChanged:
+    'Credit on joining, corrected for a change to the joining order or the retirement date',
   credit: 'For {{fromDate, date}} to {{toDate, date}}',
   creditCut:
     'For {{fromDate, date}} to {{toDate, date}}, less a tenth of the days of unpaid leave ({{unpaidDays}})',
@@ -100,6 +102,10 @@ export const LEDGER_TEXTS = {
   lastCreditCut:
     'Completed months up to retirement on {{toDate, date}}: {{months}}, less a tenth of the days of unpaid leave ({{unpaidDays}})',
   afterRetirement: 'Not due after retirement on {{toDate, date}}',
+  leaveAfterRetirement:
+    'Sanctioned leave that falls after retirement on {{toDate, date}}',
+  leaveBeforeRetirement:
+    'Sanctioned leave charged again, as retirement is now on {{toDate, date}}',
   lapseOverLimit: 'Above the limit of {{limit}} days',
   lapseUnused: 'Not used by {{toDate, date}}',
   lapseUndone: 'Needed for leave or an entry dated up to {{toDate, date}}',

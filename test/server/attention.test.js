@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {applyLeave} from '../support/leave.js';
 import {edit, recordOrder, strikeOut} from '../support/orders.js';
+import {addStaffedOffice, reply, submit} from '../support/submissions.js';
 import {createWorld} from '../support/world.js';
 
 const world = await createWorld();
@@ -75,4 +76,16 @@ test('an office is listed while nobody can decide for its staff, or for its only
   assert.equal(await listed(), true);
   await edit(admin, 'offices', office, {parentOfficeId: world.office.id});
   assert.equal(await listed(), false);
+});
+
+test('an office is listed while a grievance sent up to it has no officer', async () => {
+  const parent = await world.addOffice();
+  const head = await world.addEmployee({officeId: parent.id, role: 'officer'});
+  const {officer, employee} = await addStaffedOffice(world, parent);
+  const grievance = await submit(employee);
+  await reply(officer, grievance);
+  await employee.post(`/submissions/${grievance.id}/send-up`);
+  assert.equal(await isListed('withoutOfficer', parent), false);
+  await edit(admin, 'employees', head, {status: 'retired'});
+  assert.equal(await isListed('withoutOfficer', parent), true);
 });

@@ -211,3 +211,17 @@ test('every way of changing pay or service flags a case, and nothing else does',
   await setAllowance('2027-01-01');
   await assertChanges(['dearnessAllowance']);
 });
+
+test('an earned leave account opened after approval flags the case in the queue', async () => {
+  const {world, authority, listed} = await createDepartment();
+  const employee = await addRetiring(world, {leave: {}});
+  await decideCase(authority, await submitPapers(employee), 'approve');
+  await world.admin.post(`/admin/employees/${employee.id}/leave-entries`, {
+    leaveCode: 'EL',
+    date: '2027-01-07',
+    change: 200,
+    reason: 'Opening',
+  });
+  await world.runQueuedJobs();
+  assert.deepEqual(await listed('?state=flagged', 'employeeId'), [employee.id]);
+});

@@ -11,20 +11,14 @@ begin
   insert into leave_years as y
   select employee_id, min(date) from added where kind = 'opening' group by employee_id
   on conflict (employee_id) do update set settled_on = least(y.settled_on, excluded.settled_on);
+  if found then
+    -- A pension may have been approved while its earned leave was unknown.
+    perform recheck_pensions(array(select employee_id from added where kind = 'opening' and leave_code = 'EL'));
+  end if;
   return null;
 end $$;
 create trigger start_leave_year after insert on leave_ledger
   referencing new table as added execute function start_leave_year();
-
--- The last credit depends on the retirement date. Going back a year reaches the period that it was made in.
-create function rework_leave_year() returns trigger language plpgsql as $$
-begin
-  update leave_years set settled_on = least(settled_on, old.retirement_date, new.retirement_date) - 366
-  where employee_id = new.id;
-  return null;
-end $$;
-create trigger rework_leave_year after update of retirement_date on employees
-  for each row when (old.retirement_date <> new.retirement_date) execute function rework_leave_year();
 
 create unique index already_giving_back on applications ((particulars ->> 'leaveApplicationId'))
   where kind in ('joiningReport', 'leaveWithdrawal') and state = 'submitted';

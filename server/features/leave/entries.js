@@ -34,7 +34,7 @@ function checkEntry({date, change}, account, {joiningDate}, today) {
   if (openedOn && change === 0) {
     throw new Refusal('entry_changes_nothing', {field: 'change'});
   }
-  if (balance + change < 0) {
+  if (change < 0 && balance + change < 0) {
     throw new Refusal('insufficient_balance', {
       field: 'change',
       values: {available: balance},

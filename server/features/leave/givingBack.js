@@ -2,7 +2,7 @@ import {assessGivingBack} from '@sevabahi/rules/leave.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
 import {sql} from '../../db/sql.js';
 import {addServiceEvent} from '../../registers/serviceBook.js';
-import {settleEmployee} from '../leaveYear/settle.js';
+import {reconcileLeaveAccounts} from '../leaveYear/serviceDates.js';
 import {creditBack} from './charges.js';
 import {findSanctionedLeave} from './queries.js';
 import {readLeaveTypes} from './types.js';
@@ -67,7 +67,7 @@ async function sanction(context, applicant, request) {
     },
     sourceRef: request.id,
   });
-  await settleEmployee(context, applicant);
+  await reconcileLeaveAccounts(context, applicant);
 }
 
 /** A kind of application that gives sanctioned leave back. Its `form` says whether all of it goes. */

@@ -1,20 +1,17 @@
 import {addMonths} from '@sevabahi/rules/dates.js';
+import {RECENT_JOINING_MONTHS} from '@sevabahi/rules/leaveAdjustments.js';
 import {joiningLine} from '@sevabahi/rules/leaveYear.js';
 import {
   addExplainedLines,
   readLeaveBalances,
 } from '../../registers/leaveLedger.js';
 import {readLeaveTypes} from '../leave/types.js';
-import {settleEmployee} from './settle.js';
 
-// Someone who joined earlier has a paper account, whose balance must be brought forward.
-const RECENT_MONTHS = 6;
-
-/** For a joining order that has taken effect. The caller holds the employee's lock. */
+/** For a joining order that has taken effect. The caller holds the employee's lock, and then settles the accounts. */
 export async function openAccountsOnJoining(context, employee, joinedOn) {
   const {id, retirementDate} = employee;
   if (
-    joinedOn < addMonths(context.today, -RECENT_MONTHS) ||
+    joinedOn < addMonths(context.today, -RECENT_JOINING_MONTHS) ||
     joinedOn > retirementDate
   ) {
     return;
@@ -37,5 +34,4 @@ export async function openAccountsOnJoining(context, employee, joinedOn) {
         ],
       })),
   );
-  await settleEmployee(context, employee);
 }

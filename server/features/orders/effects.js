@@ -7,6 +7,7 @@ import {sql} from '../../db/sql.js';
 import {updateEmployee} from '../../registers/employees.js';
 import {SERVICE_EVENT} from '../../registers/serviceBook.js';
 import {openAccountsOnJoining} from '../leaveYear/joining.js';
+import {reconcileLeaveAccounts} from '../leaveYear/serviceDates.js';
 
 export const readOrders = ({db}, employeeId) =>
   db.all(sql`
@@ -55,6 +56,10 @@ export async function changeBook(context, employee, write) {
     effectiveDate <= today
   ) {
     await openAccountsOnJoining(context, employee, effectiveDate);
+  }
+  const previousType = before.find(({id}) => id === event.id)?.type;
+  if (source === 'live' && [type, previousType].includes('joining')) {
+    await reconcileLeaveAccounts(context, employee);
   }
   return {event, changes};
 }

@@ -11,7 +11,8 @@ const unfinished = lacks => sql`
   select ${EMPLOYEE} from records_to_check r join employees e on e.id = r.employee_id
   where e.status <> 'retired' and ${lacks(TO_CHECK)}`;
 
-// An office with staff and no officer, or one whose only officer waits with nobody above.
+// An office with no officer for its staff or for a grievance sent up to it, or one whose
+// only officer waits with nobody above.
 const undecided = today => sql`
   select ${OFFICE} from offices o
   where o.id in (
@@ -21,6 +22,10 @@ const undecided = today => sql`
       select office_id from employees where role = 'officer' and status = 'active') unheaded
     where exists (select from employees where office_id = unheaded.id and status <> 'retired' offset 0)
       and not exists (select from office_officers(unheaded.id, ${today}))
+    union
+    select sent_up_to from submissions s
+    where state = 'open' and sent_up_to is not null
+      and not exists (select from office_officers(sent_up_to, ${today}) where officer_id <> s.employee_id)
     union
     select office_id from (
       select distinct p.office_id, p.employee_id from pending_items p

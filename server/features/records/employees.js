@@ -22,6 +22,7 @@ import {
 } from '../../registers/employees.js';
 import {findHeldPost} from '../../registers/incumbency.js';
 import {notify} from '../../registers/notifications.js';
+import {reconcileLeaveAccounts} from '../leaveYear/serviceDates.js';
 import {readOrders} from '../orders/effects.js';
 import {guardChangedMobile} from './accounts.js';
 
@@ -95,6 +96,9 @@ export const editEmployee = transactional(
     const edited = await updateEmployee(context, employee, changes, reason);
     if (actingRole(edited) !== 'admin') {
       await keepAnAdministrator(context, employee);
+    }
+    if (changes.retirementDate) {
+      await reconcileLeaveAccounts(context, edited);
     }
     const tell = (key, values) =>
       notify(context, id, {key, values, targetType: 'profile', targetId: id});
