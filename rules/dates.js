@@ -5,7 +5,7 @@ import moment from 'moment';
 
 // Several times quicker than moment's own parser and formatter, which batch jobs would feel.
 const read = date => moment.utc(Date.parse(date));
-const write = day => day.toISOString().slice(0, 10);
+const write = day => day.toDate().toISOString().slice(0, 10);
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;

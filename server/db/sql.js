@@ -1,3 +1,4 @@
+import pg from 'pg';
 import sql, {empty, join, raw} from 'sql-template-tag';
 
 export {empty, join, raw, sql};
@@ -5,8 +6,18 @@ export {empty, join, raw, sql};
 export const toColumn = field =>
   field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 
-export const toField = column =>
-  column.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase());
+const fieldsByColumn = new Map();
+
+/** Memoized, since it is called for every column of every result. */
+export function toField(column) {
+  if (!fieldsByColumn.has(column)) {
+    fieldsByColumn.set(
+      column,
+      column.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase()),
+    );
+  }
+  return fieldsByColumn.get(column);
+}
 
 /** A column list, from field names that the code itself supplies. */
 export const columns = (fields, table) =>
@@ -15,6 +26,16 @@ export const columns = (fields, table) =>
       .map(field => (table ? `${table}.` : '') + toColumn(field))
       .join(', '),
   );
+
+/** A camel-case alias, from a field name that the code itself supplies. */
+export const quoteField = field => raw(`"${field}"`);
+
+/** One of a few known strings, written into the statement so that a partial index can match it. */
+export const quoteLiteral = value => raw(pg.escapeLiteral(value));
+
+/** Selects one row with a field for each of `values`, field → SQL value, so that they share a round trip. */
+export const selectValues = values =>
+  sql`select ${join(Object.entries(values).map(([field, value]) => sql`${value} as ${quoteField(field)}`))}`;
 
 /** The fragment, only when there is a value to filter by. */
 export const when = (value, fragment) => (value ? fragment : empty);

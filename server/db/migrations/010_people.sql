@@ -40,6 +40,8 @@ create table employees (
 create unique index employee_code_taken on employees (upper(employee_code));
 create index on employees (office_id, full_name, id);
 create index on employees (full_name, id) include (search_text);
+create index employees_by_role on employees (role, full_name, id) where role <> 'employee';
+create index employees_by_status on employees (status, full_name, id) where status <> 'active';
 create index active_officers on employees (office_id) where role = 'officer' and status = 'active';
 create index employee_search on employees using gin (search_text gin_trgm_ops);
 

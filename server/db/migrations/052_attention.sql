@@ -28,12 +28,10 @@ end $$;
 create trigger check_everyone after insert on leave_types
   for each row when (new.account_code = new.code) execute function check_everyone();
 
-create function doubtful_date(born date, joins date, retires date) returns text
-language sql immutable as $$
-  select case
-    when joins < born + interval '18 years' then 'joiningDate'
-    when retires > born + interval '66 years' then 'retirementDate'
-  end
-$$;
-create index doubtful_records on employees (id)
-  where doubtful_date(date_of_birth, joining_date, retirement_date) is not null;
+-- A column has statistics, so the planner knows how few records are doubtful.
+alter table employees add doubtful_date text generated always as (
+  case
+    when joining_date < date_of_birth + interval '18 years' then 'joiningDate'
+    when retirement_date > date_of_birth + interval '66 years' then 'retirementDate'
+  end) stored;
+create index doubtful_records on employees (full_name, id) where doubtful_date is not null;

@@ -26,6 +26,13 @@ export const actorColumns = today => sql`
       where employee_id = e.id and ${today} between from_date and to_date))
     else '[]' end as officer_of`;
 
+// The commit is asynchronous, so a read never waits for the disk. If a database
+// crash loses the update, the session only expires sooner.
+const updateLastSeen = ({db, now}, tokenHash) =>
+  db.run(sql`
+    update sessions set last_seen_at = ${now} where token_hash = ${tokenHash}
+    returning set_config('synchronous_commit', 'off', true)`);
+
 /** Gives the actor, with their role, office and status as they are now, and notes the session in `context`. */
 export async function authenticate(context, token, {background}) {
   const {db, now, today} = context;
@@ -41,9 +48,7 @@ export async function authenticate(context, token, {background}) {
   }
   const {lastSeenAt, ...actor} = found;
   if (!background && now - lastSeenAt >= LAST_SEEN_STEP_MS) {
-    await db.run(
-      sql`update sessions set last_seen_at = ${now} where token_hash = ${tokenHash}`,
-    );
+    await updateLastSeen(context, tokenHash);
   }
   context.tokenHash = tokenHash;
   return actor;

@@ -6,6 +6,7 @@ import {columns, join, sql} from '../../db/sql.js';
 import {findEmployee} from '../../registers/employees.js';
 import {readHistory} from '../../registers/stateChanges.js';
 import {readOthersAway} from '../inbox/absences.js';
+import {DAYS_GIVEN_BACK} from '../leave/queries.js';
 import {KINDS} from './kinds.js';
 
 /** Selected from `applications a`. */
@@ -41,14 +42,21 @@ export const presentApplication = row => ({
 
 export async function listApplications({db}, employee, kinds, page) {
   const select = sql`
-    select ${APPLICATION} from applications a
+    select ${APPLICATION}, ${DAYS_GIVEN_BACK} as days_given_back from applications a
     where employee_id = ${employee.id} and kind in (${join(kinds)})`;
   const {items, next} = await readPage(db, select, {
     ...page,
     by: ['seq'],
     descending: true,
   });
-  return {items: items.map(presentApplication), next};
+  return {
+    items: items.map(row =>
+      Object.assign(presentApplication(row), {
+        daysGivenBack: row.daysGivenBack ?? undefined,
+      }),
+    ),
+    next,
+  };
 }
 
 export async function findApplication({db, today}, id) {

@@ -1,5 +1,5 @@
 import {isPensionEligible} from '@sevabahi/rules/employees.js';
-import {join, raw, sql, toColumn} from '../../db/sql.js';
+import {selectValues} from '../../db/sql.js';
 import {SIGNED_IN} from '../../http/access.js';
 import {loadFeatures} from '../../loadFeatures.js';
 
@@ -8,17 +8,16 @@ const contributions = await loadFeatures('home.js');
 
 async function readHome(context) {
   const {db, actor, today, localTime} = context;
-  const fields = contributions.flatMap(contribute =>
-    Object.entries(contribute(context)),
+  const values = Object.assign(
+    {},
+    ...contributions.map(contribute => contribute(context)),
   );
   return {
     ...actor,
     today,
     localTime,
     pensionEligible: isPensionEligible(actor, today),
-    ...(await db.one(
-      sql`select ${join(fields.map(([name, value]) => sql`${value} as ${raw(toColumn(name))}`))}`,
-    )),
+    ...(await db.one(selectValues(values))),
   };
 }
 

@@ -6,14 +6,18 @@ import {
 } from '@sevabahi/rules/forms/leave.js';
 import {assessLeave, withinService} from '@sevabahi/rules/leave.js';
 import {isUnpaid} from '@sevabahi/rules/leavePeriods.js';
-import {readLeaveBalances} from '../../registers/leaveLedger.js';
+import {selectValues} from '../../db/sql.js';
+import {
+  leaveBalancesOf,
+  readLeaveBalances,
+} from '../../registers/leaveLedger.js';
 import {addServiceEvent} from '../../registers/serviceBook.js';
 import {attachFiles} from '../attachments/attachFiles.js';
 import {settleEmployee} from '../leaveYear/settle.js';
 import {debitLeave} from './charges.js';
 import {givingBack} from './givingBack.js';
 import {findSanctionedLeave, readStanding} from './queries.js';
-import {findLeaveType, readLeaveTypes} from './types.js';
+import {findLeaveType, LEAVE_TYPES} from './types.js';
 
 async function assess(context, applicant, input, id, returned) {
   const {leaveCode, fromDate, toDate, reason, attachmentIds = []} = input;
@@ -47,9 +51,11 @@ async function sanction(context, applicant, application, {medical = false}) {
   if (outsideService) {
     throw outsideService;
   }
-  const types = await readLeaveTypes(context);
+  const {types, balances} = await context.db.one(
+    selectValues({types: LEAVE_TYPES, balances: leaveBalancesOf(applicant.id)}),
+  );
   if (application.accountCode) {
-    await debitLeave(context, application, types);
+    await debitLeave(context, application, {types, balances});
   }
   const {leaveCode, leaveName, fromDate, toDate, days} =
     application.particulars;

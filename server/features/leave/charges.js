@@ -32,12 +32,10 @@ async function enterDays(
   ]);
 }
 
-const accountOf = (context, {employeeId, accountCode}) =>
-  findLeaveBalance(context, employeeId, accountCode);
-
-export async function debitLeave(context, leave, types) {
+export async function debitLeave(context, leave, {types, balances}) {
   // An administrator may have lowered the balance since the days were reserved.
-  const {balance = 0, openedOn} = (await accountOf(context, leave)) ?? {};
+  const {balance = 0, openedOn} =
+    balances.find(({leaveCode}) => leaveCode === leave.accountCode) ?? {};
   if (balance < leave.accountDays) {
     throw new Refusal('insufficient_balance', {values: {available: balance}});
   }
@@ -51,7 +49,11 @@ export async function debitLeave(context, leave, types) {
 
 /** `request` is the joining report or the withdrawal that gives days of `leave` back. */
 export async function creditBack(context, leave, request, types) {
-  const {openedOn} = await accountOf(context, leave);
+  const {openedOn} = await findLeaveBalance(
+    context,
+    leave.employeeId,
+    leave.accountCode,
+  );
   await enterDays(context, leave, request, {
     kind: 'givenBack',
     sign: 1,

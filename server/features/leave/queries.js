@@ -7,14 +7,18 @@ import {
 } from '@sevabahi/rules/dates.js';
 import {outlookOf, workOutPeriods} from '@sevabahi/rules/leaveYear.js';
 import {readPage} from '../../db/paging.js';
-import {sql} from '../../db/sql.js';
+import {selectValues, sql} from '../../db/sql.js';
 import {
   leaveBalancesOf,
   LEDGER_ORDER,
   ledgerOf,
 } from '../../registers/leaveLedger.js';
-import {HELD_SPAN, readAccounts} from '../leaveYear/accounts.js';
-import {readLeaveTypes} from './types.js';
+import {
+  buildAccounts,
+  HELD_SPAN,
+  selectAccountRecords,
+} from '../leaveYear/accounts.js';
+import {LEAVE_TYPES} from './types.js';
 
 /** An imported event may give its days in place of a last day, or neither for a single day. */
 const daysOf = ({fromDate, toDate, days}) =>
@@ -32,6 +36,20 @@ const countCareerDays = (types, spans) =>
       ]),
   );
 
+const selectHeldSpans = employeeId => sql`(
+  select coalesce(json_agg(json_build_object(${HELD_SPAN}, 'leaveCode', leave_code, 'state', state)), '[]')
+  from applications
+  where employee_id = ${employeeId} and kind = 'leave' and state in ('submitted', 'sanctioned')
+    and not isempty(held_dates))`;
+
+/** Imported leave of the types that have a career limit. */
+const selectLegacySpans = employeeId => sql`(
+  select coalesce(json_agg(json_build_object('leaveCode', t.code, 'fromDate', effective_date,
+    'toDate', details ->> 'toDate', 'days', details ->> 'days')), '[]')
+  from service_events join leave_types t on t.code = upper(details ->> 'leaveCode')
+  where employee_id = ${employeeId} and type = 'leave' and source = 'legacy' and not struck_out
+    and t.max_days_in_career is not null)`;
+
 /**
  * What `assessLeave` needs to know, and each account's outlook. Its periods reach
  * a year ahead, and past any leave that is held or that ends on `toDate`.
@@ -39,19 +57,17 @@ const countCareerDays = (types, spans) =>
 export async function readStanding(context, employee, {toDate} = {}) {
   const {db, today} = context;
   const {id, joiningDate, retirementDate} = employee;
-  const types = await readLeaveTypes(context);
-  const accounts = await readAccounts(context, types, [{id, retirementDate}]);
-  const {balances, heldSpans, legacySpans} = await db.one(sql`
-    select ${leaveBalancesOf(id)} as balances,
-      (select coalesce(json_agg(json_build_object(${HELD_SPAN}, 'leaveCode', leave_code, 'state', state)), '[]')
-        from applications
-        where employee_id = ${id} and kind = 'leave' and state in ('submitted', 'sanctioned')
-          and not isempty(held_dates)) as held_spans,
-      (select coalesce(json_agg(json_build_object('leaveCode', t.code, 'fromDate', effective_date,
-          'toDate', details ->> 'toDate', 'days', details ->> 'days')), '[]')
-        from service_events join leave_types t on t.code = upper(details ->> 'leaveCode')
-        where employee_id = ${id} and type = 'leave' and source = 'legacy' and not struck_out
-          and t.max_days_in_career is not null) as legacy_spans`);
+  const {types, accountRecords, balances, heldSpans, legacySpans} =
+    await db.one(
+      selectValues({
+        types: LEAVE_TYPES,
+        accountRecords: selectAccountRecords(id),
+        balances: leaveBalancesOf(id),
+        heldSpans: selectHeldSpans(id),
+        legacySpans: selectLegacySpans(id),
+      }),
+    );
+  const accounts = buildAccounts({id, retirementDate}, accountRecords, types);
   const horizon = heldSpans
     .map(span => span.toDate)
     .reduce(
@@ -88,19 +104,10 @@ export const listLedger = ({db}, employee, {leaveCode, order, ...page}) =>
     descending: order === 'newest',
   });
 
-const DAYS_GIVEN_BACK = sql`
-  (particulars ->> 'days')::int - coalesce(upper(held_dates) - lower(held_dates), 0)`;
-
-/** A page of applications, in which sanctioned leave says how many of its days went back. */
-export async function withDaysGivenBack({db}, {items, next}) {
-  const givenBack = await db.value(sql`
-    select coalesce(json_object_agg(id, ${DAYS_GIVEN_BACK}), '{}') from applications
-    where id = any (${items.map(({id}) => id)}) and kind = 'leave' and state = 'sanctioned'`);
-  return {
-    items: items.map(item => ({...item, daysGivenBack: givenBack[item.id]})),
-    next,
-  };
-}
+/** Of a row of `applications`. Null unless it is sanctioned leave. */
+export const DAYS_GIVEN_BACK = sql`
+  case when kind = 'leave' and state = 'sanctioned'
+    then (particulars ->> 'days')::int - coalesce(upper(held_dates) - lower(held_dates), 0) end`;
 
 /** An employee's sanctioned leave, with the dates that it still holds and any request to give them back. */
 export const findSanctionedLeave = ({db}, employeeId, id) =>

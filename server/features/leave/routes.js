@@ -16,7 +16,7 @@ import {submitApplication} from '../applications/actions.js';
 import {listApplications} from '../applications/queries.js';
 import leaveKinds from './applicationKinds.js';
 import {enterLeave} from './entries.js';
-import {listLedger, readStanding, withDaysGivenBack} from './queries.js';
+import {listLedger, readStanding} from './queries.js';
 import {changeLeaveType, createLeaveType, readLeaveTypes} from './types.js';
 
 const applyRoute = (path, kind) => ({
@@ -38,16 +38,8 @@ export default [
   }),
   ...registerRoutes('/leave-applications', {
     query: listQuery(),
-    read: async (context, employee, page) =>
-      withDaysGivenBack(
-        context,
-        await listApplications(
-          context,
-          employee,
-          Object.keys(leaveKinds),
-          page,
-        ),
-      ),
+    read: (context, employee, page) =>
+      listApplications(context, employee, Object.keys(leaveKinds), page),
   }),
   applyRoute('/leave-applications', 'leave'),
   applyRoute('/joining-reports', 'joiningReport'),

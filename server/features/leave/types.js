@@ -3,7 +3,14 @@ import {Refusal} from '@sevabahi/rules/Refusal.js';
 import {refuseAt} from '../../db/constraints.js';
 import {transactional} from '../../db/database.js';
 import {isRepeat} from '../../db/receipts.js';
-import {assignments, columns, sql, valuesOf} from '../../db/sql.js';
+import {
+  assignments,
+  columns,
+  join,
+  quoteField,
+  sql,
+  valuesOf,
+} from '../../db/sql.js';
 import {recordAudit} from '../../registers/audit.js';
 
 const SETTINGS = [
@@ -15,7 +22,8 @@ const SETTINGS = [
   'maxDaysAtATime',
   'maxDaysInCareer',
 ];
-const LEAVE_TYPE = columns(['code', ...SETTINGS, 'earlierTerms']);
+const FIELDS = ['code', ...SETTINGS, 'earlierTerms'];
+const LEAVE_TYPE = columns(FIELDS);
 
 const refuseTaken = refuseAt({
   leave_code_taken: 'code',
@@ -25,8 +33,11 @@ const refuseTaken = refuseAt({
 const pick = (record, fields) =>
   Object.fromEntries(fields.map(field => [field, record[field]]));
 
-export const readLeaveTypes = ({db}) =>
-  db.all(sql`select ${LEAVE_TYPE} from leave_types order by seq`);
+/** One JSON value: every LeaveType. */
+export const LEAVE_TYPES = sql`(
+  select json_agg(t) from (select ${LEAVE_TYPE} from leave_types order by seq) t (${join(FIELDS.map(quoteField))}))`;
+
+export const readLeaveTypes = ({db}) => db.value(sql`select ${LEAVE_TYPES}`);
 
 export const findLeaveType = ({db}, code) =>
   db.one(sql`select ${LEAVE_TYPE} from leave_types where code = ${code}`);

@@ -2,7 +2,7 @@ import {addMonths} from '@sevabahi/rules/dates.js';
 import {pensionHorizon} from '@sevabahi/rules/employees.js';
 import {readPage} from '../../db/paging.js';
 import {containing, empty, sql} from '../../db/sql.js';
-import {gapsOf, readCareers} from './summary.js';
+import {gapsOf} from './summary.js';
 
 // Someone who retires without submitting stays on the list this long.
 const OVERDUE_MONTHS = 24;
@@ -40,12 +40,19 @@ export function listQueue(context, {state, q, ...page}) {
   });
 }
 
+/** One JSON value: the events of `employees e`, with only the fields that `findGaps` reads. */
+const EVENT_SPANS = sql`(
+  select coalesce(json_agg(json_build_object('type', type, 'effectiveDate', effective_date,
+    'details', json_build_object('toDate', details ->> 'toDate'))), '[]')
+  from service_events where employee_id = e.id and not struck_out)`;
+
 export async function listRetiringSoon(context, {q, ...page}) {
   const {db, actor, today} = context;
   const select = sql`
     select e.id, e.joining_date, e.retirement_date, e.recorded_on, ${PERSON},
       (select id from pension_cases where employee_id = e.id) as returned_case_id,
-      (select reminded_on from pension_reminders where employee_id = e.id)
+      (select reminded_on from pension_reminders where employee_id = e.id),
+      ${EVENT_SPANS} as events
     from employees e
     where e.retirement_date between ${addMonths(today, -OVERDUE_MONTHS)} and ${pensionHorizon(today)}
       and ${HAS_NOT_SUBMITTED} and e.id <> ${actor.id} ${matching(q)}`;
@@ -53,11 +60,10 @@ export async function listRetiringSoon(context, {q, ...page}) {
     ...page,
     by: ['retirementDate', 'id'],
   });
-  const careerOf = await readCareers(context, items);
   return {
-    items: items.map(person => ({
+    items: items.map(({events, ...person}) => ({
       ...person,
-      gaps: gapsOf(context, person, careerOf(person.id)),
+      gaps: gapsOf(context, person, events),
     })),
     next,
   };

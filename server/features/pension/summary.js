@@ -13,7 +13,7 @@ import {openGapsRequestOf} from '../submissions/gapsRequest.js';
 const idsOf = employees => employees.map(({id}) => id);
 
 /** Gives a function from an employee's id to the events that stand in their Service Book, oldest first. */
-export const readCareers = async ({db}, employees) =>
+const readCareers = async ({db}, employees) =>
   byEmployee(
     await db.all(sql`
       select id, seq, employee_id, type, effective_date, details, source, source_ref from service_events

@@ -11,7 +11,7 @@ export const lacksBasicPay = employeeId => sql`not exists (
   select from service_events where employee_id = ${employeeId} and details ? 'basicPay' and not struck_out offset 0)`;
 
 /** The field of `employees e` whose date is doubtful, or null. */
-export const DOUBTFUL_DATE = sql`doubtful_date(e.date_of_birth, e.joining_date, e.retirement_date)`;
+export const DOUBTFUL_DATE = sql`e.doubtful_date`;
 
 export async function readLeftToSetUp({db, settings}, employee) {
   const [lacks, events] = await Promise.all([

@@ -1,6 +1,6 @@
 import {actingRole} from '@sevabahi/rules/access.js';
 import {readPage} from '../../db/paging.js';
-import {containing, empty, sql, when} from '../../db/sql.js';
+import {containing, empty, quoteLiteral, sql, when} from '../../db/sql.js';
 import {EMPLOYEE, findEmployeeInReach} from '../../registers/employees.js';
 import {findHeldPost} from '../../registers/incumbency.js';
 import {readLeaveBalances} from '../../registers/leaveLedger.js';
@@ -23,8 +23,8 @@ export async function listEmployees(
     select full_name, id from employees where true
     ${q ? matching(q, officeId) : empty}
     ${when(officeId, sql`and office_id = ${officeId}`)}
-    ${when(role, sql`and role = ${role}`)}
-    ${when(status, sql`and status = ${status}`)}`;
+    ${role ? sql`and role = ${quoteLiteral(role)}` : empty}
+    ${status ? sql`and status = ${quoteLiteral(status)}` : empty}`;
   const {items, next} = await readPage(db, keys, {
     ...page,
     by: ['fullName', 'id'],
