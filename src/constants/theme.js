@@ -70,18 +70,23 @@ export const MAX_PINNED_FONT_SCALE = 1.3;
 // Large text grows less than body text, as on Android 14, so that a word still fits on a line.
 const MAX_FONT_SIZE_INCREASE = 14;
 
+// Poppins' Devanagari vowel marks span 1.49 em, and phones clip what a line box does not hold.
+const DEVANAGARI_LINE_HEIGHT_EM = 1.55;
+
 function textVariants(language) {
+  const isDevanagari = language === 'hi';
   const face = (fontFamily, fontSize, lineHeight, color = 'text') => ({
     fontFamily,
     fontSize,
-    lineHeight,
+    lineHeight: isDevanagari
+      ? Math.ceil(fontSize * DEVANAGARI_LINE_HEIGHT_EM)
+      : lineHeight,
     color,
   });
   // Nunito has no Devanagari.
-  const [soft, softBold] =
-    language === 'hi'
-      ? ['Poppins-Regular', 'Poppins-Medium']
-      : ['Nunito-Regular', 'Nunito-SemiBold'];
+  const [soft, softBold] = isDevanagari
+    ? ['Poppins-Regular', 'Poppins-Medium']
+    : ['Nunito-Regular', 'Nunito-SemiBold'];
   return {
     defaults: face('Poppins-Regular', 14, 20),
     figure: face('Poppins-SemiBold', 28, 38),

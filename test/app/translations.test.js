@@ -1,5 +1,7 @@
+import {readFileSync} from 'node:fs';
 import {createTranslator} from '../../src/translations/createTranslator';
 import {LANGUAGES, pickLanguage} from '../../src/translations/languages';
+import {translateStoredText} from '../../src/translations/translateStoredText';
 import {matchesIn, sourceOf} from './support/sources';
 
 /** Lists a bundle as [key, text] pairs. An array, such as the month names, is one text. */
@@ -85,6 +87,19 @@ describe('the Hindi translator', () => {
   });
 
   test.each([
+    ['Earned leave', 'अर्जित अवकाश'],
+    ['Computer advance', 'कंप्यूटर अग्रिम'],
+    ['Opening balance', 'प्रारंभिक शेष'],
+    ['Income tax', 'आयकर'],
+  ])('translates the stored text "%s"', (text, expected) => {
+    expect(translateStoredText(t, text)).toBe(expected);
+  });
+
+  test('leaves stored user input unchanged', () => {
+    expect(translateStoredText(t, 'common.save')).toBe('common.save');
+  });
+
+  test.each([
     [1, '1 नया उत्तर'],
     [2, '2 नए उत्तर'],
   ])('selects the plural form for a count of %d', (count, expected) => {
@@ -99,4 +114,22 @@ test.each([
   [['ta'], 'en'],
 ])('device languages %j select %s', (deviceLanguages, expected) => {
   expect(pickLanguage(deviceLanguages)).toBe(expected);
+});
+
+describe.each(Object.keys(LANGUAGES))('the native projects in %s', language => {
+  const readText = path => readFileSync(path, 'utf8');
+  const listUsageKeys = path =>
+    matchesIn(readText(path), /(NS\w+UsageDescription)/g).sort();
+
+  test('iOS has every usage description', () => {
+    expect(
+      listUsageKeys(`ios/Sevabahi/${language}.lproj/InfoPlist.strings`),
+    ).toEqual(expect.arrayContaining(listUsageKeys('ios/Sevabahi/Info.plist')));
+  });
+
+  test('Android lists the locale', () => {
+    expect(
+      readText('android/app/src/main/res/xml/locale_config.xml'),
+    ).toContain(`android:name="${language}"`);
+  });
 });

@@ -1,8 +1,11 @@
 import {RATES} from '@sevabahi/rules/rates.js';
 import {SUBJECTS} from '../../constants/subjects';
+import {translateStoredText} from '../../translations/translateStoredText';
 import {showValue} from '../payroll/series';
 
 const rupees = (amount, {format}) => format.rupees(amount);
+
+const translateName = (name, {t}) => translateStoredText(t, name);
 
 const leaveType = (code, {t}) => t(`leaveType.${code}`, {defaultValue: code});
 
@@ -48,13 +51,15 @@ export const ENTITIES = {
   leaveType: {
     ...SUBJECTS.leave,
     knownBy: ['name'],
-    words: {accountCode: leaveType},
+    words: {name: translateName, accountCode: leaveType},
   },
   loan: {
     ...SUBJECTS.loans,
     knownBy: ['loanName', 'principal'],
     words: {
-      loanType: (code, {t}, _, names) => names?.[code] ?? t(`loanType.${code}`),
+      loanType: (code, {t}, _, names) =>
+        translateStoredText(t, names?.[code]) ?? t(`loanType.${code}`),
+      loanName: translateName,
       amount: rupees,
       principal: rupees,
       recovered: rupees,
@@ -65,7 +70,7 @@ export const ENTITIES = {
   loanType: {
     ...SUBJECTS.loans,
     knownBy: ['name'],
-    words: {code: () => null, ceiling: rupees},
+    words: {code: () => null, name: translateName, ceiling: rupees},
   },
   payRun: {
     ...SUBJECTS.salary,

@@ -2,6 +2,7 @@ import {Row, Text} from '../../components/basics';
 import Card from '../../components/cards/Card';
 import DetailCard from '../../components/cards/DetailCard';
 import {describeFailure} from '../../translations/describeFailure';
+import {translateStoredText} from '../../translations/translateStoredText';
 import {useText} from '../../translations/useText';
 
 const WORDS = {
@@ -15,7 +16,7 @@ const WORDS = {
 function spellOut({value, format: shape}, {t, format}) {
   return shape in WORDS
     ? t(WORDS[shape](value))
-    : (format[shape] ?? String)(value);
+    : (format[shape]?.(value) ?? translateStoredText(t, String(value)));
 }
 
 /** A row as the server read it, with its dates spelled out. */

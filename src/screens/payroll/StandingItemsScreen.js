@@ -6,6 +6,7 @@ import PlusButton from '../../components/buttons/PlusButton';
 import PagedList from '../../components/lists/PagedList';
 import {useMe, useToday} from '../../hooks/useMe';
 import {useList} from '../../hooks/useRead';
+import {translateStoredText} from '../../translations/translateStoredText';
 import {useText} from '../../translations/useText';
 import {registerUrl} from '../../utils/registerUrl';
 import Screen from '../frames/Screen';
@@ -24,7 +25,8 @@ export default function StandingItemsScreen({navigation, route}) {
   const add = mayChange ? () => edit() : undefined;
 
   function card(item) {
-    const {id, kind, label, amount, fromMonth, toMonth} = item;
+    const {id, kind, amount, fromMonth, toMonth} = item;
+    const label = translateStoredText(t, item.label);
     const otherPeriod = fromMonth > month ? 'toCome' : 'ended';
     return (
       <DatedCard

@@ -1,9 +1,9 @@
-import {loanName} from '../loans/loanName';
+import {translateStoredText} from '../../translations/translateStoredText';
 
 /** The lines that the rules name are translated. Any other keeps the name it was given. */
-export function lineLabel(t, {code, loanType, label}) {
+export function lineLabel(t, {code, label}) {
   if (code) {
     return t(`payLine.${code}`, {defaultValue: label});
   }
-  return loanType ? loanName(t, loanType, label) : label;
+  return translateStoredText(t, label);
 }
