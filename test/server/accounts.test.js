@@ -214,3 +214,25 @@ test('expired sessions and codes are cleared away, and live ones kept', async ()
   assert.deepEqual(left, {sessions: 1, challenges: 0});
   await session.get('/me');
 });
+
+test('no 60 minutes hold more than five reset messages', async () => {
+  const employee = await world.addEmployee();
+  await requestReset(employee);
+  const initialCount = world.sms.messages.length;
+  for (const minutes of [59, 2]) {
+    world.clock.advance(minutes * MINUTE_MS);
+    for (let index = 0; index < 5; index++) {
+      await requestReset(employee);
+    }
+  }
+  assert.ok(world.sms.messages.length - initialCount <= 5);
+});
+
+test('a refused reset request does not extend the rate limit', async () => {
+  const employee = await world.addEmployee();
+  await Promise.all(Array.from({length: 5}, () => requestReset(employee)));
+  world.clock.advance(59 * MINUTE_MS);
+  assertRefused(await requestReset(employee), 429, 'rate_limited');
+  world.clock.advance(MINUTE_MS);
+  assert.equal((await requestReset(employee)).status, 200);
+});

@@ -28,6 +28,7 @@ const limitMessages = (context, {purpose, employeeCode}) =>
   limitRate(context, `${purpose}:${employeeCode.toUpperCase()}`, {
     most: PURPOSES[purpose].messagesAnHour,
     windowMs: HOUR_MS,
+    isSliding: purpose === 'password',
   });
 
 async function sendCode({sms, log}, {purpose, mobile}, code) {

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {readForm} from '@sevabahi/rules/forms/checkForm.js';
 import {withSenderId} from '@sevabahi/rules/forms/fields.js';
 import {pensionPapersForm} from '@sevabahi/rules/forms/pension.js';
@@ -35,10 +36,14 @@ const updateCase = ({db}, id, changes) =>
     sql`update pension_cases set ${assignments(changes)} where id = ${id} returning ${PENSION_CASE}`,
   );
 
-const addCase = ({db}, id, {id: employeeId, retirementDate}, papers) =>
-  db.one(sql`
+async function addCase({db}, id, {id: employeeId, retirementDate}, papers) {
+  if (await db.value(sql`select true from applications where id = ${id}`)) {
+    throw new Refusal('id_reused');
+  }
+  return db.one(sql`
     insert into pension_cases ${valuesOf({id, employeeId, retirementDate, ...papers})}
     returning ${PENSION_CASE}`);
+}
 
 export async function askToVerifyGaps(context) {
   const {gaps} = await offerSummary(context, context.actor);
@@ -52,6 +57,8 @@ export async function askToVerifyGaps(context) {
 export const submitPensionCase = transactional(async (context, body) => {
   const {actor, today, now} = context;
   const input = readForm(withSenderId(pensionPapersForm({today})), body);
+  // Cases and applications share `state_changes`, so a generated id needs a receipt too.
+  input.id ??= randomUUID();
   const repeated = await isRepeat(context, 'submit pension papers', input);
   const applicant = await lockEmployee(context, actor.id);
   const earlier = await lockCaseOf(context, applicant);
