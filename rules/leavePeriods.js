@@ -31,7 +31,7 @@ export function periodOf(type, date) {
   const fromDate = startOfYear(date);
   return termsOn(type, fromDate).creditsPerYear === 1
     ? {fromDate, toDate: `${date.slice(0, 4)}-12-31`, months: 12}
-    : {...halfYearOf(date), months: 6};
+    : {months: 6, ...halfYearOf(date)};
 }
 
 // These two avoid date arithmetic, which would be most of the cost of crediting a whole state.

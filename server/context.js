@@ -28,5 +28,8 @@ export const systemClock = {now: () => new Date()};
 export function createContext(services, actor = null) {
   const now = services.clock.now();
   const localTime = localTimeOf(services.settings, now);
-  return {...services, actor, now, localTime, today: localTime.slice(0, 10)};
+  const today = localTime.slice(0, 10);
+  // With `{...services, actor}`, Node 20 gives each context a hidden class of its own,
+  // which slows every function that reads it.
+  return Object.assign({}, services, {actor, now, localTime, today});
 }

@@ -73,9 +73,9 @@ async function runTransaction(pool, work) {
   const serialClient = serializeQueries(client);
   // An action called by another joins its caller's transaction.
   const db = {
-    ...queriesOn(serialClient),
     client,
     transaction: inner => inner(db),
+    ...queriesOn(serialClient),
   };
   let lost;
   try {

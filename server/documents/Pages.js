@@ -17,11 +17,15 @@ export class Pages {
 
   /** Breaks `cells`, each {text, style, x?, width?, align?}, into a row that `put` can draw. */
   row(cells, {padding = 0, fill, ruled} = {}) {
-    const broken = cells.map(given => {
-      const cell = {...FULL_WIDTH, ...given};
-      const lines = this.type.breakLines(cell.text, cell.style, cell.width);
-      return {...cell, lines};
-    });
+    const broken = cells.map(
+      ({text, style, align, x = PAGE.left, width = PAGE.width}) => ({
+        lines: this.type.breakLines(text, style, width),
+        style,
+        align,
+        x,
+        width,
+      }),
+    );
     const lineCount = Math.max(...broken.map(({lines}) => lines.length));
     const leading = Math.max(...broken.map(({style}) => style.leading));
     const height = lineCount * leading + 2 * padding;

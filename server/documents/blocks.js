@@ -58,7 +58,7 @@ export function table({columns, rows, total, empty}) {
   return async pages => {
     const rowOf = (texts, style, fill) =>
       pages.row(
-        texts.map((text, index) => ({...places[index], text, style})),
+        texts.map((text, index) => ({text, style, ...places[index]})),
         {padding: 3.5, ruled: true, fill},
       );
     const titles = rowOf(

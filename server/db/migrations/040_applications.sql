@@ -105,7 +105,7 @@ create table leave_ledger (
   application_id uuid references applications,
   created_at timestamptz not null
 );
-create index on leave_ledger (employee_id, leave_code, date, seq) include (change);
+create index on leave_ledger (employee_id, leave_code, date, seq) include (change, kind);
 create unique index one_opening_balance on leave_ledger (employee_id, leave_code) where kind = 'opening';
 create unique index one_debit on leave_ledger (application_id, date) where kind = 'leave';
 create unique index one_credit on leave_ledger (employee_id, leave_code, date) where kind = 'credit';

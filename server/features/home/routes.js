@@ -13,10 +13,10 @@ async function readHome(context) {
     ...contributions.map(contribute => contribute(context)),
   );
   return {
-    ...actor,
     today,
     localTime,
     pensionEligible: isPensionEligible(actor, today),
+    ...actor,
     ...(await db.one(selectValues(values))),
   };
 }

@@ -16,10 +16,11 @@ const unfinished = lacks => sql`
 const undecided = today => sql`
   select ${OFFICE} from offices o
   where o.id in (
-    select id from (
+    with unheaded as (
       select id from offices
       except
-      select office_id from employees where role = 'officer' and status = 'active') unheaded
+      select office_id from employees where role = 'officer' and status = 'active')
+    select id from unheaded
     where exists (select from employees where office_id = unheaded.id and status <> 'retired' offset 0)
       and not exists (select from office_officers(unheaded.id, ${today}))
     union
@@ -29,9 +30,14 @@ const undecided = today => sql`
     union
     select office_id from (
       select distinct p.office_id, p.employee_id from pending_items p
-      where not exists (
-        select from employees e
-        where e.office_id = p.office_id and e.role = 'officer' and e.status = 'active' and e.id <> p.employee_id)
+      -- Any other office has an officer both in it and directly above it.
+      where p.office_id = any (array(
+          select id from unheaded
+          union all select id from offices where parent_office_id is null
+          union all select id from offices where parent_office_id = any (array(select id from unheaded))))
+        and not exists (
+          select from employees e
+          where e.office_id = p.office_id and e.role = 'officer' and e.status = 'active' and e.id <> p.employee_id)
       offset 0) unheard
     where deciding_office(employee_id, ${today}) is null)`;
 
