@@ -75,3 +75,29 @@ test('every kind of audit entry reads in words, on a small phone', async ({
     ).sort(),
   );
 });
+
+test('the log names a leave type that an administrator added', async ({
+  openPhone,
+  server,
+}) => {
+  const client = server.as(await server.findByCode('A101'));
+  const {id} = await server.findByCode('E402');
+  const {items: types} = await client.get('/admin/leave-types');
+  await client.post('/admin/leave-types', {
+    ...types.find(({code}) => code === 'CL'),
+    code: 'FL',
+    accountCode: 'FL',
+    name: 'Field leave',
+  });
+  await client.post(`/admin/employees/${id}/leave-entries`, {
+    leaveCode: 'FL',
+    date: '2027-01-07',
+    change: 4,
+    reason: 'Opening balance',
+  });
+  const admin = await openPhone('A101');
+  await admin.tab('Records');
+  await admin.tab('Audit log');
+  await admin.tap(/^Leave account opened Arjun Patel · Field leave/);
+  await admin.sees(/^Field leave$/);
+});

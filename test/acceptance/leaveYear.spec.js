@@ -133,7 +133,7 @@ test('an administrator adds a leave type, and opens an account from an earlier d
   await admin.tap('Save');
   await admin.tap(/^Field leave/);
   await admin.fill('Most days carried forward', '6');
-  await admin.fill('Reason for the change', 'Finance Department order 12');
+  await admin.fill('Reason', 'Finance Department order 12');
   await admin.inspect('leave-type-change');
   await admin.tap('Save');
   await admin.sees('Carries forward up to 6 days');

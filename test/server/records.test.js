@@ -10,7 +10,7 @@ import {
   tryEdit,
   tryOrder,
 } from '../support/orders.js';
-import {assertRefused, createWorld} from '../support/world.js';
+import {assertRefused, createWorld, employeeFields} from '../support/world.js';
 
 const PASSWORD = 'neem tree by the well';
 const world = await createWorld();
@@ -85,6 +85,18 @@ test('an edit is checked as a whole, audited, and carries the defaults with it',
     [retired.status, retired.retirementDate],
     ['retired', '2027-01-06'],
   );
+});
+
+test('creating a retired employee needs a retirement date before today', async () => {
+  const createRetired = retirementDate =>
+    admin.send(
+      'POST',
+      '/admin/employees',
+      employeeFields({officeId: office.id, status: 'retired', retirementDate}),
+    );
+  assertRefused(await createRetired(undefined), 422, 'not_yet_retired');
+  assertRefused(await createRetired('2027-01-07'), 422, 'not_yet_retired');
+  assert.equal((await createRetired('2027-01-06')).status, 201);
 });
 
 test('a changed mobile tells the old number, and cannot reset the password for 24 hours', async () => {

@@ -1,6 +1,7 @@
 import {actingRole} from '@sevabahi/rules/access.js';
 import {
   CONTACT_FIELDS,
+  isPrematurelyRetired,
   withEdits,
   withEmployeeDefaults,
 } from '@sevabahi/rules/employees.js';
@@ -26,6 +27,12 @@ import {reconcileLeaveAccounts} from '../leaveYear/serviceDates.js';
 import {readOrders} from '../orders/effects.js';
 import {guardChangedMobile} from './accounts.js';
 
+function refusePrematureRetirement(employee, today) {
+  if (isPrematurelyRetired(employee, today)) {
+    throw new Refusal('not_yet_retired', {field: 'retirementDate'});
+  }
+}
+
 /** Writes no event and no credit: those come from orders and opening balances. */
 export const createEmployee = transactional(async (context, input) => {
   const {db, today} = context;
@@ -33,6 +40,7 @@ export const createEmployee = transactional(async (context, input) => {
     return findEmployee(context, input.id);
   }
   const record = {...withEmployeeDefaults(input, today), recordedOn: today};
+  refusePrematureRetirement(record, today);
   const employee = await db
     .one(
       sql`insert into employees as e ${valuesOf(record)} returning ${EMPLOYEE}`,
@@ -55,9 +63,7 @@ function findChanges(employee, edits, today) {
       values: {retirementDate: edited.retirementDate},
     });
   }
-  if (edits.status === 'retired' && edited.retirementDate >= today) {
-    throw new Refusal('not_yet_retired', {field: 'retirementDate'});
-  }
+  refusePrematureRetirement(edited, today);
   return Object.fromEntries(
     Object.entries(edited).filter(([name, value]) => value !== employee[name]),
   );

@@ -33,12 +33,7 @@ function EntryBody({entry}) {
         </DetailCard>
       )}
       {rest.length > 0 && (
-        <DetailCard
-          title={t(
-            changed.length > 0 ? 'audit.unchanged' : 'audit.particulars',
-          )}
-          rows={rest}
-        />
+        <DetailCard title={t('audit.particulars')} rows={rest} />
       )}
     </>
   );

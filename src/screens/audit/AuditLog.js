@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {auditFilterForm} from '@sevabahi/rules/forms/records.js';
 import {memo} from 'react';
 import {Box, Icon, Text} from '../../components/basics';
+import {useIsTextLarge} from '../../components/basics/useIsTextLarge';
 import Card from '../../components/cards/Card';
 import IconDisc from '../../components/cards/IconDisc';
 import PagedList from '../../components/lists/PagedList';
@@ -19,10 +20,14 @@ const NO_FILTER = {
   toDate: '',
 };
 
-const AuditRow = memo(function AuditRow({entry, startsDay}) {
+const AuditRow = memo(function AuditRow({entry, startsDay, withoutOwner}) {
   const navigation = useNavigation();
   const text = useText();
-  const {icon, title, subject, author} = describeEntry(entry, text);
+  const isTextLarge = useIsTextLarge();
+  const {icon, title, subject, author} = describeEntry(
+    withoutOwner ? {...entry, employeeName: null} : entry,
+    text,
+  );
   return (
     <Box gap="s">
       {startsDay && (
@@ -35,7 +40,7 @@ const AuditRow = memo(function AuditRow({entry, startsDay}) {
         alignItems="center"
         p="m"
         onPress={() => navigation.navigate('AuditEntry', {id: entry.id})}>
-        <IconDisc icon={icon} />
+        {!isTextLarge && <IconDisc icon={icon} />}
         <Box flex={1}>
           <Text variant="strong">{title}</Text>
           {subject ? (
@@ -75,6 +80,7 @@ export default function AuditLog({scope}) {
       renderItem={(entry, index) => (
         <AuditRow
           entry={entry}
+          withoutOwner={Boolean(scope?.employeeId)}
           startsDay={list.data[index - 1]?.date !== entry.date}
         />
       )}

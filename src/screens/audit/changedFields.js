@@ -106,5 +106,8 @@ export function changedFields(entry, text) {
       fields.set(name, {...fields.get(name), name, label, [side]: value});
     }
   }
-  return [...fields.values()].filter(({before, after}) => before !== after);
+  const ledgerFields = ENTITIES[entry.entity]?.ledgerFields ?? [];
+  return [...fields.values()].filter(
+    ({name, before, after}) => before !== after && !ledgerFields.includes(name),
+  );
 }

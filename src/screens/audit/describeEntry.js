@@ -1,12 +1,9 @@
 import {changedFields, fieldsOf, spellOut} from './changedFields';
 import {ENTITIES} from './entities';
 
-function titleKeyOf({before, after}) {
+function getDefaultTitleKey({before, after}) {
   if (!before || !after) {
     return after ? 'audit.added' : 'audit.removed';
-  }
-  if (after.state === 'reversed') {
-    return 'audit.reversed';
   }
   return after.struckOut ? 'audit.struckOut' : 'audit.changed';
 }
@@ -25,12 +22,12 @@ export function describeEntry(entry, text) {
   const {entity, employeeName, actorName} = entry;
   const {
     icon = 'history',
-    title = titleKeyOf(entry),
+    getTitleKey = getDefaultTitleKey,
     knownBy,
   } = ENTITIES[entity] ?? {};
   return {
     icon,
-    title: t(title, {
+    title: t(getTitleKey(entry), {
       record: t(`auditEntity.${entity}`, {defaultValue: spellOut(entity)}),
     }),
     subject: [employeeName, ...particularsOf(entry, knownBy, text)]

@@ -7,15 +7,26 @@ const rupees = (amount, {format}) => format.rupees(amount);
 
 const translateName = (name, {t}) => translateStoredText(t, name);
 
-const leaveType = (code, {t}) => t(`leaveType.${code}`, {defaultValue: code});
+const getLeaveName = (code, {t}, _, names) =>
+  translateStoredText(t, names[code]);
+
+function getLoanTitleKey({before, after}) {
+  if (!before) {
+    return 'audit.added';
+  }
+  return after.amount > 0
+    ? 'loans.repayment.saved'
+    : 'loans.recoveryKind.reversal';
+}
 
 /**
  * Each kind of audited record.
  *
- *   knownBy   the fields that tell one from another
- *   title     replaces "… added" and "… changed"
- *   screen    its own page, opened with {id}
- *   words     (value, text, record, names) => text, for each field that is not plain
+ *   knownBy       the fields that tell one from another
+ *   getTitleKey   entry => the translation key that replaces "… added" and "… changed"
+ *   ledgerFields  the fields of an appended ledger line, which have no earlier value
+ *   screen        its own page, opened with {id}
+ *   words         (value, text, record, names) => text, for each field that is not plain
  */
 export const ENTITIES = {
   employee: {
@@ -29,7 +40,7 @@ export const ENTITIES = {
   account: {
     icon: 'lock-open-variant-outline',
     knownBy: [],
-    title: 'records.unlocked',
+    getTitleKey: () => 'records.unlocked',
   },
   serviceEvent: {
     ...SUBJECTS.serviceBook,
@@ -46,16 +57,22 @@ export const ENTITIES = {
   leaveEntry: {
     ...SUBJECTS.leave,
     knownBy: ['leaveCode'],
-    words: {leaveCode: leaveType},
+    getTitleKey: ({before}) =>
+      before ? 'audit.balanceAdjusted' : 'audit.accountOpened',
+    ledgerFields: ['date', 'change'],
+    words: {leaveCode: getLeaveName},
   },
   leaveType: {
     ...SUBJECTS.leave,
     knownBy: ['name'],
-    words: {name: translateName, accountCode: leaveType},
+    words: {name: translateName, accountCode: getLeaveName},
   },
   loan: {
     ...SUBJECTS.loans,
-    knownBy: ['loanName', 'principal'],
+    knownBy: ['loanName', 'principal', 'amount'],
+    getTitleKey: getLoanTitleKey,
+    ledgerFields: ['date', 'amount'],
+    screen: 'Loan',
     words: {
       loanType: (code, {t}, _, names) =>
         translateStoredText(t, names?.[code]) ?? t(`loanType.${code}`),
@@ -75,9 +92,14 @@ export const ENTITIES = {
   payRun: {
     ...SUBJECTS.salary,
     knownBy: ['month', 'officeName'],
-    title: 'audit.payPosted',
+    getTitleKey: () => 'audit.payPosted',
   },
-  paySlip: {...SUBJECTS.salary, knownBy: ['month'], words: {net: rupees}},
+  paySlip: {
+    ...SUBJECTS.salary,
+    knownBy: ['month'],
+    screen: 'PaySlip',
+    words: {net: rupees},
+  },
   standingItem: {
     ...SUBJECTS.salary,
     knownBy: ['label'],
@@ -103,6 +125,8 @@ export const ENTITIES = {
     icon: 'file-upload-outline',
     screen: 'ImportBatch',
     knownBy: ['kind', 'fileName'],
+    getTitleKey: ({after}) =>
+      after.state === 'reversed' ? 'audit.reversed' : 'audit.fileImported',
     words: {
       kind: (kind, {t}) => t(`imports.kind.${kind}.name`),
       state: (state, {t}) => t(`imports.stage.${state}`),

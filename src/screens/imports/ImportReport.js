@@ -1,3 +1,4 @@
+import {isReversible} from '@sevabahi/rules/imports.js';
 import {Row, Text} from '../../components/basics';
 import Card from '../../components/cards/Card';
 import DetailCard from '../../components/cards/DetailCard';
@@ -23,7 +24,10 @@ export default function ImportReport({batch}) {
   const {t} = useText();
   const {saved, duplicates, errorCount, unplaced, keptColumns, ignoredColumns} =
     batch;
+  const willBeFinal =
+    !isBatch(batch) && saved > 0 && !isReversible({...batch, state: 'saved'});
   const notes = [
+    willBeFinal && t('imports.notReversible'),
     keptColumns.length > 0 &&
       t('imports.keptColumns', {columns: keptColumns.join(', ')}),
     ignoredColumns.length > 0 &&

@@ -42,7 +42,9 @@ export function ErrorCard({error}) {
       <Row flexWrap="wrap" justifyContent="space-between" columnGap="m">
         <Text variant="cardTitle">{t('imports.row', {row})}</Text>
         <Text variant="subtitle" flexShrink={1}>
-          {value ? t('common.labelled', {label: column, value}) : column}
+          {value
+            ? t('common.labelled', {label: column, value})
+            : column && t('imports.inColumn', {column})}
         </Text>
       </Row>
       <Text>{describeFailure(t, error)}</Text>

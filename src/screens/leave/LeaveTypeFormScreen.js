@@ -9,10 +9,11 @@ import SectionHeading from '../../components/headers/SectionHeading';
 import CheckField from '../../components/inputs/CheckField';
 import SelectField from '../../components/inputs/SelectField';
 import TextField from '../../components/inputs/TextField';
-import {useOnlineForm} from '../../hooks/useOnlineForm';
-import {useToast} from '../../providers/ToastProvider';
+import {useList} from '../../hooks/useRead';
+import {useSavingForm} from '../../hooks/useSavingForm';
 import {useText} from '../../translations/useText';
 import FormScreen from '../frames/FormScreen';
+import ReasonField from '../records/ReasonField';
 import {leaveName} from './leaveName';
 
 // Stands for the type's own code, which may not be typed yet. No code is in lower case.
@@ -34,21 +35,18 @@ const NEW_TYPE = {
 };
 
 /** Adds a leave type, or changes the `type` parameter. */
-export default function LeaveTypeFormScreen({navigation, route}) {
-  const {type, types} = route.params;
+export default function LeaveTypeFormScreen({route}) {
+  const type = route.params?.type;
   const {t} = useText();
-  const confirm = useToast();
+  const types = useList('/admin/leave-types');
   const saved = type ?? NEW_TYPE;
   const [ownAccount, setOwnAccount] = useState(keepsAccount(saved));
-  const form = useOnlineForm({
+  const form = useSavingForm({
     url: type ? `/admin/leave-types/${type.code}` : '/admin/leave-types',
     method: type ? 'PATCH' : 'POST',
     schema: type ? leaveTypeChangeForm : leaveTypeForm,
     initialValues: {...saved, reason: ''},
-    onDone() {
-      confirm(t('leaveTypes.saved'));
-      navigation.goBack();
-    },
+    savedMessage: t('leaveTypes.saved'),
   });
   const field = name => ({
     ...form.field(name),
@@ -76,7 +74,7 @@ export default function LeaveTypeFormScreen({navigation, route}) {
   }
   const accounts = [
     {value: OWN, label: t('leaveTypes.ownAccount')},
-    ...types
+    ...(types.data ?? [])
       .filter(other => keepsAccount(other) && other.code !== saved.code)
       .map(({code, name}) => ({
         value: code,
@@ -88,7 +86,8 @@ export default function LeaveTypeFormScreen({navigation, route}) {
     <FormScreen
       title={t(type ? 'leaveTypes.edit' : 'leaveTypes.add')}
       subtitle={type?.code}
-      form={form}>
+      form={form}
+      read={types}>
       <TextField {...field('name')} required />
       {!type && (
         <TextField
@@ -137,14 +136,7 @@ export default function LeaveTypeFormScreen({navigation, route}) {
       <SectionHeading title={t('leaveTypes.limits')} />
       {limitField('maxDaysAtATime')}
       {limitField('maxDaysInCareer')}
-      {type && (
-        <TextField
-          {...form.field('reason')}
-          label={t('leaveTypes.reason')}
-          required
-          multiline
-        />
-      )}
+      {type && <ReasonField form={form} />}
     </FormScreen>
   );
 }

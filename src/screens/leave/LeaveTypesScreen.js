@@ -43,8 +43,7 @@ function factsOf(t, type, types) {
 export default function LeaveTypesScreen({navigation}) {
   const {t} = useText();
   const list = useList('/admin/leave-types');
-  const open = type =>
-    navigation.navigate('LeaveTypeForm', {type, types: list.data});
+  const open = type => navigation.navigate('LeaveTypeForm', {type});
   return (
     <Screen title={t('leaveTypes.title')} asOf={list.asOf}>
       <PagedList

@@ -38,7 +38,7 @@ const ADDITIONS = [
     title: 'records.addOffice',
   },
   {screen: 'PostForm', icon: 'chair-rolling', title: 'incumbency.addPost'},
-  {screen: 'LeaveTypes', icon: 'calendar-edit', title: 'leaveTypes.title'},
+  {screen: 'LeaveTypeForm', icon: 'calendar-edit', title: 'leaveTypes.add'},
 ];
 
 export default function RecordsScreen({navigation}) {

@@ -7,9 +7,10 @@ import DetailCard from '../../../components/cards/DetailCard';
 import CheckField from '../../../components/inputs/CheckField';
 import DateField from '../../../components/inputs/DateField';
 import {useToday} from '../../../hooks/useMe';
+import {useSavingForm} from '../../../hooks/useSavingForm';
 import {useText} from '../../../translations/useText';
 import FormScreen from '../../frames/FormScreen';
-import {ReasonField, useChargeForm} from './chargeForm';
+import ReasonField from '../../records/ReasonField';
 
 /** Moves the last day of the `charge` parameter, or ends it at once. */
 export default function ChargeChangeScreen({route}) {
@@ -18,8 +19,9 @@ export default function ChargeChangeScreen({route}) {
   const today = useToday();
   const [ending, setEnding] = useState(false);
   const url = `/admin/charges/${charge.id}`;
-  const form = useChargeForm(t(ending ? 'charges.ended' : 'charges.changed'), {
-    initialValues: {toDate: charge.toDate},
+  const form = useSavingForm({
+    savedMessage: t(ending ? 'charges.ended' : 'charges.changed'),
+    initialValues: {toDate: charge.toDate, reason: ''},
     ...(ending
       ? {url: `${url}/end`, schema: chargeEndForm}
       : {url, method: 'PATCH', schema: chargeChangeForm}),

@@ -3,11 +3,12 @@ import Note from '../../../components/cards/Note';
 import DateRangeField from '../../../components/inputs/DateRangeField';
 import TextField from '../../../components/inputs/TextField';
 import {useToday} from '../../../hooks/useMe';
+import {useSavingForm} from '../../../hooks/useSavingForm';
 import {useText} from '../../../translations/useText';
 import FormScreen from '../../frames/FormScreen';
 import EmployeeField from '../../records/EmployeeField';
 import OfficeField from '../../records/OfficeField';
-import {ReasonField, useChargeForm} from './chargeForm';
+import ReasonField from '../../records/ReasonField';
 
 const ACTIVE_OFFICERS = {role: 'officer', status: 'active'};
 
@@ -16,7 +17,7 @@ export default function ChargeFormScreen({route}) {
   const office = route.params?.office;
   const {t} = useText();
   const today = useToday();
-  const form = useChargeForm(t('charges.given'), {
+  const form = useSavingForm({
     url: '/admin/charges',
     schema: chargeForm,
     initialValues: {
@@ -25,7 +26,9 @@ export default function ChargeFormScreen({route}) {
       fromDate: '',
       toDate: '',
       orderNumber: '',
+      reason: '',
     },
+    savedMessage: t('charges.given'),
   });
   return (
     <FormScreen
