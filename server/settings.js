@@ -31,6 +31,23 @@ function isTimeZone(timeZone) {
   }
 }
 
+// These two reject at start-up what fetch would reject later, with the secret in its error message.
+function isFetchableUrl(url) {
+  try {
+    return url === undefined || Boolean(new Request(url));
+  } catch {
+    return false;
+  }
+}
+
+function areValidHeaders(headers) {
+  try {
+    return Boolean(new Headers(headers));
+  } catch {
+    return false;
+  }
+}
+
 const ENVIRONMENT = yup.object({
   DATABASE_URL: address('postgres', 'postgresql').required(
     'DATABASE_URL must give the address of the PostgreSQL database',
@@ -54,14 +71,22 @@ const ENVIRONMENT = yup.object({
     .default('info'),
   GOVERNMENT_NAME: yup.string().trim().max(200).default('Government of India'),
   EVENT_COVER_MONTHS: count(1, 120).default(18),
-  SMS_GATEWAY_URL: address('http', 'https'),
+  SMS_GATEWAY_URL: address('http', 'https').test(
+    'fetchable',
+    '${path} must be a valid URL with no user name or password: put credentials in SMS_GATEWAY_HEADERS or SMS_GATEWAY_FIELDS',
+    isFetchableUrl,
+  ),
   SMS_GATEWAY_METHOD: yup
     .string()
     .uppercase()
     .oneOf(['POST', 'PUT', 'GET'])
     .default('POST'),
   SMS_GATEWAY_FORMAT: yup.string().oneOf(['json', 'form']).default('json'),
-  SMS_GATEWAY_HEADERS: jsonObject(),
+  SMS_GATEWAY_HEADERS: jsonObject().test(
+    'headers',
+    '${path} must hold valid HTTP header names and values',
+    areValidHeaders,
+  ),
   SMS_GATEWAY_FIELDS: jsonObject(),
   SMS_GATEWAY_TO_FIELD: yup.string().default('to'),
   SMS_GATEWAY_TEXT_FIELD: yup.string().default('text'),
@@ -74,6 +99,8 @@ const ENVIRONMENT = yup.object({
   MAIL_FROM: yup.string().default(`Sevabahi <no-reply@${hostname()}>`),
 });
 
+export const SETTING_NAMES = Object.keys(ENVIRONMENT.fields);
+
 export class SettingsError extends Error {}
 
 const toCamelCase = name =>
@@ -81,7 +108,7 @@ const toCamelCase = name =>
 
 /** Checks the environment, and gives each setting in camel case: `DATABASE_URL` as `databaseUrl`. */
 export function readSettings(environment) {
-  const given = Object.keys(ENVIRONMENT.fields).map(name => [
+  const given = SETTING_NAMES.map(name => [
     name,
     environment[name] || undefined,
   ]);

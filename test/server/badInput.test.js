@@ -69,14 +69,46 @@ const inUrl = value =>
     .toString()
     .slice(2);
 
+/** Yields copies of `container`, each with one field or element, at any depth, replaced by `value`. */
+function* replaceEachField(container, value) {
+  if (container === null || typeof container !== 'object') {
+    return;
+  }
+  for (const [key, child] of Object.entries(container)) {
+    for (const replacement of [value, ...replaceEachField(child, value)]) {
+      yield Array.isArray(container)
+        ? container.with(Number(key), replacement)
+        : {...container, [key]: replacement};
+    }
+  }
+}
+
+/** Returns `valid` with each optional field of `schema` that it omits set to undefined, at any depth. */
+function addOmittedFields(valid, schema) {
+  if (Array.isArray(valid)) {
+    return valid.map(item => addOmittedFields(item, schema?.innerType));
+  }
+  if (!schema?.fields || !valid) {
+    return valid;
+  }
+  const fields = Object.entries(schema.fields).map(([name, field]) => [
+    name,
+    addOmittedFields(
+      valid[name],
+      field.resolve({value: valid[name], parent: valid}),
+    ),
+  ]);
+  return {...valid, ...Object.fromEntries(fields)};
+}
+
 /** A valid request, spoiled in one place at a time. */
 function* spoiled(route, {method, url, body, headers}) {
   const [path, search] = url.split('?');
   const pattern = route.route.split(' ')[1].split('/');
-  const fields = headers ? [] : Object.keys({...route.body?.fields, ...body});
+  const jsonBody = headers ? {} : addOmittedFields(body ?? {}, route.body);
   for (const value of VALUES) {
-    for (const field of fields) {
-      yield [url, JSON.stringify({...body, [field]: value}), JSON_TYPE];
+    for (const invalidBody of replaceEachField(jsonBody, value)) {
+      yield [url, JSON.stringify(invalidBody), JSON_TYPE];
     }
     for (const name of Object.keys(route.query?.fields ?? {})) {
       const others = new URLSearchParams(search);
