@@ -44,6 +44,15 @@ export const rule = (code, holds) => ({
 export const toLatinDigits = typed =>
   typed.replace(/[०-९]/g, digit => digit.charCodeAt(0) - '०'.charCodeAt(0));
 
+/** Removes invisible differences: zero-width characters, unusual or repeated spaces, decomposed accents. */
+export const normalizeText = value =>
+  value
+    .normalize('NFC')
+    .replace(/[\u200b\u200e\u200f\ufeff]/g, '')
+    .replace(/\r\n?/g, '\n')
+    .replace(/[^\S\n]+/g, ' ')
+    .trim();
+
 /** A yup transform for text. Anything else is left for the type check to refuse. */
 export const tidy = change => value =>
   typeof value === 'string' ? change(value) : value;

@@ -11,6 +11,7 @@ import {
   endDate,
   form,
   id,
+  normalizeText,
   rule,
   text,
   tidy,
@@ -55,7 +56,8 @@ export const officeForm = form({name: text().required(), parentOfficeId: id()});
 
 export const postForm = form({
   officeId: id().required(),
-  title: text().required(),
+  // Normalized as an imported cell is, so that an import finds the post by its index.
+  title: text().transform(tidy(normalizeText)).required(),
 });
 
 export const employeeForm = form({

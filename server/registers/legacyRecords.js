@@ -30,12 +30,14 @@ export function addLegacyEvents({db, actor, now}, events, batchId) {
   );
 }
 
+export const buildBatchCondition = batchId => sql`
+  source_ref = ${batchId}
+  and id between ${idStartOf(batchId) + '0'.repeat(24)} and ${idStartOf(batchId) + 'f'.repeat(24)}`;
+
 /** The database allows it only after an audit entry. */
 export const strikeOutBatch = ({db}, batchId) =>
   db.run(sql`
-    update service_events set struck_out = true, import_key = null
-    where source_ref = ${batchId}
-      and id between ${idStartOf(batchId) + '0'.repeat(24)} and ${idStartOf(batchId) + 'f'.repeat(24)}`);
+    update service_events set struck_out = true, import_key = null where ${buildBatchCondition(batchId)}`);
 
 /** The caller holds the employees' locks. */
 export const addOpeningBalances = ({db, now}, entries) =>

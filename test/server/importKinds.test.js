@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {IMPORT_KINDS} from '@sevabahi/rules/imports.js';
 import {sql} from '../../server/db/sql.js';
-import {importCsv, sampleFile, summary, tryImport} from '../support/imports.js';
+import {
+  eventsOf,
+  importCsv,
+  sampleFile,
+  summary,
+  tryImport,
+} from '../support/imports.js';
 import {assertRefused, createWorld} from '../support/world.js';
 
 const world = await createWorld();
@@ -265,3 +271,17 @@ for (const [kind, codesByRow] of Object.entries(INVALID_ROWS)) {
     );
   });
 }
+
+test('a posting finds a post whose title was typed with other case and spacing', async () => {
+  const post = await admin.post('/admin/posts', {
+    officeId: world.office.id,
+    title: 'Seed\u00a0 Inspector',
+  });
+  const person = await world.addEmployee();
+  await importCsv(admin, [
+    'employeeCode,type,effectiveDate,office,post',
+    `${person.employeeCode},transfer,2010-01-01,${world.office.name},SEED INSPECTOR`,
+  ]);
+  const [event] = await eventsOf(admin, person);
+  assert.equal(event.details.postId, post.id);
+});

@@ -4,6 +4,7 @@ import {setTimeout as pause} from 'node:timers/promises';
 import {databaseUrlOf} from '../../dev/postgres.js';
 import {startServerProcess} from '../../dev/serverProcess.js';
 import {sql} from '../../server/db/sql.js';
+import {runPay} from '../../server/features/payroll/payRun.js';
 import {startListener} from '../support/listener.js';
 import {setDearness} from '../support/pay.js';
 import {createWorld} from '../support/world.js';
@@ -79,4 +80,27 @@ test('a run that is killed and run again pays and charges everyone once', async 
     [STAFF, STAFF],
   );
   assert.deepEqual(await written(), each(STAFF));
+});
+
+test('a run is audited although the first batch to write its audit entry rolls back', async () => {
+  // A sequence is not rolled back, so only the first entry fails.
+  await db.run(sql`create sequence audit_attempts`);
+  await db.run(sql`
+    create trigger fail_first_audit before insert on audit_entries for each row
+    when (nextval('audit_attempts') = 1) execute function refuse_rewrite()`);
+
+  await assert.rejects(
+    runPay(world.context(admin), {month: '2027-02', officeId}),
+    /audit_entries/,
+  );
+
+  assert.ok(
+    await db.value(
+      sql`select exists (select from pay_slips where month = '2027-02')`,
+    ),
+  );
+  const {items} = await admin.get(
+    '/admin/audit?entity=payRun&entityId=2027-02',
+  );
+  assert.equal(items.length, 1);
 });

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {firstDayOf} from '@sevabahi/rules/dates.js';
 import {valueOn} from '@sevabahi/rules/pay/history.js';
 import {datesOf} from '@sevabahi/rules/pay/monthlyPay.js';
@@ -16,7 +17,7 @@ import {addPostedMonths, termsFor, workingsOf} from './workings.js';
 
 /** A run for more people than this is a job. */
 const MOST_AT_ONCE = 5000;
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 250;
 // One batch is worked out while others wait on PostgreSQL.
 const LANES = 3;
 
@@ -87,7 +88,7 @@ async function addHouseRents(context, records, known) {
 }
 
 async function post(context, run, slips) {
-  const {month, officeId} = run;
+  const {month, auditEntry} = run;
   const posted = await addPaySlips(context, slips);
   await notifyAll(
     context,
@@ -101,19 +102,8 @@ async function post(context, run, slips) {
       targetId: sql`slip_id`,
     },
   );
-  if (!run.isAudited) {
-    run.isAudited = true;
-    await recordAudit(context, {
-      entity: 'payRun',
-      entityId: month,
-      after: {
-        month,
-        officeName: officeId
-          ? await findOfficeName(context, officeId)
-          : undefined,
-      },
-    });
-  }
+  // Any batch may be the only one to commit, so each writes the run's one entry.
+  await recordAudit(context, auditEntry);
 }
 
 // Each batch commits whole, so a run that is killed leaves only people still to pay.
@@ -168,6 +158,17 @@ export async function runPay(
     officeId,
     preview,
     report: createReport(),
+    auditEntry: {
+      id: randomUUID(),
+      entity: 'payRun',
+      entityId: month,
+      after: {
+        month,
+        officeName: officeId
+          ? await findOfficeName(context, officeId)
+          : undefined,
+      },
+    },
     rates: {
       dearnessAllowance: await readRateHistory(context, 'dearnessAllowance'),
       pensionContribution: await readRateHistory(

@@ -62,7 +62,8 @@ const readReducedPayLeave = ({db}, ids, since) =>
     select employee_id, from_date, to_date, pay_percent from (
       select employee_id, leave_code, lower(held_dates) as from_date, to_char(upper(held_dates) - 1, 'YYYY-MM-DD') as to_date
       from applications
-      where employee_id = any (${ids}) and kind = 'leave' and state = 'sanctioned' and upper(held_dates) > ${since}
+      where employee_id = any (${ids}) and kind = 'leave' and state = 'sanctioned'
+        and held_dates && daterange(${since}, null)
       union all
       ${selectLegacyLeave(ids, sql`details ->> 'toDate'`)} and details ->> 'toDate' >= ${since}
       union all

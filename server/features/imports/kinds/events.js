@@ -15,7 +15,7 @@ import {RowProblem} from '../reader/RowProblem.js';
 import {plainName} from '../reader/text.js';
 import {DETAIL_COLUMNS, gatherDetails} from './eventDetails.js';
 import {loadOfficeDirectory} from './officeDirectory.js';
-import {findPostsOf, postKey} from './posts.js';
+import {findPosts, postKey} from './posts.js';
 import {employeeCode, loadLeaveTypes} from './references.js';
 
 /** Of what the file says and nothing looked up, so that it is the same on any day and in any column order. */
@@ -53,6 +53,11 @@ function checkDates(
     throw new RowProblem('end_before_start').at('toDate');
   }
 }
+
+const getPostReference = ({details}) => ({
+  officeId: details.officeId,
+  title: details.post,
+});
 
 export default {
   columns: {
@@ -107,15 +112,13 @@ export default {
     const postings = events.filter(
       ({type, details}) => details.post && POSTING_TYPES.includes(type),
     );
-    const posts = await findPostsOf(
+    const posts = await findPosts(
       context,
-      postings.map(({details}) => details).filter(({officeId}) => officeId),
+      postings.map(getPostReference).filter(({officeId}) => officeId),
     );
     const byKey = new Map(posts.map(post => [postKey(post), post]));
     for (const event of postings) {
-      const post = byKey.get(
-        postKey({officeId: event.details.officeId, title: event.details.post}),
-      );
+      const post = byKey.get(postKey(getPostReference(event)));
       event.unplaced = !post;
       Object.assign(event.details, post && {postId: post.id, post: post.title});
     }

@@ -6,10 +6,14 @@ import {loadOfficeDirectory, nameKey} from './officeDirectory.js';
 
 export const postKey = ({officeId, title}) => `${officeId} ${nameKey(title)}`;
 
-export const findPostsOf = ({db}, records) =>
+/** The posts that match any of `references`, each an {officeId, title}. */
+export const findPosts = ({db}, references) =>
   db.all(sql`
-    select id, office_id, title from posts
-    where office_id = any(${[...new Set(records.map(({officeId}) => officeId))]})`);
+    select p.*
+    from (select distinct * from json_to_recordset(${JSON.stringify(references)}) r ("officeId" uuid, title text)) r,
+      lateral (
+        select id, office_id, title from posts
+        where office_id = r."officeId" and lower(title) = lower(r.title) limit 1) p`);
 
 export default {
   columns: {
@@ -24,7 +28,7 @@ export default {
   },
 
   keyOf: postKey,
-  findPresent: findPostsOf,
+  findPresent: findPosts,
   save: ({db}, posts) =>
     copyRows(db, 'posts', ['id', 'officeId', 'title'], posts),
   entity: 'post',

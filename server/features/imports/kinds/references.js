@@ -107,7 +107,10 @@ export const loadLeaveTypes = async ({db}) =>
     ),
   );
 
-export const leaveCode = oneOf('text', file => file.leaveTypes.choices);
+export const leaveCode = {
+  ...oneOf('text', file => file.leaveTypes.choices),
+  show: (key, file) => file.leaveTypes.byCode.get(key).name,
+};
 
 export const loadLoanTypes = async context =>
   typeList(await readLoanTypes(context));

@@ -23,6 +23,7 @@ const MAX_TYPO_RATE = 0.01;
 const TIME_OF_DAY =
   /(t00:00(:00(\.0+)?)?z|[ t]\d{1,2}:\d\d(:\d\d(\.\d+)?)?( ?[ap]m|\+05:?30)?)$/;
 const ISO_DATE = /^\d{4}-\d\d-\d\d$/;
+const NUMERIC_DATE = /^(\d\d?)[/.-](\d\d?)[/.-](\d{4})$/;
 
 // moment is too slow to ask a million times, and there are only so many days.
 const realDates = new Set();
@@ -97,7 +98,7 @@ function tallyOrder(first, second, text, {dates, row}) {
 }
 
 function spellOut(text, given, file) {
-  const parts = partsOf(text);
+  const parts = NUMERIC_DATE.exec(text)?.slice(1) ?? partsOf(text);
   if (parts.length !== 3) {
     throw new RowProblem(
       /^\d{5}(\.\d+)?$/.test(text)

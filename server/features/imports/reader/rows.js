@@ -6,6 +6,9 @@ import {CSV_OPTIONS, rowNumber} from './header.js';
 import {tidyCell} from './text.js';
 
 const SLICE_BYTES = 8 * 1024;
+// Larger groups outlive V8's young generation and grow the heap. Smaller ones cost more round trips.
+const GROUP_ROW_COUNT = 250;
+const MAX_GROUP_BYTES = 256 * 1024;
 
 const saysSomething = cell => /[\p{L}\p{N}]/u.test(cell);
 
@@ -22,8 +25,8 @@ class RowParser extends Parser {
 }
 
 /**
- * Gives the rows below the header, as one array of {number, cells} for each of the
- * file's `pieces`. Empty rows, ruled lines and repeats of the header are left out.
+ * Gives the rows below the header, in groups, each an array of {number, cells}.
+ * Empty rows, ruled lines and repeats of the header are left out.
  */
 export async function* readRows(pieces, header, mostRows) {
   const {separator, titles, before} = header;
@@ -64,13 +67,22 @@ export async function* readRows(pieces, header, mostRows) {
 
   // The parser measures each row against its first, and is slow when they differ.
   let start = before.bytes;
+  let groupBytes = 0;
   for await (const piece of pieces) {
-    for (; start < piece.length && !parser.errored; start += SLICE_BYTES) {
+    for (; start < piece.length; start += SLICE_BYTES) {
       parser.write(piece.subarray(start, start + SLICE_BYTES));
+      groupBytes += SLICE_BYTES;
       await letOthersRun();
+      if (
+        parser.errored ||
+        rows.length >= GROUP_ROW_COUNT ||
+        groupBytes >= MAX_GROUP_BYTES
+      ) {
+        groupBytes = 0;
+        yield takeRows();
+      }
     }
     start = 0;
-    yield takeRows();
   }
   parser.end();
   await ended;

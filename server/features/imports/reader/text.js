@@ -1,17 +1,14 @@
+import {normalizeText} from '@sevabahi/rules/forms/fields.js';
+
 const NEEDS_TIDYING = /[^!-~ ]| {2}|^[ ']| $/;
+// The mark that keeps a spreadsheet from running a cell as a formula.
+const FORMULA_ESCAPE = /^'(?=[=+@-])/;
 const BLANK = /^(|[-–—]+|n\.?\/?a\.?|nil|null|none|not applicable)$/i;
 
 /** A cell without what typing and pasting leave unseen: stray and no-break spaces, split accents. */
 export const tidyCell = cell =>
   NEEDS_TIDYING.test(cell)
-    ? cell
-        .normalize('NFC')
-        .replace(/[\u200b\u200e\u200f\ufeff]/g, '')
-        .replace(/\r\n?/g, '\n')
-        .replace(/[^\S\n]+/g, ' ')
-        .trim()
-        // The mark that keeps a spreadsheet from running a cell as a formula.
-        .replace(/^'(?=[=+@-])/, '')
+    ? normalizeText(cell).replace(FORMULA_ESCAPE, '')
     : cell;
 
 export const isBlank = text => BLANK.test(text);
