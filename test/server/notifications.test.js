@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {MINUTE_MS} from '@sevabahi/rules/dates.js';
 import {buildApp} from '../../server/app.js';
@@ -93,4 +94,32 @@ test('a stop while the listener is still connecting leaves no call held', async 
   const watching = listener.watch(world.admin.id);
   listener.stop();
   assert.equal(await (await watching).heard, false);
+});
+
+test('marking by targetId leaves other records and other recipients unread', async () => {
+  const [reader, colleague] = [
+    await world.addEmployee(),
+    await world.addEmployee(),
+  ];
+  const [targetId, otherTargetId] = [randomUUID(), randomUUID()];
+  for (const [recipient, id] of [
+    [reader, targetId],
+    [reader, otherTargetId],
+    [colleague, targetId],
+  ]) {
+    await notify(world.context(), recipient.id, {
+      key: 'report_replied',
+      values: {fullName: 'Rajesh Verma'},
+      targetType: 'submission',
+      targetId: id,
+    });
+  }
+  await reader.post('/notifications/read', {targetId});
+
+  async function listUnreadTargets(person) {
+    const {items} = await person.get('/notifications');
+    return items.filter(item => !item.read).map(item => item.targetId);
+  }
+  assert.deepEqual(await listUnreadTargets(reader), [otherTargetId]);
+  assert.deepEqual(await listUnreadTargets(colleague), [targetId]);
 });

@@ -1,7 +1,7 @@
-import {form, text} from '@sevabahi/rules/forms/fields.js';
+import {form, id, text} from '@sevabahi/rules/forms/fields.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
 import {listQuery} from '../../db/paging.js';
-import {sql} from '../../db/sql.js';
+import {empty, sql} from '../../db/sql.js';
 import {SIGNED_IN} from '../../http/access.js';
 import {listNotifications, NOTIFICATION, withTitle} from './queries.js';
 import {waitForNotifications} from './wait.js';
@@ -39,10 +39,12 @@ export default [
   {
     route: 'POST /notifications/read',
     access: SIGNED_IN,
-    handle: async ({db, actor}) => ({
-      marked: await db.run(
-        sql`update notifications set read = true where user_id = ${actor.id} and not read`,
-      ),
+    body: form({targetId: id()}),
+    handle: async ({db, actor}, {body: {targetId}}) => ({
+      marked: await db.run(sql`
+        update notifications set read = true
+        where user_id = ${actor.id} and not read
+          ${targetId ? sql`and target_id = ${targetId}` : empty}`),
     }),
   },
 ];
