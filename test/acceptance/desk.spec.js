@@ -14,10 +14,10 @@ test('an officer works through the leave in the Inbox, then looks a decision up'
   await phone.tab('Inbox');
   await phone.sees('Waiting 5 days');
   await phone.inspect('desk-inbox');
-  await phone.choose('Filter by kind', 'Leave 2 waiting');
+  await phone.control('radio', 'Leave (2)').click();
   await phone.tap(/^Priya Jain/);
   await sanction(phone);
-  await phone.sees('Parents’ day at school');
+  await phone.sees('Here is the next item', 'Parents’ day at school');
   await sanction(phone);
   await phone.sees('Nothing matches');
 

@@ -17,7 +17,7 @@ test('check 1: sanctioned leave is deducted, and enters the Service Book', async
   await employee.sees('3 days', 'Balance after this leave: 7');
   await employee.inspect('apply-leave');
   await employee.tap('Submit');
-  await employee.sees('3 reserved · 7 available');
+  await employee.sees('3 reserved', '7 available');
 
   const officer = await openPhone('O301');
   await officer.inspect('officer-home');

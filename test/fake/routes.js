@@ -178,6 +178,11 @@ export const ROUTES = {
     ...actor,
     pensionEligible: isPensionEligible(actor, today),
     leaveBalances: standingOf(tables, actor).balances,
+    openApplications: own(tables.applications, actor).filter(({state}) =>
+      ['submitted', 'returned'].includes(state),
+    ),
+    // The fake has no reply route.
+    unreadReplies: [],
   }),
   'GET /service-events': ({tables, actor, query}) =>
     page(

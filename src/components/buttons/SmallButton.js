@@ -1,11 +1,23 @@
 import {Icon, Row, Tappable, Text} from '../basics';
+import Spinner from '../basics/Spinner';
 
 /** A toolbar button: small to the eye, full size to the thumb. */
-export default function SmallButton({label, icon, active = false, ...props}) {
+export default function SmallButton({
+  label,
+  icon,
+  active = false,
+  busy = false,
+  ...props
+}) {
   const ink = active ? 'white' : 'link';
   return (
-    <Tappable justifyContent="center" flexShrink={1} {...props}>
+    <Tappable
+      aria-busy={busy}
+      justifyContent="center"
+      flexShrink={1}
+      {...props}>
       <Row
+        justifyContent="center"
         gap="xs"
         px="m"
         py="s"
@@ -13,7 +25,11 @@ export default function SmallButton({label, icon, active = false, ...props}) {
         borderWidth={1}
         borderColor={active ? 'primary' : 'hairline'}
         bg={active ? 'primary' : 'card'}>
-        {icon && <Icon name={icon} size={18} color={ink} />}
+        {busy ? (
+          <Spinner color={ink} />
+        ) : (
+          icon && <Icon name={icon} size={18} color={ink} />
+        )}
         <Text variant="chip" color={ink} flexShrink={1}>
           {label}
         </Text>

@@ -1,9 +1,13 @@
+import {useWindowDimensions} from 'react-native';
 import {Box, Icon, Row, Text} from '../basics';
 import {useIsTextLarge} from '../basics/useIsTextLarge';
 import Card from './Card';
 import FactList from './FactList';
 import IconDisc from './IconDisc';
 import StatusChip from './StatusChip';
+
+// On a narrower screen a long title takes the full width, and the chip wraps below it.
+const MIN_WIDTH_FOR_CHIP = 360;
 
 const Chevron = () => (
   <Box
@@ -28,6 +32,8 @@ export default function RecordCard({
   onPress,
 }) {
   const isTextLarge = useIsTextLarge();
+  const {width, fontScale} = useWindowDimensions();
+  const isChipBesideTitle = width / fontScale >= MIN_WIDTH_FOR_CHIP;
   const lineCount = isTextLarge ? 4 : 2;
   const shown = facts.filter(Boolean);
   return (
@@ -35,7 +41,11 @@ export default function RecordCard({
       <Row gap="m">
         {!isTextLarge && <IconDisc icon={icon} />}
         <Box flex={1}>
-          <Row flexWrap="wrap" justifyContent="space-between" columnGap="s">
+          <Row
+            flexWrap={isChipBesideTitle ? 'nowrap' : 'wrap'}
+            alignItems="flex-start"
+            justifyContent="space-between"
+            columnGap="s">
             <Text variant="cardTitle" numberOfLines={lineCount} flexShrink={1}>
               {title}
             </Text>

@@ -17,8 +17,15 @@ const withSlashes = typed =>
 // Half a date is passed on as typed, for the form to refuse.
 const valueOf = typed => readTypedDate(typed) ?? typed;
 
-/** A date typed day first. Given `today`, for a date that is near, it also offers a calendar. */
-export default function DateField({value, onChange, today, hint, ...field}) {
+/** A date typed day first. Given `today`, for a date that is near, it also offers a calendar, which opens at `startAt`. */
+export default function DateField({
+  value,
+  onChange,
+  today,
+  startAt = today,
+  hint,
+  ...field
+}) {
   const {t, format} = useText();
   const [typed, setTyped] = useState('');
   const [open, setOpen] = useState(false);
@@ -63,7 +70,7 @@ export default function DateField({value, onChange, today, hint, ...field}) {
         contentHeight={CALENDAR_HEIGHT}>
         <ScrollBody px="m" py="s">
           <MonthCalendar
-            startAt={known ? value : today}
+            startAt={known ? value : startAt}
             today={today}
             marksOf={() => (known ? {[value]: {chosen: true}} : {})}
             onPick={pick}

@@ -33,6 +33,9 @@ const offlineReadsOf = me => [
   {url: '/leave-applications', pages: 1},
   {url: '/loan-applications', pages: 1},
   {url: '/submissions', pages: 1},
+  {url: '/notifications', pages: 1},
+  ...me.openApplications.map(({id}) => ({url: `/applications/${id}`})),
+  ...me.unreadReplies.map(({id}) => ({url: `/submissions/${id}`})),
   ...(me.pensionEligible
     ? [{url: '/pension/summary'}, {url: '/pension-cases'}]
     : []),

@@ -3,18 +3,14 @@ import {useState} from 'react';
 import Button from '../../components/buttons/Button';
 import ButtonRow from '../../components/buttons/ButtonRow';
 import Note from '../../components/cards/Note';
-import ConfirmDialog from '../../components/modals/ConfirmDialog';
-import {useAction} from '../../hooks/useAction';
-import {useToast} from '../../providers/ToastProvider';
 import {useText} from '../../translations/useText';
+import ActionDialog from '../frames/ActionDialog';
 import {useUnsent} from '../outbox/UnsentCards';
 import {KINDS} from './kinds';
 
 export default function ApplicantActions({application}) {
   const navigation = useNavigation();
   const {t} = useText();
-  const confirm = useToast();
-  const {run, busy, failure} = useAction();
   const [asking, setAsking] = useState(false);
   const {formScreen} = KINDS[application.kind];
   const edit = useUnsent(formScreen).find(
@@ -22,12 +18,6 @@ export default function ApplicantActions({application}) {
   );
   const mayEdit = application.actions.includes('resubmit');
 
-  async function cancel() {
-    if (await run(`/applications/${application.id}/cancel`)) {
-      setAsking(false);
-      confirm(t('application.cancelled'));
-    }
-  }
   if (edit?.status === 'waiting') {
     return <Note text={t('outbox.queued')} />;
   }
@@ -49,15 +39,14 @@ export default function ApplicantActions({application}) {
         )}
       </ButtonRow>
       {asking && (
-        <ConfirmDialog
+        <ActionDialog
+          url={`/applications/${application.id}/cancel`}
           title={t('application.cancelTitle')}
           body={t('application.cancelBody')}
           confirmLabel={t('application.cancelConfirm')}
           cancelLabel={t('application.keep')}
-          busy={busy}
-          failure={failure}
-          onConfirm={cancel}
-          onCancel={() => setAsking(false)}
+          doneMessage={t('application.cancelled')}
+          onClose={() => setAsking(false)}
         />
       )}
     </>

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {isInService} from '@sevabahi/rules/applications.js';
 import HistoryCard from '../../components/cards/HistoryCard';
 import Note from '../../components/cards/Note';
 import PersonCard from '../../components/cards/PersonCard';
@@ -6,6 +7,7 @@ import {useRecord} from '../../hooks/useRead';
 import {useText} from '../../translations/useText';
 import RecordScreen from '../frames/RecordScreen';
 import OthersAway from '../inbox/OthersAway';
+import {useMarkNotificationsRead} from '../notifications/useMarkNotificationsRead';
 import ApplicantActions from './ApplicantActions';
 import DecisionActions from './DecisionActions';
 import {KINDS} from './kinds';
@@ -38,6 +40,14 @@ function ApplicationBody({application}) {
       {state === 'submitted' && !hasDecider && (
         <Note tone="problem" text={t('application.noDecider')} />
       )}
+      {state === 'submitted' &&
+        party === 'officer' &&
+        !isInService(applicant) && (
+          <Note
+            tone="problem"
+            text={t('application.cannotSanction', {name: applicant.fullName})}
+          />
+        )}
       <Details application={application} />
       {application.othersAway && <OthersAway application={application} />}
       {application.sanctionOrderNumber && (
@@ -57,9 +67,12 @@ function actionsFor(application) {
   );
 }
 
+/** With the `own` parameter it stays readable offline. */
 export default function ApplicationScreen({route}) {
+  const {id, own} = route.params;
   const {t} = useText();
-  const read = useRecord(`/applications/${route.params.id}`);
+  const read = useRecord(`/applications/${id}`, {keep: own});
+  useMarkNotificationsRead(read);
   return (
     <RecordScreen
       title={t('application.title')}

@@ -1,6 +1,7 @@
 import {needsRemark} from '@sevabahi/rules/applications.js';
 import {decisionForm} from '@sevabahi/rules/forms/applications.js';
 import {useDispatch} from 'react-redux';
+import {Text} from '../../components/basics';
 import TextField from '../../components/inputs/TextField';
 import ConfirmDialog from '../../components/modals/ConfirmDialog';
 import {useOnlineForm} from '../../hooks/useOnlineForm';
@@ -15,17 +16,20 @@ const ICONS = {sanction: 'check', reject: 'close', return: 'undo-variant'};
 export default function DecisionDialog({application, decision, onClose}) {
   const openNext = useNextItem();
   const dispatch = useDispatch();
-  const {t} = useText();
+  const text = useText();
+  const {t} = text;
   const confirm = useToast();
-  const {SanctionFields} = KINDS[application.kind];
+  const {card, SanctionFields} = KINDS[application.kind];
+  const {title, facts} = card(application, text);
   const form = useOnlineForm({
     url: `/applications/${application.id}/decision`,
     schema: decisionForm,
     initialValues: {decision, remark: '', revision: application.revision},
     onDone() {
-      confirm(t(`decision.${decision}.done`));
+      const doneMessage = t(`decision.${decision}.done`);
+      confirm(doneMessage);
       onClose();
-      openNext();
+      openNext(doneMessage);
     },
   });
   function cancel() {
@@ -46,9 +50,15 @@ export default function DecisionDialog({application, decision, onClose}) {
       confirmLabel={t(`decision.${decision}.action`)}
       disabled={required && !form.values.remark.trim()}
       busy={form.busy}
+      dirty={form.dirty}
       failure={form.failure}
       onConfirm={form.submit}
       onCancel={cancel}>
+      <Text variant="value" textAlign="center">
+        {title}
+        {'\n'}
+        {facts[0].value}
+      </Text>
       {decision === 'sanction' && SanctionFields && (
         <SanctionFields application={application} form={form} />
       )}

@@ -20,9 +20,5 @@ export function useApplicationForm({url, schema, emptyValues}) {
     ),
     sentMessage: t('application.sent'),
   });
-  return {
-    form,
-    returned,
-    submitLabel: t(returned ? 'application.resubmit' : 'common.submit'),
-  };
+  return {form, returned};
 }

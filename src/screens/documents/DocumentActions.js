@@ -1,33 +1,57 @@
-import {Box} from '../../components/basics';
+import {Box, Row} from '../../components/basics';
 import Button from '../../components/buttons/Button';
 import ButtonRow from '../../components/buttons/ButtonRow';
+import SmallButton from '../../components/buttons/SmallButton';
 import {FailureNote} from '../../components/cards/Note';
 import {useFiles} from '../../hooks/useFiles';
 import {useText} from '../../translations/useText';
 
 const ICONS = {open: 'file-pdf-box', share: 'share-variant-outline'};
 
-/** Opens or shares the PDF at `url`. `name`, without ".pdf", names the file. */
-export default function DocumentActions({url, name}) {
+function useDocumentButtons({url, name}) {
   const {t} = useText();
   const files = useFiles();
-  const button = verb => (
-    <Button
-      kind="secondary"
-      icon={ICONS[verb]}
-      label={t(`documents.${verb}`)}
-      busy={files.busy === verb}
-      disabled={Boolean(files.busy)}
-      onPress={() => files[verb](url, `${name}.pdf`)}
-    />
-  );
+  return {
+    failure: files.failure,
+    buttons: Object.entries(ICONS).map(([verb, icon]) => ({
+      icon,
+      label: t(`documents.${verb}`),
+      busy: files.busy === verb,
+      disabled: Boolean(files.busy),
+      onPress: () => files[verb](url, `${name}.pdf`),
+    })),
+  };
+}
+
+/** Opens or shares the PDF at `url`. `name`, without ".pdf", names the file. */
+export default function DocumentActions({url, name}) {
+  const {buttons, failure} = useDocumentButtons({url, name});
   return (
     <Box gap="s">
-      <FailureNote failure={files.failure} />
+      <FailureNote failure={failure} />
       <ButtonRow>
-        {button('open')}
-        {button('share')}
+        {buttons.map(button => (
+          <Button key={button.icon} {...button} />
+        ))}
       </ButtonRow>
     </Box>
+  );
+}
+
+/** DocumentActions as small buttons above a list, after `children`. */
+export function DocumentToolbar({url, name, children}) {
+  const {buttons, failure} = useDocumentButtons({url, name});
+  return (
+    <>
+      <Row flexWrap="wrap" columnGap="s">
+        <Row flexGrow={1} maxWidth="100%">
+          {children}
+        </Row>
+        {buttons.map(button => (
+          <SmallButton key={button.icon} {...button} />
+        ))}
+      </Row>
+      <FailureNote failure={failure} />
+    </>
   );
 }

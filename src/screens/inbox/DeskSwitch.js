@@ -1,11 +1,12 @@
 import {useState} from 'react';
 import {Icon, Tappable, Text} from '../../components/basics';
 import OptionsSheet from '../../components/bottomSheets/OptionsSheet';
+import {MAX_PINNED_FONT_SCALE} from '../../constants/theme';
 import {useText} from '../../translations/useText';
 import {useDesks, waitingAt} from './desks';
 
-/** Lets an officer with additional charge choose the office. Any other officer sees nothing. */
-export default function DeskSwitch({desk, onChange}) {
+/** Lets an officer with additional charge choose the office. `showsWaiting` adds the count of items at the other offices. */
+export default function DeskSwitch({desk, showsWaiting = false, onChange}) {
   const {t} = useText();
   const desks = useDesks();
   const [open, setOpen] = useState(false);
@@ -28,11 +29,19 @@ export default function DeskSwitch({desk, onChange}) {
         px="l"
         bg="linkTint">
         <Icon name="office-building-outline" size={20} color="link" />
-        <Text variant="label" numberOfLines={2} flex={1}>
+        <Text
+          variant="label"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          numberOfLines={2}
+          flex={1}>
           {desk.officeName}
         </Text>
-        <Text variant="chip" color="link" maxWidth="35%">
-          {elsewhere > 0
+        <Text
+          variant="chip"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          color="link"
+          maxWidth="35%">
+          {showsWaiting && elsewhere > 0
             ? t('inbox.withCount', {label: t('inbox.switch'), total: elsewhere})
             : t('inbox.switch')}
         </Text>

@@ -13,17 +13,21 @@ function waitingParts({daysWaiting}, {t}) {
   const waited = daysWaiting
     ? t('inbox.daysWaiting', {count: daysWaiting})
     : t('inbox.cameToday');
-  return daysWaiting >= LONG_WAIT_DAYS
-    ? {state: 'submitted', stateLabel: waited}
-    : {fact: {icon: 'clock-outline', value: waited}};
+  return {
+    facts: [{icon: 'clock-outline', value: waited}],
+    ...(daysWaiting >= LONG_WAIT_DAYS && {
+      state: 'submitted',
+      stateLabel: t('inbox.longWait'),
+    }),
+  };
 }
 
 const decidedParts = ({state, decidedAt, decidedByName}, {format}) => ({
   state,
-  fact: {
-    icon: 'account-check-outline',
-    value: `${decidedByName} · ${format.time(decidedAt)}`,
-  },
+  facts: [
+    {icon: 'account-check-outline', value: decidedByName},
+    {icon: 'clock-outline', value: format.time(decidedAt)},
+  ],
 });
 
 /** An item that waits in the Inbox `list`, or without one, an item already decided. */
@@ -32,7 +36,10 @@ export default memo(function InboxCard({item, list}) {
   const text = useText();
   const describe = isSubmission(item) ? submissionCard : KINDS[item.kind].card;
   const {icon, title, subtitle, facts} = describe(item, text);
-  const {fact, ...chip} = (list ? waitingParts : decidedParts)(item, text);
+  const {facts: statusFacts, ...chip} = (list ? waitingParts : decidedParts)(
+    item,
+    text,
+  );
   return (
     <RecordCard
       {...chip}
@@ -46,7 +53,7 @@ export default memo(function InboxCard({item, list}) {
         },
         isSubmission(item) && {icon: 'text', value: subtitle},
         ...facts,
-        fact,
+        ...statusFacts,
       ]}
       onPress={() =>
         navigation.navigate(

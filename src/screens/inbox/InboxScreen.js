@@ -8,7 +8,7 @@ import {useHome} from '../../hooks/useMe';
 import {useSearch} from '../../hooks/useSearch';
 import {useText} from '../../translations/useText';
 import Screen from '../frames/Screen';
-import {totalOf, useDesk} from './desks';
+import {findWaitingTray, totalOf, useDesk, useDesks} from './desks';
 import DeskSwitch from './DeskSwitch';
 import InboxCard from './InboxCard';
 import KindFilter from './KindFilter';
@@ -19,13 +19,14 @@ const TRAYS = {
   decided: '/inbox/decided',
 };
 
-/** The `id` parameter chooses the office, for an officer with additional charge. */
+/** The `id` parameter chooses the office, for an officer with additional charge, and `tray` the tab. */
 export default function InboxScreen({navigation, route}) {
   const {t} = useText();
   const home = useHome();
   const desk = useDesk(route.params?.id);
   const officeId = desk?.officeId;
-  const [tray, setTray] = useState('inbox');
+  const desks = useDesks();
+  const tray = route.params?.tray ?? 'inbox';
   const [kind, setKind] = useState();
   const url = TRAYS[tray];
   const {list, search} = useSearch(url, {officeId, kind});
@@ -48,6 +49,25 @@ export default function InboxScreen({navigation, route}) {
     setKind(undefined);
     search.onChange('');
   }
+  function getEmptyState() {
+    const waiting =
+      desk && tray !== 'decided' && findWaitingTray([desk, ...desks]);
+    if (!waiting || (waiting.desk === desk && waiting.tray === tray)) {
+      return {text: t(`inbox.empty.${tray}`)};
+    }
+    return {
+      text: t('inbox.waitingElsewhere'),
+      action: t('inbox.withCount', {
+        label:
+          waiting.desk === desk
+            ? t(`inbox.tray.${waiting.tray}`)
+            : waiting.desk.officeName,
+        total: totalOf(waiting.desk[waiting.tray]),
+      }),
+      onPress: () =>
+        navigation.setParams({id: waiting.desk.officeId, tray: waiting.tray}),
+    };
+  }
   return (
     <Screen
       title={t('inbox.title')}
@@ -61,8 +81,16 @@ export default function InboxScreen({navigation, route}) {
       }
       top={
         <>
-          <DeskSwitch desk={desk} onChange={id => navigation.setParams({id})} />
-          <TabStrip tabs={tabs} value={tray} onChange={setTray} />
+          <DeskSwitch
+            desk={desk}
+            showsWaiting
+            onChange={id => navigation.setParams({id})}
+          />
+          <TabStrip
+            tabs={tabs}
+            value={tray}
+            onChange={value => navigation.setParams({tray: value})}
+          />
         </>
       }>
       <PagedList
@@ -71,7 +99,7 @@ export default function InboxScreen({navigation, route}) {
           refresh: () => Promise.all([list.refresh(), home.refresh()]),
         }}
         header={
-          <Box>
+          <Box gap="xs">
             <SearchField {...search} label={t('inbox.search')} />
             <KindFilter counts={desk?.[tray]} value={kind} onChange={setKind} />
           </Box>
@@ -79,7 +107,7 @@ export default function InboxScreen({navigation, route}) {
         renderItem={item => (
           <InboxCard item={item} list={tray === 'decided' ? null : shown} />
         )}
-        empty={{text: t(`inbox.empty.${tray}`)}}
+        empty={getEmptyState()}
         onClearFilter={(kind || q) && clearFilters}
       />
     </Screen>

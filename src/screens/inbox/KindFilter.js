@@ -1,45 +1,59 @@
 import {SUBMISSION_KINDS} from '@sevabahi/rules/submissions.js';
-import {useWindowDimensions} from 'react-native';
-import {Row, Text} from '../../components/basics';
+import {Row} from '../../components/basics';
 import FilterButton from '../../components/buttons/FilterButton';
+import SmallButton from '../../components/buttons/SmallButton';
 import Toolbar from '../../components/lists/Toolbar';
 import {useText} from '../../translations/useText';
 import {KINDS} from '../applications/kinds';
 
-const COUNTS_WIDTH = 150;
-
-/** Filters by kind. Given `counts`, it says how many of each are waiting. */
+/** Filters by kind: one button for each kind in `counts`, or a sheet of every kind without it. */
 export default function KindFilter({counts, value, onChange}) {
   const {t} = useText();
-  const {fontScale} = useWindowDimensions();
   const options = [...Object.keys(KINDS), ...SUBMISSION_KINDS].map(kind => ({
     value: kind,
     label: t(`inbox.kind.${kind}`),
-    description: counts && t('inbox.kindWaiting', {total: counts[kind] ?? 0}),
   }));
-  const waiting = options.filter(option => counts?.[option.value]);
+  if (!counts) {
+    return (
+      <Toolbar>
+        <FilterButton
+          title={t('inbox.filter')}
+          allLabel={t('inbox.allKinds')}
+          options={options}
+          value={value}
+          onChange={onChange}
+        />
+      </Toolbar>
+    );
+  }
+  const countedOptions = options
+    .filter(option => counts[option.value] || option.value === value)
+    .map(option => ({
+      ...option,
+      label: t('inbox.withCount', {
+        label: option.label,
+        total: counts[option.value] ?? 0,
+      }),
+    }));
+  if (countedOptions.length === 0) {
+    return null;
+  }
   return (
-    <Toolbar>
-      <Row
-        flexBasis={COUNTS_WIDTH * fontScale}
-        flexGrow={1}
-        flexShrink={1}
-        flexWrap="wrap"
-        columnGap="m"
-        py="xs">
-        {waiting.map(option => (
-          <Text key={option.value} variant="subtitle">
-            {option.label} <Text variant="strong">{counts[option.value]}</Text>
-          </Text>
-        ))}
-      </Row>
-      <FilterButton
-        title={t('inbox.filter')}
-        allLabel={t('inbox.allKinds')}
-        options={options}
-        value={value}
-        onChange={onChange}
-      />
-    </Toolbar>
+    <Row
+      role="radiogroup"
+      aria-label={t('inbox.filter')}
+      flexWrap="wrap"
+      columnGap="s">
+      {[{label: t('common.all')}, ...countedOptions].map(option => (
+        <SmallButton
+          key={option.value ?? 'all'}
+          role="radio"
+          aria-checked={option.value === value}
+          active={option.value === value}
+          label={option.label}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
   );
 }

@@ -6,6 +6,12 @@ export const totalOf = counts =>
 export const waitingAt = (...desks) =>
   totalOf(desks.map(desk => totalOf(desk.inbox) + totalOf(desk.referred)));
 
+/** The first {desk, tray} that has waiting items, or undefined. */
+export const findWaitingTray = desks =>
+  desks
+    .flatMap(desk => ['inbox', 'referred'].map(tray => ({desk, tray})))
+    .find(({desk, tray}) => totalOf(desk[tray]) > 0);
+
 /** The offices that the officer runs today, their own first. Someone who is no longer an officer has none. */
 export const useDesks = () => useMe().desks ?? [];
 

@@ -6,9 +6,9 @@ import PagedList from '../../components/lists/PagedList';
 import {useMe} from '../../hooks/useMe';
 import {useSearch} from '../../hooks/useSearch';
 import {useText} from '../../translations/useText';
-import DocumentActions from '../documents/DocumentActions';
+import {DocumentToolbar} from '../documents/DocumentActions';
 import Screen from '../frames/Screen';
-import {useDesk} from '../inbox/desks';
+import {useDesk, useDesks} from '../inbox/desks';
 import DeskSwitch from '../inbox/DeskSwitch';
 import EmployeeCard from '../records/EmployeeCard';
 import SearchBar from '../records/SearchBar';
@@ -21,6 +21,7 @@ export default function IncumbencyScreen({navigation, route: {params}}) {
   const [deskId, setDeskId] = useState();
   const desk = useDesk(deskId) ?? me;
   const office = params?.office ?? {id: desk.officeId, name: desk.officeName};
+  const hasSwitch = useDesks().length > 1 && !params?.office;
   const [tab, setTab] = useState(params?.tab ?? 'incumbency');
   const {list, search, onClearFilter} = useSearch(`/${tab}`, {
     officeId: office.id,
@@ -34,11 +35,11 @@ export default function IncumbencyScreen({navigation, route: {params}}) {
   return (
     <Screen
       title={t('incumbency.chart')}
-      subtitle={office.name}
+      subtitle={hasSwitch ? undefined : office.name}
       asOf={list.asOf}
       top={
         <>
-          {!params?.office && <DeskSwitch desk={desk} onChange={setDeskId} />}
+          {hasSwitch && <DeskSwitch desk={desk} onChange={setDeskId} />}
           <TabStrip
             tabs={[
               {value: 'incumbency', label: t('incumbency.posts')},
@@ -61,7 +62,7 @@ export default function IncumbencyScreen({navigation, route: {params}}) {
             list={list}
             header={
               list.data?.length > 0 && (
-                <DocumentActions
+                <DocumentToolbar
                   url={`/documents/incumbency/${office.id}`}
                   name={t('incumbency.chart')}
                 />

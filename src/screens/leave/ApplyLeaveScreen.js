@@ -13,16 +13,18 @@ import {useToday} from '../../hooks/useMe';
 import {useRecord} from '../../hooks/useRead';
 import {describeFailure} from '../../translations/describeFailure';
 import {useText} from '../../translations/useText';
+import ApplicationFormScreen from '../applications/ApplicationFormScreen';
 import {useApplicationForm} from '../applications/useApplicationForm';
 import AttachmentsField from '../attachments/AttachmentsField';
-import FormScreen from '../frames/FormScreen';
 import {describeCharge, describePay} from './describeType';
 import {leaveName} from './leaveName';
 
 function describeChoice(t, type, {types, balances, careerDays}) {
   const account = balances.find(({leaveCode}) => leaveCode === type.code);
   if (account) {
-    return t('leave.daysAvailable', {available: account.available});
+    return account.openedOn
+      ? t('leave.daysAvailable', {available: account.available})
+      : t('leave.notOpened');
   }
   const limits = [
     type.payPercent < 100 && describePay(t, type),
@@ -67,7 +69,7 @@ export default function ApplyLeaveScreen() {
   const {t} = useText();
   const today = useToday();
   const read = useRecord('/leave/standing', {keep: true});
-  const {form, returned, submitLabel} = useApplicationForm({
+  const {form, returned} = useApplicationForm({
     url: '/leave-applications',
     schema: leaveForm,
     emptyValues: {
@@ -84,29 +86,26 @@ export default function ApplyLeaveScreen() {
     standing && leaveCode && fromDate
       ? assessLeave(form.values, standing)
       : undefined;
+  const account = standing?.balances.find(
+    balance => balance.leaveCode === leaveCode,
+  );
   const options = standing?.types.map(type => ({
     value: type.code,
     label: leaveName(t, type.code, type.name),
     description: describeChoice(t, type, standing),
   }));
   return (
-    <FormScreen
+    <ApplicationFormScreen
       title={t(returned ? 'leave.editTitle' : 'leave.applyTitle')}
       form={form}
       read={read}
-      submitLabel={submitLabel}
       disabled={Boolean(assessment?.refusal)}>
-      {returned && (
-        <Note
-          title={t('application.returnedWith')}
-          text={returned.officerRemark}
-        />
-      )}
       <SelectField
         {...form.field('leaveCode')}
         label={t('leave.type')}
         required
         options={options}
+        hint={account && !account.openedOn && t('leave.notOpenedHelp')}
       />
       <DateRangeField
         from={{...form.field('fromDate'), label: t('leave.from')}}
@@ -130,6 +129,6 @@ export default function ApplyLeaveScreen() {
         {...form.field('attachmentIds')}
         most={MOST_LEAVE_ATTACHMENTS}
       />
-    </FormScreen>
+    </ApplicationFormScreen>
   );
 }

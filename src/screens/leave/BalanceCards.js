@@ -13,12 +13,17 @@ export default function BalanceCards({balances, chosenCode, onChoose}) {
   return (
     <FigureCards
       figures={balances.map(
-        ({leaveCode, name, balance, reserved, available}, index) => ({
+        ({leaveCode, name, balance, reserved, available, openedOn}, index) => ({
           ...LOOKS[index % LOOKS.length],
           key: leaveCode,
           label: leaveName(t, leaveCode, name),
           figure: balance,
-          caption: t('leave.reservedAndAvailable', {reserved, available}),
+          captions: openedOn
+            ? [
+                t('leave.daysReserved', {reserved}),
+                t('leave.daysAvailable', {available}),
+              ]
+            : [t('leave.notOpened')],
           chosen: chosenCode && leaveCode === chosenCode,
           onPress: () => onChoose(leaveCode),
         }),

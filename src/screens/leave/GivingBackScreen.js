@@ -1,4 +1,4 @@
-import {isDate} from '@sevabahi/rules/dates.js';
+import {addDays, isDate} from '@sevabahi/rules/dates.js';
 import {
   joiningReportForm,
   leaveWithdrawalForm,
@@ -11,8 +11,8 @@ import TextField from '../../components/inputs/TextField';
 import {useToday} from '../../hooks/useMe';
 import {describeFailure} from '../../translations/describeFailure';
 import {useText} from '../../translations/useText';
+import ApplicationFormScreen from '../applications/ApplicationFormScreen';
 import {useApplicationForm} from '../applications/useApplicationForm';
-import FormScreen from '../frames/FormScreen';
 import {leaveName} from './leaveName';
 
 const REQUESTS = {
@@ -37,7 +37,7 @@ export default function GivingBackScreen({route}) {
   const leave = route.params.leave ?? route.params.application;
   const {leaveApplicationId, heldSpan} = leave;
   const likelyDay = assessGivingBack(heldSpan, today).refusal ? '' : today;
-  const {form, returned, submitLabel} = useApplicationForm({
+  const {form} = useApplicationForm({
     url,
     schema,
     emptyValues: {
@@ -52,17 +52,10 @@ export default function GivingBackScreen({route}) {
       ? assessGivingBack(heldSpan, rejoinedOn)
       : {};
   return (
-    <FormScreen
+    <ApplicationFormScreen
       title={t(`leave.${kind}.title`)}
       form={form}
-      submitLabel={submitLabel}
       disabled={Boolean(refusal)}>
-      {returned && (
-        <Note
-          title={t('application.returnedWith')}
-          text={returned.officerRemark}
-        />
-      )}
       <DetailCard
         title={leaveName(t, leave.leaveCode, leave.leaveName)}
         rows={[
@@ -76,6 +69,7 @@ export default function GivingBackScreen({route}) {
           {...(refusal && {error: describeFailure(t, refusal)})}
           label={t('leave.rejoinedOn')}
           today={today}
+          startAt={addDays(heldSpan.fromDate, 1)}
           required
         />
       )}
@@ -91,6 +85,6 @@ export default function GivingBackScreen({route}) {
         required
         multiline
       />
-    </FormScreen>
+    </ApplicationFormScreen>
   );
 }

@@ -1,43 +1,35 @@
-import {isInService} from '@sevabahi/rules/applications.js';
-import {useState} from 'react';
-import PlusButton from '../../components/buttons/PlusButton';
-import TabStrip from '../../components/headers/TabStrip';
 import Loaded from '../../components/layout/Loaded';
-import {useMe} from '../../hooks/useMe';
 import {useRecord} from '../../hooks/useRead';
 import {useText} from '../../translations/useText';
 import {registerUrl} from '../../utils/registerUrl';
-import ApplicationList from '../applications/ApplicationList';
-import Screen from '../frames/Screen';
+import AccountScreen from '../applications/AccountScreen';
 import LeaveLedger from './LeaveLedger';
 
 /** One's own applications and Leave Account, or those of the `employee` parameter. */
-export default function LeaveScreen({navigation, route}) {
+export default function LeaveScreen({route}) {
   const {employee, leaveCode} = route.params ?? {};
   const {t} = useText();
-  const me = useMe();
-  const [tab, setTab] = useState(
-    route.name === 'LeaveAccount' ? 'account' : 'applications',
-  );
   const standing = useRecord(registerUrl('/leave/standing', employee), {
     keep: !employee,
   });
-  const apply =
-    !employee && isInService(me)
-      ? () => navigation.navigate('ApplyLeave')
-      : undefined;
-  const tabs = [
-    {value: 'applications', label: t('leave.applications')},
-    {value: 'account', label: t('leave.account')},
-  ];
   return (
-    <Screen
-      white={tab === 'account'}
+    <AccountScreen
       title={t('leave.title')}
-      subtitle={employee?.fullName}
+      employee={employee}
       asOf={standing.asOf}
-      top={<TabStrip tabs={tabs} value={tab} onChange={setTab} />}>
-      {tab === 'account' ? (
+      tabs={[
+        {value: 'applications', label: t('application.list')},
+        {value: 'account', label: t('leave.account')},
+      ]}
+      initialTab={route.name === 'LeaveAccount' ? 'account' : 'applications'}
+      applications={{
+        path: '/leave-applications',
+        forms: ['ApplyLeave', 'JoiningReport', 'LeaveWithdrawal'],
+        emptyText: t('leave.empty'),
+      }}
+      applyLabel={t('leave.applyTitle')}
+      accountIsLedger
+      renderAccount={() => (
         <Loaded read={standing}>
           {({balances, outlooks}) => (
             <LeaveLedger
@@ -48,23 +40,7 @@ export default function LeaveScreen({navigation, route}) {
             />
           )}
         </Loaded>
-      ) : (
-        <>
-          <ApplicationList
-            path="/leave-applications"
-            employee={employee}
-            forms={['ApplyLeave', 'JoiningReport', 'LeaveWithdrawal']}
-            empty={{
-              text: t('leave.empty'),
-              action: t('leave.apply'),
-              onPress: apply,
-            }}
-          />
-          {apply && (
-            <PlusButton label={t('leave.applyTitle')} onPress={apply} />
-          )}
-        </>
       )}
-    </Screen>
+    />
   );
 }

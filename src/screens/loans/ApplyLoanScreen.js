@@ -8,8 +8,8 @@ import TextField from '../../components/inputs/TextField';
 import {useMe, useToday} from '../../hooks/useMe';
 import {useRecord} from '../../hooks/useRead';
 import {useText} from '../../translations/useText';
+import ApplicationFormScreen from '../applications/ApplicationFormScreen';
 import {useApplicationForm} from '../applications/useApplicationForm';
-import FormScreen from '../frames/FormScreen';
 import {loanName} from './loanName';
 import {RetirementWarning} from './Schedule';
 
@@ -31,7 +31,7 @@ function Plan({terms}) {
 export default function ApplyLoanScreen() {
   const {t} = useText();
   const read = useRecord('/loan-types', {keep: true});
-  const {form, returned, submitLabel} = useApplicationForm({
+  const {form, returned} = useApplicationForm({
     url: '/loan-applications',
     schema: loanForm,
     emptyValues: {loanType: '', amount: '', instalments: '', purpose: ''},
@@ -51,15 +51,11 @@ export default function ApplyLoanScreen() {
       description: ceiling ? t('loans.upTo', {ceiling}) : t('loans.noCeiling'),
     }));
   return (
-    <FormScreen
+    <ApplicationFormScreen
       title={t(returned ? 'loans.editTitle' : 'loans.applyTitle')}
       form={form}
       read={read}
-      submitLabel={submitLabel}
       disabled={Boolean(refusal)}>
-      {returned && (
-        <Note title={t('application.returnedWith')} text={returned.remark} />
-      )}
       <SelectField
         {...form.field('loanType')}
         label={t('loans.type')}
@@ -89,6 +85,6 @@ export default function ApplyLoanScreen() {
         required
         multiline
       />
-    </FormScreen>
+    </ApplicationFormScreen>
   );
 }

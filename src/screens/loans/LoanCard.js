@@ -2,7 +2,9 @@ import {Icon, Row, Text} from '../../components/basics';
 import ProgressBar from '../../components/basics/ProgressBar';
 import Card from '../../components/cards/Card';
 import Figures from '../../components/cards/Figures';
+import IconDisc from '../../components/cards/IconDisc';
 import StatusChip from '../../components/cards/StatusChip';
+import {SUBJECTS} from '../../constants/subjects';
 import {useText} from '../../translations/useText';
 import {loanName} from './loanName';
 
@@ -23,11 +25,12 @@ export default function LoanCard({loan, onPress}) {
   const running = loan.outstanding > 0;
   return (
     <Card onPress={onPress}>
-      <Row flexWrap="wrap" justifyContent="space-between" gap="s">
-        <Text variant="cardTitle" flexShrink={1}>
+      <Row gap="m">
+        <IconDisc icon={SUBJECTS.loans.icon} />
+        <Text variant="cardTitle" flex={1}>
           {loanName(t, loan.loanType, loan.loanName)}
         </Text>
-        {!running && <StatusChip state="closed" label={t('loans.repaid')} />}
+        <Icon name="chevron-right" color="link" />
       </Row>
       <LoanFigures loan={loan} />
       <ProgressBar aria-hidden share={loan.recovered / loan.principal} />
@@ -38,10 +41,12 @@ export default function LoanCard({loan, onPress}) {
             {t('loans.from', {month: loan.startMonth})}
           </Text>
         </Row>
-        {running && (
+        {running ? (
           <Text variant="value">
             {t('loans.aMonth', {amount: loan.monthlyRecovery})}
           </Text>
+        ) : (
+          <StatusChip state="closed" label={t('loans.repaid')} />
         )}
       </Row>
     </Card>

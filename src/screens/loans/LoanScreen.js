@@ -4,12 +4,13 @@ import {mayChangePayOf} from '@sevabahi/rules/pay/access.js';
 import {Box, Row, Text} from '../../components/basics';
 import ProgressBar from '../../components/basics/ProgressBar';
 import Button from '../../components/buttons/Button';
-import IconButton from '../../components/buttons/IconButton';
 import Note from '../../components/cards/Note';
+import MenuGroup from '../../components/lists/MenuGroup';
 import {useMe, useToday} from '../../hooks/useMe';
 import {useRecord} from '../../hooks/useRead';
 import {useText} from '../../translations/useText';
 import RecordScreen from '../frames/RecordScreen';
+import {useMarkNotificationsRead} from '../notifications/useMarkNotificationsRead';
 import {LoanFigures} from './LoanCard';
 import {loanName} from './loanName';
 import RecoveryLedger from './RecoveryLedger';
@@ -58,6 +59,7 @@ export default function LoanScreen({navigation, route}) {
   const {t} = useText();
   const me = useMe();
   const read = useRecord(`/loans/${id}`);
+  useMarkNotificationsRead(read);
   const loan = read.data ?? route.params.loan;
   const mayChange = loan && mayChangePayOf(me, loan.employeeId);
   return (
@@ -66,17 +68,6 @@ export default function LoanScreen({navigation, route}) {
       title={t('loans.loan')}
       subtitle={employee?.fullName}
       read={{...read, data: loan, asOf: read.asOf ?? route.params.asOf}}
-      actions={
-        loan?.applicationId && (
-          <IconButton
-            icon="file-document-outline"
-            label={t('loans.openApplication')}
-            onPress={() =>
-              navigation.push('Application', {id: loan.applicationId})
-            }
-          />
-        )
-      }
       footer={({outstanding}) =>
         mayChange &&
         outstanding > 0 && (
@@ -89,6 +80,18 @@ export default function LoanScreen({navigation, route}) {
       {() => (
         <>
           <Standing loan={loan} />
+          {loan.applicationId && (
+            <MenuGroup
+              rows={[
+                {
+                  icon: 'file-document-outline',
+                  label: t('loans.openApplication'),
+                  onPress: () =>
+                    navigation.push('Application', {id: loan.applicationId}),
+                },
+              ]}
+            />
+          )}
           <RecoveryLedger loan={loan} mayChange={mayChange} />
         </>
       )}

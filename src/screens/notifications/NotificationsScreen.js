@@ -20,6 +20,7 @@ export default function NotificationsScreen() {
       <PagedList
         list={list}
         header={
+          list.data &&
           unreadNotifications > 0 && (
             <>
               <LinkButton

@@ -1,6 +1,7 @@
 import {DISCIPLINARY_KINDS} from '@sevabahi/rules/serviceBook.js';
 import CheckField from '../../components/inputs/CheckField';
 import DateField from '../../components/inputs/DateField';
+import RupeeField from '../../components/inputs/RupeeField';
 import SelectField from '../../components/inputs/SelectField';
 import TextField from '../../components/inputs/TextField';
 import {useToday} from '../../hooks/useMe';
@@ -57,11 +58,7 @@ export default function DetailFields({form, names, needed, ownOfficeId}) {
         />
       )}
       {has('basicPay') && (
-        <TextField
-          {...field('basicPay')}
-          hint={t('orders.basicPayHint')}
-          inputMode="numeric"
-        />
+        <RupeeField {...field('basicPay')} hint={t('orders.basicPayHint')} />
       )}
       {!isPeriod && until}
       <TextField {...field('orderNumber')} autoCorrect={false} />

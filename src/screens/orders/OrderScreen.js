@@ -1,3 +1,4 @@
+import {actingRole} from '@sevabahi/rules/access.js';
 import {isDate} from '@sevabahi/rules/dates.js';
 import {neededDetail, orderForm} from '@sevabahi/rules/forms/orders.js';
 import {
@@ -123,6 +124,9 @@ export default function OrderScreen({navigation, route: {params}}) {
           needed={neededDetail(form.values)}
           ownOfficeId={employee.officeId}
         />
+      )}
+      {type && actingRole(me) === 'officer' && (
+        <Note text={t('orders.permanent')} />
       )}
     </FormScreen>
   );

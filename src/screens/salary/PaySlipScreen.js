@@ -10,6 +10,7 @@ import {useRecord} from '../../hooks/useRead';
 import {useText} from '../../translations/useText';
 import DocumentActions from '../documents/DocumentActions';
 import RecordScreen from '../frames/RecordScreen';
+import {useMarkNotificationsRead} from '../notifications/useMarkNotificationsRead';
 import {lineLabel} from './lineLabel';
 
 function Lines({title, lines}) {
@@ -38,6 +39,7 @@ export default function PaySlipScreen({navigation, route}) {
   const {t, format} = useText();
   const me = useMe();
   const read = useRecord(`/payslips/${id}`);
+  useMarkNotificationsRead(read);
   return (
     <RecordScreen
       title={t('salary.slip')}

@@ -4,7 +4,7 @@ import RecordCard from '../../components/cards/RecordCard';
 import {useText} from '../../translations/useText';
 import {EVENT_ICONS, eventTitle, summarise} from './describeEvent';
 
-export default memo(function EventCard({event, today}) {
+export default memo(function EventCard({event, today, asOf}) {
   const navigation = useNavigation();
   const text = useText();
   const {t, format} = text;
@@ -31,7 +31,7 @@ export default memo(function EventCard({event, today}) {
           value: t('serviceBook.corrected'),
         },
       ]}
-      onPress={() => navigation.push('ServiceEvent', {id, event})}
+      onPress={() => navigation.push('ServiceEvent', {id, event, asOf})}
     />
   );
 });

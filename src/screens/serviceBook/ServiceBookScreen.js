@@ -2,15 +2,14 @@ import {mayRecordOrders} from '@sevabahi/rules/orders.js';
 import {EVENT_TYPES} from '@sevabahi/rules/serviceBook.js';
 import {useState} from 'react';
 import FilterButton from '../../components/buttons/FilterButton';
+import IconButton from '../../components/buttons/IconButton';
 import PlusButton from '../../components/buttons/PlusButton';
-import SmallButton from '../../components/buttons/SmallButton';
 import PagedList from '../../components/lists/PagedList';
-import Toolbar from '../../components/lists/Toolbar';
 import {useMe, useToday} from '../../hooks/useMe';
 import {useList} from '../../hooks/useRead';
 import {useText} from '../../translations/useText';
 import {registerUrl} from '../../utils/registerUrl';
-import DocumentActions from '../documents/DocumentActions';
+import {DocumentToolbar} from '../documents/DocumentActions';
 import Screen from '../frames/Screen';
 import EventCard from './EventCard';
 
@@ -26,6 +25,7 @@ export default function ServiceBookScreen({navigation, route}) {
     params: {type, order},
     keep: !employee,
   });
+  const isBookEmpty = !type && list.data?.length === 0;
   const recordOrder =
     employee && mayRecordOrders(me, employee)
       ? () => navigation.navigate('Order', {employee})
@@ -34,12 +34,29 @@ export default function ServiceBookScreen({navigation, route}) {
     <Screen
       title={t('serviceBook.title')}
       subtitle={employee?.fullName}
-      asOf={list.asOf}>
+      asOf={list.asOf}
+      actions={
+        !isBookEmpty && (
+          <IconButton
+            icon={
+              order === 'newest'
+                ? 'sort-calendar-descending'
+                : 'sort-calendar-ascending'
+            }
+            label={t(
+              order === 'newest' ? 'serviceBook.newest' : 'serviceBook.oldest',
+            )}
+            onPress={() => setOrder(order === 'newest' ? 'oldest' : 'newest')}
+          />
+        )
+      }>
       <PagedList
         list={list}
         header={
-          <>
-            <Toolbar>
+          !isBookEmpty && (
+            <DocumentToolbar
+              url={registerUrl('/documents/service-book', employee)}
+              name={t('serviceBook.title')}>
               <FilterButton
                 title={t('serviceBook.filter')}
                 allLabel={t('serviceBook.allTypes')}
@@ -50,27 +67,12 @@ export default function ServiceBookScreen({navigation, route}) {
                 value={type}
                 onChange={setType}
               />
-              <SmallButton
-                icon="swap-vertical"
-                label={t(
-                  order === 'newest'
-                    ? 'serviceBook.newest'
-                    : 'serviceBook.oldest',
-                )}
-                onPress={() =>
-                  setOrder(order === 'newest' ? 'oldest' : 'newest')
-                }
-              />
-            </Toolbar>
-            {list.data?.length > 0 && (
-              <DocumentActions
-                url={registerUrl('/documents/service-book', employee)}
-                name={t('serviceBook.title')}
-              />
-            )}
-          </>
+            </DocumentToolbar>
+          )
         }
-        renderItem={event => <EventCard event={event} today={today} />}
+        renderItem={event => (
+          <EventCard event={event} today={today} asOf={list.asOf} />
+        )}
         empty={{
           text: t(
             employee ? 'serviceBook.emptyForOffice' : 'serviceBook.empty',

@@ -9,6 +9,7 @@ import {useRecord} from '../../hooks/useRead';
 import {useText} from '../../translations/useText';
 import Changes from '../audit/Changes';
 import RecordScreen from '../frames/RecordScreen';
+import {useMarkNotificationsRead} from '../notifications/useMarkNotificationsRead';
 import {eventRows, eventTitle} from './describeEvent';
 import EventActions from './EventActions';
 
@@ -75,6 +76,7 @@ export default function ServiceEventScreen({navigation, route: {params}}) {
   const {t} = useText();
   const me = useMe();
   const read = useRecord(`/service-events/${params.id}`);
+  useMarkNotificationsRead(read);
   // The list hands over its own copy, so that an entry opens at once, and offline.
   const data = read.data ?? params.event;
   const isOwn = data?.employeeId === me.id;
@@ -98,7 +100,7 @@ export default function ServiceEventScreen({navigation, route: {params}}) {
     <RecordScreen
       title={t('serviceBook.entry')}
       subtitle={isOwn ? undefined : data?.employeeName}
-      read={{...read, data}}
+      read={{...read, data, asOf: read.asOf ?? params.asOf}}
       footer={actionsFor}>
       {event => <EventBody event={event} />}
     </RecordScreen>

@@ -7,7 +7,7 @@ import {useText} from '../../translations/useText';
 import RecordScreen from '../frames/RecordScreen';
 import SignOutDialog from './SignOutDialog';
 
-export default function ProfileScreen() {
+export default function ProfileScreen({navigation}) {
   const {t} = useText();
   const [signingOut, setSigningOut] = useState(false);
   return (
@@ -15,8 +15,14 @@ export default function ProfileScreen() {
       {me => (
         <>
           <PersonCard person={me} />
+          <EmployeeDetails employee={me} />
           <MenuGroup
             rows={[
+              {
+                icon: 'cog-outline',
+                label: t('settings.title'),
+                onPress: () => navigation.navigate('Settings'),
+              },
               {
                 icon: 'logout',
                 label: t('profile.signOut'),
@@ -25,7 +31,6 @@ export default function ProfileScreen() {
               },
             ]}
           />
-          <EmployeeDetails employee={me} />
           {signingOut && (
             <SignOutDialog onCancel={() => setSigningOut(false)} />
           )}

@@ -2,10 +2,8 @@ import {useState} from 'react';
 import Button from '../../components/buttons/Button';
 import ButtonRow from '../../components/buttons/ButtonRow';
 import Note from '../../components/cards/Note';
-import ConfirmDialog from '../../components/modals/ConfirmDialog';
-import {useAction} from '../../hooks/useAction';
-import {useToast} from '../../providers/ToastProvider';
 import {useText} from '../../translations/useText';
+import ActionDialog from '../frames/ActionDialog';
 
 const ACTIONS = {
   sendUp: {path: 'send-up', icon: 'arrow-up-bold-outline'},
@@ -33,24 +31,10 @@ function Outlook({submission}) {
 
 export default function SubmissionActions({submission, onDone}) {
   const {t} = useText();
-  const confirm = useToast();
-  const {run, busy, failure, offline, clearFailure} = useAction();
   const [asking, setAsking] = useState(null);
   const offered = Object.keys(ACTIONS).filter(action =>
     submission.actions.includes(action),
   );
-
-  function ask(action) {
-    clearFailure();
-    setAsking(action);
-  }
-  async function act() {
-    if (await run(`/submissions/${submission.id}/${ACTIONS[asking].path}`)) {
-      setAsking(null);
-      confirm(t(`submissions.${asking}.done`));
-      onDone();
-    }
-  }
   return (
     <>
       {submission.party === 'sender' && submission.state !== 'closed' && (
@@ -63,28 +47,24 @@ export default function SubmissionActions({submission, onDone}) {
               key={action}
               kind="secondary"
               label={t(`submissions.${action}.action`)}
-              onPress={() => ask(action)}
+              onPress={() => setAsking(action)}
             />
           ))}
         </ButtonRow>
       )}
       {asking && (
-        <ConfirmDialog
+        <ActionDialog
+          url={`/submissions/${submission.id}/${ACTIONS[asking].path}`}
           icon={ACTIONS[asking].icon}
           title={t(`submissions.${asking}.title`)}
           body={t(`submissions.${asking}.body`, {
             office: submission.higherOfficeName,
           })}
           confirmLabel={t(`submissions.${asking}.confirm`)}
-          busy={busy}
-          disabled={offline}
-          failure={!offline && failure}
-          onConfirm={act}
-          onCancel={() => setAsking(null)}>
-          {offline && (
-            <Note tone="problem" text={t('common.connectionRequired')} />
-          )}
-        </ConfirmDialog>
+          doneMessage={t(`submissions.${asking}.done`)}
+          onDone={onDone}
+          onClose={() => setAsking(null)}
+        />
       )}
     </>
   );

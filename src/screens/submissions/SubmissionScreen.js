@@ -1,8 +1,6 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useEffectEvent} from 'react';
-import {AppState} from 'react-native';
 import Loaded, {hasData} from '../../components/layout/Loaded';
 import {useAction} from '../../hooks/useAction';
+import {useOnRecordViewed} from '../../hooks/useOnRecordViewed';
 import {useRecord} from '../../hooks/useRead';
 import {useToast} from '../../providers/ToastProvider';
 import {useText} from '../../translations/useText';
@@ -15,22 +13,6 @@ import SubmissionDetails from './SubmissionDetails';
 import Thread from './Thread';
 import {useOutgoing} from './useOutgoing';
 
-/** A reply counts as read once it has been on screen, and not while the phone is in a pocket. */
-function useMarkRead({data, asOf}) {
-  const focused = useIsFocused();
-  const {run} = useAction();
-  const markRead = useEffectEvent(() => {
-    if (data?.unread && AppState.currentState === 'active') {
-      run(`/submissions/${data.id}/read`);
-    }
-  });
-  useEffect(() => {
-    if (focused) {
-      markRead();
-    }
-  }, [focused, asOf]);
-}
-
 /** A submission and its thread, for its sender or its officer. With the `own` parameter it stays readable offline. */
 export default function SubmissionScreen({route}) {
   const {id, own, queue, draftId} = route.params;
@@ -38,16 +20,20 @@ export default function SubmissionScreen({route}) {
   const confirm = useToast();
   const openNext = useNextItem();
   const read = useRecord(`/submissions/${id}`, {keep: own});
-  useMarkRead(read);
+  const {run} = useAction();
+  useOnRecordViewed(
+    read,
+    ({unread}) => unread && run(`/submissions/${id}/read`),
+  );
   const mayReply = hasData(read) && read.data.actions.includes('reply');
   const {outgoing, draft, remember} = useOutgoing(id, draftId);
-  const onAnswered = () => queue && openNext();
+  const onAnswered = doneMessage => queue && openNext(doneMessage);
 
   function onSent(reply) {
     remember(reply);
     if (!reply.waitingFor) {
       confirm(t('submissions.replySent'));
-      onAnswered();
+      onAnswered(t('submissions.replySent'));
     }
   }
   return (

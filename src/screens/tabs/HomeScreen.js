@@ -1,13 +1,13 @@
 import {actingRole} from '@sevabahi/rules/access.js';
 import {isInService} from '@sevabahi/rules/applications.js';
-import {Box, Text} from '../../components/basics';
+import {Box, Row, Text} from '../../components/basics';
 import Button from '../../components/buttons/Button';
 import Card from '../../components/cards/Card';
 import StatusChip from '../../components/cards/StatusChip';
-import SectionHeading from '../../components/headers/SectionHeading';
 import {useHome} from '../../hooks/useMe';
 import {useText} from '../../translations/useText';
-import ApplicationCard from '../applications/ApplicationCard';
+import NotInServiceNote from '../applications/NotInServiceNote';
+import OpenApplications from '../applications/OpenApplications';
 import RecordScreen from '../frames/RecordScreen';
 import OfficerWork from '../inbox/OfficerWork';
 import BalanceCards from '../leave/BalanceCards';
@@ -36,11 +36,14 @@ export default function HomeScreen({navigation}) {
           <UnsentNotice />
           {Work && <Work />}
           <Card>
-            <Box alignItems="flex-start">
-              <Text variant="cardTitle">{me.designation}</Text>
-              <Text variant="subtitle">{me.officeName}</Text>
+            <Row flexWrap="wrap" justifyContent="space-between" gap="s">
+              <Box flexShrink={1}>
+                <Text variant="cardTitle">{me.designation}</Text>
+                <Text variant="subtitle">{me.officeName}</Text>
+              </Box>
               {!isInService(me) && <StatusChip state={me.status} />}
-            </Box>
+            </Row>
+            <NotInServiceNote />
             {isInService(me) && (
               <Button
                 kind={Work ? 'secondary' : 'primary'}
@@ -56,17 +59,13 @@ export default function HomeScreen({navigation}) {
               navigation.navigate('LeaveAccount', {leaveCode})
             }
           />
+          {me.openApplications.length > 0 && (
+            <OpenApplications applications={me.openApplications} />
+          )}
           <UnreadReplies />
           <Tiles tiles={TILES} />
-          <SectionHeading
-            icon="file-clock-outline"
-            title={t('home.openApplications')}
-          />
-          {me.openApplications.map(application => (
-            <ApplicationCard key={application.id} application={application} />
-          ))}
           {me.openApplications.length === 0 && (
-            <Text variant="subtitle">{t('home.noOpenApplications')}</Text>
+            <OpenApplications applications={[]} />
           )}
         </>
       )}
