@@ -13,7 +13,10 @@ const runningAs = (platform, testFiles) => ({
 });
 
 module.exports = {
-  projects: [runningAs('ios', '*'), runningAs('android', 'releaseEntry')],
+  projects: [
+    runningAs('ios', '*'),
+    runningAs('android', '{releaseEntry,backNavigation,insets,screenReader}'),
+  ],
   // A cold run spends most of its first test compiling React Native.
   testTimeout: 240_000,
 };

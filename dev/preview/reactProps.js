@@ -9,3 +9,9 @@ export function* listAncestorProps(element) {
     }
   }
 }
+
+/** The props of the provider or navigator above the screens that satisfy `predicate`. */
+export const findRootProps = predicate =>
+  listAncestorProps(document.querySelector('#phone [role="button"]')).find(
+    predicate,
+  );

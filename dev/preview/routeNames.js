@@ -1,4 +1,4 @@
-import {listAncestorProps} from './reactProps.js';
+import {findRootProps} from './reactProps.js';
 
 const listRouteNames = state => [
   ...state.routeNames.filter(
@@ -11,9 +11,7 @@ const listRouteNames = state => [
 
 /** The route name of the focused screen, and of every screen in the mounted navigators. */
 export function getRouteNames() {
-  const {value: container} = listAncestorProps(
-    document.querySelector('#phone [role="button"]'),
-  ).find(props => props.value?.getRootState);
+  const {value: container} = findRootProps(props => props.value?.getRootState);
   return {
     focused: container.getCurrentRoute().name,
     registered: listRouteNames(container.getRootState()),

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {callServer} from '../redux/api/callServer';
 import {recordsChanged} from '../redux/slices/connection';
@@ -12,7 +12,9 @@ import {useForm} from './useForm';
 export function useOnlineForm({url, method = 'POST', onDone, ...options}) {
   const dispatch = useDispatch();
   const [id] = useState(newId);
-  return useForm({
+  // A ref, because `onDone` navigates before the next render.
+  const saved = useRef(false);
+  const form = useForm({
     ...options,
     async onSubmit(body) {
       const {data, error} = await dispatch(
@@ -22,6 +24,7 @@ export function useOnlineForm({url, method = 'POST', onDone, ...options}) {
           data: method === 'POST' ? {...body, id} : body,
         }),
       );
+      saved.current = !error;
       if (!error) {
         dispatch(recordsChanged());
         onDone(data, body);
@@ -29,4 +32,5 @@ export function useOnlineForm({url, method = 'POST', onDone, ...options}) {
       return error;
     },
   });
+  return {...form, isSaved: () => saved.current};
 }

@@ -5,6 +5,7 @@ export default function ProgressBar({label, share, ...props}) {
   const percent = Math.round(Math.min(Math.max(share, 0), 1) * 100);
   return (
     <Box
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

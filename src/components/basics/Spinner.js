@@ -6,7 +6,9 @@ export default function Spinner({color = 'link', size}) {
   const {t} = useText();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessible
+      // ActivityIndicator does not translate aria props for the native view.
+      accessibilityLabel={t('common.loading')}
       size={size}
       color={useTheme().colors[color]}
     />

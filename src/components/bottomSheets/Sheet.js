@@ -16,7 +16,7 @@ function OpenSheet({onClose, title, contentHeight, children}) {
   const {t} = useText();
   const {colors, borderRadii} = useTheme();
   const {height, fontScale} = useWindowDimensions();
-  const {bottom} = useSafeAreaInsets();
+  const {top, bottom} = useSafeAreaInsets();
   useEffect(() => {
     Keyboard.dismiss();
     sheet.current.open();
@@ -37,8 +37,14 @@ function OpenSheet({onClose, title, contentHeight, children}) {
         statusBarTranslucent: true,
         navigationBarTranslucent: true,
       }}
+      customAvoidingViewProps={{
+        behavior: 'padding',
+        // The keyboard covers the bottom inset.
+        keyboardVerticalOffset: -bottom,
+        onAccessibilityEscape: onClose,
+      }}
       customStyles={{
-        wrapper: {backgroundColor: colors.scrim},
+        wrapper: {backgroundColor: colors.scrim, paddingTop: top},
         container: {
           flexShrink: 1,
           backgroundColor: colors.card,

@@ -5,12 +5,25 @@ import {useText} from '../../translations/useText';
 import {Box, Icon, Row, Text} from '../basics';
 import ProgressBar from '../basics/ProgressBar';
 import Spinner from '../basics/Spinner';
+import {useAnnouncement} from '../basics/useAnnouncement';
+import {useIsTextLarge} from '../basics/useIsTextLarge';
+import IconButton from '../buttons/IconButton';
 import LinkButton from '../buttons/LinkButton';
 
-function Bar({fill, icon, title, lines, onRetry}) {
+function RetryButton(props) {
   const {t} = useText();
+  const label = t('common.retry');
+  return useIsTextLarge() ? (
+    <IconButton icon="refresh" size={32} label={label} {...props} />
+  ) : (
+    <LinkButton label={label} {...props} />
+  );
+}
+
+function Bar({fill, icon, title, lines, onRetry}) {
   const [retrying, setRetrying] = useState(false);
   const ink = inkOn(fill);
+  useAnnouncement(title);
   async function retry() {
     setRetrying(true);
     await onRetry();
@@ -39,7 +52,7 @@ function Bar({fill, icon, title, lines, onRetry}) {
       {retrying ? (
         <Spinner color={ink} />
       ) : (
-        <LinkButton label={t('common.retry')} color={ink} onPress={retry} />
+        <RetryButton color={ink} onPress={retry} />
       )}
     </Row>
   );

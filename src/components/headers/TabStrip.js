@@ -1,5 +1,7 @@
 import {ScrollView} from 'react-native';
+import {MAX_PINNED_FONT_SCALE} from '../../constants/theme';
 import {Box, Tappable, Text} from '../basics';
+import {TAB_ROLE} from '../basics/tabRole';
 
 const FILL_WIDTH = {flexGrow: 1};
 
@@ -17,7 +19,7 @@ export default function TabStrip({tabs, value, onChange}) {
           return (
             <Tappable
               key={tab.value}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={chosen}
               onPress={() => onChange(tab.value)}
               flexGrow={1}
@@ -29,7 +31,8 @@ export default function TabStrip({tabs, value, onChange}) {
               borderColor={chosen ? 'link' : 'hairline'}>
               <Text
                 variant={chosen ? 'strong' : 'value'}
-                color={chosen ? 'link' : 'text'}>
+                color={chosen ? 'link' : 'text'}
+                maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
                 {tab.label}
               </Text>
             </Tappable>

@@ -1,5 +1,6 @@
 import {countDays} from '@sevabahi/rules/dates.js';
 import {useState} from 'react';
+import {MAX_PINNED_FONT_SCALE} from '../../constants/theme';
 import {useText} from '../../translations/useText';
 import {Box, Text} from '../basics';
 import Sheet from '../bottomSheets/Sheet';
@@ -73,7 +74,10 @@ export default function DateRangeField({from, to, today, onChange}) {
         </ScrollBody>
         <Footer>
           {days ? (
-            <Text variant="label" textAlign="center">
+            <Text
+              variant="label"
+              textAlign="center"
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
               {format.span(range)}
             </Text>
           ) : null}

@@ -1,5 +1,5 @@
 import {TOUCH_SIZE} from '../../constants/theme';
-import {Box, Text} from '../basics';
+import {Box, Icon, Row, Text} from '../basics';
 import {useAnnouncement} from '../basics/useAnnouncement';
 
 /** The outline and fill of a field's box, as Box props. */
@@ -16,6 +16,11 @@ export function fieldBox({error, focused}) {
     bg,
   };
 }
+
+/** What a screen reader says after an input's label. aria-required and aria-invalid have no effect on a phone. */
+export const getFieldHint = (t, {required, error}) =>
+  [required && t('common.required'), error].filter(Boolean).join('. ') ||
+  undefined;
 
 /** The label above an input, and its error or hint beneath. */
 export default function Field({label, required, hint, error, children}) {
@@ -35,9 +40,12 @@ export default function Field({label, required, hint, error, children}) {
       )}
       {children}
       {error ? (
-        <Text role="alert" variant="caption" color="error">
-          {error}
-        </Text>
+        <Row gap="xs">
+          <Icon name="alert-circle" size={18} color="error" />
+          <Text role="alert" variant="caption" color="error" flex={1}>
+            {error}
+          </Text>
+        </Row>
       ) : hint ? (
         <Text variant="caption">{hint}</Text>
       ) : null}

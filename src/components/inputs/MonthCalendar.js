@@ -1,8 +1,10 @@
 import {addMonths, firstDayOf, monthOf} from '@sevabahi/rules/dates.js';
 import {useState} from 'react';
 import {Calendar} from 'react-native-calendars';
+import {MAX_PINNED_FONT_SCALE} from '../../constants/theme';
 import {useText} from '../../translations/useText';
 import {Box, Row, Tappable, Text} from '../basics';
+import {announceMessage} from '../basics/useAnnouncement';
 import IconButton from '../buttons/IconButton';
 
 export const CALENDAR_HEIGHT = 384;
@@ -65,15 +67,16 @@ export default function MonthCalendar({
 }) {
   const {t} = useText();
   const [first, setFirst] = useState(firstDayOf(monthOf(startAt)));
+  const monthNames = t('calendar.months', {returnObjects: true});
+  const formatHeading = date =>
+    `${monthNames[date.slice(5, 7) - 1]} ${date.slice(0, 4)}`;
   function turn(months) {
     const next = addMonths(first, months);
     setFirst(next);
+    announceMessage(formatHeading(next));
     onTurn?.(monthOf(next));
   }
   const marks = marksOf(monthOf(first));
-  const monthName = t('calendar.months', {returnObjects: true})[
-    first.slice(5, 7) - 1
-  ];
   return (
     <Box>
       <Row>
@@ -84,11 +87,11 @@ export default function MonthCalendar({
           onPress={() => turn(-1)}
         />
         <Text
-          aria-live="polite"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
           variant="cardTitle"
           textAlign="center"
           flex={1}>
-          {monthName} {first.slice(0, 4)}
+          {formatHeading(first)}
         </Text>
         <IconButton
           icon="chevron-right"
@@ -111,7 +114,8 @@ export default function MonthCalendar({
       </Row>
       <Calendar
         key={first}
-        initialDate={first}
+        // With `initialDate`, the library announces the month itself, always in English.
+        current={first}
         hideExtraDays
         theme={BARE}
         style={FLUSH}

@@ -1,6 +1,6 @@
 import {useText} from '../../translations/useText';
 import {Icon, Tappable, Text} from '../basics';
-import Field, {fieldBox} from './Field';
+import Field, {fieldBox, getFieldHint} from './Field';
 
 /** A field that is filled from a sheet. `text` is what was picked. */
 export default function PickerField({
@@ -19,6 +19,7 @@ export default function PickerField({
       <Tappable
         {...fieldBox({error})}
         aria-label={t('common.labelled', {label, value: shown})}
+        accessibilityHint={getFieldHint(t, {required, error})}
         onPress={onPress}
         pl="l"
         pr="m"

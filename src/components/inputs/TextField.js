@@ -2,8 +2,9 @@ import {useTheme} from '@shopify/restyle';
 import {useState} from 'react';
 import {TextInput} from 'react-native';
 import {MAX_FONT_SCALE, TOUCH_SIZE} from '../../constants/theme';
+import {useText} from '../../translations/useText';
 import {Box} from '../basics';
-import Field, {fieldBox} from './Field';
+import Field, {fieldBox, getFieldHint} from './Field';
 
 const AREA_HEIGHT = 112;
 
@@ -20,6 +21,7 @@ export default function TextField({
   after,
   ...input
 }) {
+  const {t} = useText();
   const {colors, spacing, textVariants} = useTheme();
   const [focused, setFocused] = useState(false);
   const {fontFamily, fontSize} = textVariants.label;
@@ -31,6 +33,7 @@ export default function TextField({
           aria-label={label}
           aria-required={required}
           aria-invalid={Boolean(error)}
+          accessibilityHint={getFieldHint(t, {required, error})}
           value={String(value ?? '')}
           onChangeText={onChange}
           onFocus={() => setFocused(true)}
@@ -39,6 +42,8 @@ export default function TextField({
             onBlur?.();
           }}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
+          // iOS scrolls the page to the caret only if a multiline input does not scroll itself.
+          scrollEnabled={!input.multiline}
           placeholderTextColor={colors.placeholder}
           style={{
             flex: 1,

@@ -2,6 +2,7 @@ import {describeFailure} from '../../translations/describeFailure';
 import {useText} from '../../translations/useText';
 import {Box, Icon, Text} from '../basics';
 import Spinner from '../basics/Spinner';
+import {useAnnouncement} from '../basics/useAnnouncement';
 import Button from '../buttons/Button';
 
 /** Whether a read has something to show. A record that the server now refuses is not shown from memory. */
@@ -10,6 +11,8 @@ export const hasData = read => Boolean(read.data) && !read.failure?.refused;
 /** Stands in for a read that has nothing to show: a spinner, or the reason with Retry. */
 export function Pending({read: {failure, refresh}}) {
   const {t} = useText();
+  const reason = failure && describeFailure(t, failure);
+  useAnnouncement(reason);
   return (
     <Box
       flexGrow={1}
@@ -30,7 +33,7 @@ export function Pending({read: {failure, refresh}}) {
             {t('common.couldNotLoad')}
           </Text>
           <Text role="alert" variant="subtitle" textAlign="center">
-            {describeFailure(t, failure)}
+            {reason}
           </Text>
           <Button
             kind="secondary"

@@ -1,5 +1,6 @@
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, Row, Tappable, Text} from '../basics';
+import {TAB_ROLE} from '../basics/tabRole';
 import {useIsTextLarge} from '../basics/useIsTextLarge';
 
 export default function TabBar({tabs, value, onChange}) {
@@ -16,7 +17,7 @@ export default function TabBar({tabs, value, onChange}) {
         return (
           <Tappable
             key={tab.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={chosen}
             onPress={() => onChange(tab.value)}
             flexGrow={1}

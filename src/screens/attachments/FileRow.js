@@ -1,5 +1,6 @@
 import {Image} from 'react-native';
 import {Box, Row, Text} from '../../components/basics';
+import {useIsTextLarge} from '../../components/basics/useIsTextLarge';
 import IconDisc from '../../components/cards/IconDisc';
 import {useText} from '../../translations/useText';
 
@@ -14,24 +15,28 @@ function describeSize(t, sizeBytes) {
 
 export const isPicture = file => Boolean(file.mime?.startsWith('image/'));
 
+const FilePreview = ({file, thumbnail}) =>
+  thumbnail ? (
+    <Image
+      aria-hidden
+      source={{uri: thumbnail}}
+      resizeMethod="resize"
+      style={THUMBNAIL}
+    />
+  ) : (
+    <IconDisc
+      size={THUMBNAIL.width}
+      icon={isPicture(file) ? 'image-outline' : 'file-document-outline'}
+    />
+  );
+
 /** A file's picture or icon, its name and its size. `children` end the row. */
 export default function FileRow({file, thumbnail, children}) {
   const {t} = useText();
+  const isTextLarge = useIsTextLarge();
   return (
     <Row gap="m">
-      {thumbnail ? (
-        <Image
-          aria-hidden
-          source={{uri: thumbnail}}
-          resizeMethod="resize"
-          style={THUMBNAIL}
-        />
-      ) : (
-        <IconDisc
-          size={THUMBNAIL.width}
-          icon={isPicture(file) ? 'image-outline' : 'file-document-outline'}
-        />
-      )}
+      {!isTextLarge && <FilePreview file={file} thumbnail={thumbnail} />}
       <Box flex={1}>
         <Text variant="label" numberOfLines={2}>
           {file.name}

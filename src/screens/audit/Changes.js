@@ -1,13 +1,22 @@
 import {Box, Text} from '../../components/basics';
+import {useIsTextLarge} from '../../components/basics/useIsTextLarge';
 import {useText} from '../../translations/useText';
 import {changedFields} from './changedFields';
 
-const Side = ({label, value, tint}) => (
-  <Box flexGrow={1} flexBasis={120} p="s" borderRadius="s" bg={tint}>
-    <Text variant="caption">{label}</Text>
-    <Text variant="value">{value}</Text>
-  </Box>
-);
+function Side({label, value, tint}) {
+  const isTextLarge = useIsTextLarge();
+  return (
+    <Box
+      flexGrow={1}
+      flexBasis={isTextLarge ? '100%' : 120}
+      p="s"
+      borderRadius="s"
+      bg={tint}>
+      <Text variant="caption">{label}</Text>
+      <Text variant="value">{value}</Text>
+    </Box>
+  );
+}
 
 /** What an audit entry changed, field by field. */
 export default function Changes({entry}) {

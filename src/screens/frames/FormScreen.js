@@ -3,7 +3,9 @@ import {useState} from 'react';
 import Header from '../../components/headers/Header';
 import {hasData, Pending} from '../../components/layout/Loaded';
 import ScrollBody from '../../components/layout/ScrollBody';
-import ConfirmDialog from '../../components/modals/ConfirmDialog';
+import ConfirmDialog, {
+  getDiscardTexts,
+} from '../../components/modals/ConfirmDialog';
 import {useText} from '../../translations/useText';
 import DiscardDraftButton from './DiscardDraftButton';
 import Screen from './Screen';
@@ -25,9 +27,13 @@ export default function FormScreen({
   const navigation = useNavigation();
   const {t} = useText();
   const [leaving, setLeaving] = useState(null);
-  usePreventRemove(form.dirty && !form.busy && !form.draftId, ({data}) =>
-    setLeaving(data.action),
-  );
+  usePreventRemove(form.dirty && !form.draftId, ({data: {action}}) => {
+    if (form.isSaved()) {
+      navigation.dispatch(action);
+    } else {
+      setLeaving(action);
+    }
+  });
   const ready = !read || hasData(read);
   return (
     <Screen
@@ -59,10 +65,7 @@ export default function FormScreen({
       )}
       {leaving && (
         <ConfirmDialog
-          title={t('common.discardTitle')}
-          body={t('common.discardBody')}
-          confirmLabel={t('common.discard')}
-          cancelLabel={t('common.keepEditing')}
+          {...getDiscardTexts(t)}
           onConfirm={() => navigation.dispatch(leaving)}
           onCancel={() => setLeaving(null)}
         />

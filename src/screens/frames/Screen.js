@@ -32,14 +32,22 @@ export default function Screen({
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const sync = useContext(SyncContext);
+  // The tab bar pads itself.
+  const bottomInset = isTab ? 0 : insets.bottom;
   return (
-    <KeyboardAvoidingView behavior="padding" style={FILL}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset.
+      keyboardVerticalOffset={-bottomInset}
+      style={FILL}>
       <Box
         flex={1}
         bg="card"
         style={{
           paddingTop: insets.top,
-          paddingBottom: isTab ? 0 : insets.bottom,
+          paddingBottom: bottomInset,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
         }}>
         {header ?? (
           <Header
@@ -56,10 +64,12 @@ export default function Screen({
         )}
         <SyncBar {...sync} asOf={asOf} />
         {top}
-        <Box flex={1} bg={white ? 'card' : 'page'}>
-          {children}
+        <Box flex={1}>
+          <Box flex={1} bg={white ? 'card' : 'page'}>
+            {children}
+          </Box>
+          {footer ? <Footer>{footer}</Footer> : null}
         </Box>
-        {footer ? <Footer>{footer}</Footer> : null}
       </Box>
     </KeyboardAvoidingView>
   );

@@ -8,6 +8,7 @@ import Loaded, {hasData} from '../../components/layout/Loaded';
 import ScrollBody from '../../components/layout/ScrollBody';
 import {useAdminJob} from '../../hooks/useAdminJob';
 import {useRecord} from '../../hooks/useRead';
+import {useSystemBack} from '../../hooks/useSystemBack';
 import {useText} from '../../translations/useText';
 import Screen from '../frames/Screen';
 import {
@@ -97,7 +98,10 @@ export default function ImportBatchScreen({navigation, route}) {
   const confirmed =
     batch &&
     (isBatch(batch) || (isWorking(batch) && batch.job.step === 'save'));
-  const leave = () => navigation.pop(stepped && confirmed ? 2 : 1);
+  // Returning to step 1 would offer the saved file again.
+  const skipsFirstStep = Boolean(stepped && confirmed);
+  const leave = () => navigation.pop(skipsFirstStep ? 2 : 1);
+  useSystemBack(skipsFirstStep, leave);
   const chooseAgain = () =>
     stepped ? leave() : navigation.replace('ImportFile', {kind: batch.kind});
 

@@ -57,7 +57,8 @@ export default function AbsencesScreen({navigation, route}) {
         }}
         header={
           <>
-            <Card p="xs" gap="none">
+            {/* Full width, so that seven 48 dp days fit. */}
+            <Card mx="bleed" p="xs" gap="none">
               <MonthCalendar
                 startAt={date}
                 today={today}

@@ -28,6 +28,7 @@ function ReversalDialog({repayment: {id, amount, date}, onClose}) {
       title={t('loans.reversal.title')}
       body={t('loans.reversal.body', {amount, date})}
       confirmLabel={t('loans.reversal.confirm')}
+      dirty={form.dirty}
       busy={form.busy}
       failure={form.failure}
       onConfirm={form.submit}

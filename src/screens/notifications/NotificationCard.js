@@ -1,4 +1,5 @@
 import {Box, Text} from '../../components/basics';
+import {useIsTextLarge} from '../../components/basics/useIsTextLarge';
 import Card from '../../components/cards/Card';
 import IconDisc from '../../components/cards/IconDisc';
 import {describeNotification} from '../../translations/describeNotification';
@@ -7,6 +8,7 @@ import {TARGETS} from '../links';
 
 export default function NotificationCard({notification, ...card}) {
   const {t, format} = useText();
+  const isTextLarge = useIsTextLarge();
   const {targetType, read, createdAt} = notification;
   const {icon = 'bell-outline', fill} = TARGETS[targetType] ?? {};
   return (
@@ -16,7 +18,7 @@ export default function NotificationCard({notification, ...card}) {
       borderRadius="l"
       bg={read ? 'card' : 'successTint'}
       {...card}>
-      <IconDisc icon={icon} fill={fill} size={44} />
+      {!isTextLarge && <IconDisc icon={icon} fill={fill} size={44} />}
       <Box flex={1} gap="xs">
         <Text variant={read ? undefined : 'strong'}>
           {describeNotification(t, notification)}

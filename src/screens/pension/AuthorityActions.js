@@ -50,6 +50,7 @@ function CaseDialog({pensionCase, decision, onClose}) {
       disabled={
         (required && !remark.trim()) || (missing.length > 0 && !confirmed)
       }
+      dirty={form.dirty}
       busy={form.busy}
       failure={form.failure}
       onConfirm={form.submit}

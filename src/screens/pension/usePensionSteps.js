@@ -1,6 +1,7 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useState} from 'react';
-import {BackHandler, Keyboard} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {Keyboard} from 'react-native';
+import {useSystemBack} from '../../hooks/useSystemBack';
 
 const FIELDS_OF_STEP = {
   summary: /^commutePercent/,
@@ -47,19 +48,7 @@ export function usePensionSteps(form) {
     }
   }
   const back = () => (index > 0 ? goTo(STEPS[index - 1]) : navigation.goBack());
-
-  // Android's own Back goes one step back, as the header's does.
-  const onSystemBack = useEffectEvent(back);
-  const catchesBack = useIsFocused() && index > 0;
-  useEffect(() => {
-    if (catchesBack) {
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        onSystemBack();
-        return true;
-      });
-      return () => listener.remove();
-    }
-  }, [catchesBack]);
+  useSystemBack(index > 0, back);
 
   // What is at fault may be scrolled out of sight, so it is also said by the button.
   function failure() {

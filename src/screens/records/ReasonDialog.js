@@ -23,6 +23,7 @@ export default function ReasonDialog({
   return (
     <ConfirmDialog
       {...dialog}
+      dirty={form.dirty}
       busy={form.busy}
       failure={form.failure}
       onConfirm={form.submit}

@@ -63,7 +63,11 @@ export default function NetPayChart({year, slips}) {
         {months
           .filter((_, index) => index % 3 === 0)
           .map(month => (
-            <Text key={month} variant="caption" flex={1} numberOfLines={1}>
+            <Text
+              key={month}
+              variant="caption"
+              flex={1}
+              maxFontSizeMultiplier={1.3}>
               {names[month.slice(5) - 1]}
             </Text>
           ))}

@@ -6,6 +6,7 @@ import {useDispatch} from 'react-redux';
 import {Box, Row} from '../../components/basics';
 import IconButton from '../../components/buttons/IconButton';
 import Field, {fieldBox} from '../../components/inputs/Field';
+import {MAX_FONT_SCALE, TOUCH_SIZE} from '../../constants/theme';
 import {useQueuedForm} from '../../hooks/useQueuedForm';
 import {itemRemoved} from '../../redux/slices/outbox';
 import {describeFailure} from '../../translations/describeFailure';
@@ -52,6 +53,7 @@ function ReplyForm({id, draftId, onDone, onOtherDraft}) {
             aria-label={t('submissions.yourReply')}
             aria-invalid={Boolean(error)}
             multiline
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             readOnly={form.busy}
             value={field.value}
             onChangeText={field.onChange}
@@ -62,6 +64,7 @@ function ReplyForm({id, draftId, onDone, onOtherDraft}) {
             style={{
               flex: 1,
               minWidth: 0,
+              minHeight: TOUCH_SIZE,
               maxHeight: TALLEST,
               paddingHorizontal: spacing.l,
               paddingVertical: spacing.m,

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Logo from '../../assets/Logo';
 import {Box, Row, Tappable, Text} from '../../components/basics';
 import Avatar from '../../components/cards/Avatar';
+import {MAX_PINNED_FONT_SCALE} from '../../constants/theme';
 import {useMe} from '../../hooks/useMe';
 import {useText} from '../../translations/useText';
 import Bell from '../frames/Bell';
@@ -14,8 +15,13 @@ export default function HomeHeader() {
     <Row pl="l" pr="m" py="s">
       <Logo size={40} />
       <Box flex={1} px="m">
-        <Text variant="subtitle">{t('home.greeting')}</Text>
-        <Text role="heading" variant="cardTitle" numberOfLines={2}>
+        <Text variant="subtitle" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+          {t('home.greeting')}
+        </Text>
+        <Text
+          role="heading"
+          variant="cardTitle"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
           {fullName}
         </Text>
       </Box>

@@ -69,7 +69,11 @@ export default function CareerTimeline({summary: {basis, gaps}}) {
           )}
         </Box>
       </Box>
-      <Row aria-hidden justifyContent="space-between">
+      <Row
+        aria-hidden
+        flexWrap="wrap"
+        justifyContent="space-between"
+        columnGap="m">
         <Text variant="caption">{format.month(joiningDate)}</Text>
         <Text variant="caption">{format.month(retirementDate)}</Text>
       </Row>
