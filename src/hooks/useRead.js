@@ -1,6 +1,6 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {skipToken} from '@reduxjs/toolkit/query';
-import {useEffect, useEffectEvent, useMemo} from 'react';
+import {useCallback, useEffect, useEffectEvent, useMemo, useRef} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {selectBookView} from '../redux/api/offlineReads';
 import {reads} from '../redux/api/reads';
@@ -31,7 +31,8 @@ function useCachedQuery(endpoint, url, {params, keep = false} = {}) {
   const kept = useSelector(state => selectKept(state, key));
   const whole = useSelector(state => selectBookView(state, request));
   const changedAt = useSelector(state => state.connection.changedAt);
-  const focused = useIsFocused();
+  // Not `useIsFocused`, which would render the screen being left while the next one opens.
+  const navigation = useNavigation();
   const {currentData, isFetching, isUninitialized, error} = query;
 
   const readAgain = background =>
@@ -46,15 +47,17 @@ function useCachedQuery(endpoint, url, {params, keep = false} = {}) {
     const stale = [time, changedAt].some(instant =>
       cameBefore(query.startedTimeStamp, instant),
     );
-    if (focused && !isUninitialized && !isFetching && stale) {
+    if (navigation.isFocused() && !isUninitialized && !isFetching && stale) {
       readAgain(background);
     }
   });
   // Coming to a screen is the user's doing. A change that happens under it is not.
-  useEffect(
-    () => refreshIfOlderThan(Date.now() - FRESH_MS, {background: false}),
-    [focused, key],
-  );
+  useEffect(() => {
+    const refreshIfStale = () =>
+      refreshIfOlderThan(Date.now() - FRESH_MS, {background: false});
+    refreshIfStale();
+    return navigation.addListener('focus', refreshIfStale);
+  }, [navigation, key]);
   useEffect(
     () => refreshIfOlderThan(changedAt, {background: true}),
     [changedAt, isFetching],
@@ -67,13 +70,15 @@ function useCachedQuery(endpoint, url, {params, keep = false} = {}) {
   const shown = choose({live, kept, whole, failed: Boolean(error)});
   const failure = isFetching ? undefined : error;
 
-  const outOfDate = Boolean(focused && shown && failure && !failure.refused);
-  useEffect(() => {
-    if (outOfDate) {
-      dispatch(failedRefreshCounted(1));
-      return () => void dispatch(failedRefreshCounted(-1));
-    }
-  }, [dispatch, outOfDate]);
+  const outOfDate = Boolean(shown && failure && !failure.refused);
+  useFocusEffect(
+    useCallback(() => {
+      if (outOfDate) {
+        dispatch(failedRefreshCounted(1));
+        return () => void dispatch(failedRefreshCounted(-1));
+      }
+    }, [dispatch, outOfDate]),
+  );
 
   return {
     query,
@@ -102,15 +107,23 @@ export function useList(url, options) {
   );
   const items = useMemo(() => data?.pages.flatMap(page => page.items), [data]);
   const hasMore = Boolean(data?.pages.at(-1).next);
-  return {
-    ...read,
-    data: items,
-    hasMore,
-    loadMore() {
-      if (hasMore && !query.isFetching) {
-        // Pages shown from the offline cache have to be read again before more can follow.
-        return query.currentData ? query.fetchNextPage() : query.refetch();
-      }
-    },
-  };
+
+  // A list reports its end only once, so a call made during a refresh runs after it.
+  const isRefreshing = query.isFetching && !query.isFetchingNextPage;
+  const isLoadDeferred = useRef(false);
+  function loadMore() {
+    isLoadDeferred.current = hasMore && isRefreshing;
+    if (hasMore && !query.isFetching) {
+      // Pages shown from the offline cache have to be read again before more can follow.
+      return query.currentData ? query.fetchNextPage() : query.refetch();
+    }
+  }
+  const runDeferredLoad = useEffectEvent(() => {
+    if (isLoadDeferred.current && !read.failure) {
+      loadMore();
+    }
+  });
+  useEffect(() => runDeferredLoad(), [isRefreshing]);
+
+  return {...read, data: items, hasMore, loadMore};
 }

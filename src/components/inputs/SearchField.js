@@ -1,16 +1,35 @@
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useText} from '../../translations/useText';
 import {Box, Icon} from '../basics';
 import IconButton from '../buttons/IconButton';
 import TextField from './TextField';
 
+const DEBOUNCE_MS = 300;
+
+/** Debounces `onChange`, so that a keystroke renders this field and not the list around it. */
 export default function SearchField({label, value, onChange}) {
   const {t} = useText();
+  const [pendingText, setPendingText] = useState(null);
+  const text = pendingText ?? value;
+
+  function commitText(newText) {
+    setPendingText(null);
+    onChange(newText);
+  }
+  const commitPendingText = useEffectEvent(() => commitText(pendingText));
+  useEffect(() => {
+    if (pendingText !== null) {
+      const timer = setTimeout(() => commitPendingText(), DEBOUNCE_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [pendingText]);
+
   return (
     <TextField
       aria-label={label}
       placeholder={label}
-      value={value}
-      onChange={onChange}
+      value={text}
+      onChange={setPendingText}
       maxLength={100}
       autoCorrect={false}
       enterKeyHint="search"
@@ -20,12 +39,12 @@ export default function SearchField({label, value, onChange}) {
         </Box>
       }
       after={
-        value ? (
+        text ? (
           <IconButton
             icon="close"
             color="muted"
             label={t('common.clearSearch')}
-            onPress={() => onChange('')}
+            onPress={() => commitText('')}
           />
         ) : null
       }

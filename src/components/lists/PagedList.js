@@ -5,6 +5,7 @@ import {Box} from '../basics';
 import {hasData, Pending} from '../layout/Loaded';
 import {usePullToRefresh} from '../layout/usePullToRefresh';
 import EmptyState from './EmptyState';
+import {usePagePrefetch} from './usePagePrefetch';
 
 // Room for the plus button, so that it never hides the last card.
 const END_SPACE = 88;
@@ -24,6 +25,7 @@ export default function PagedList({
   const {t} = useText();
   const {spacing} = useTheme();
   const refreshControl = usePullToRefresh(list.refresh);
+  const prefetchNextPage = usePagePrefetch(list);
   const loaded = hasData(list);
   const emptyState = onClearFilter
     ? {
@@ -52,7 +54,9 @@ export default function PagedList({
       }
       onEndReached={list.loadMore}
       onEndReachedThreshold={3}
-      initialNumToRender={7}
+      onViewableItemsChanged={prefetchNextPage}
+      initialNumToRender={5}
+      maxToRenderPerBatch={3}
       windowSize={9}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

@@ -2,6 +2,9 @@ import {createApi} from '@reduxjs/toolkit/query/react';
 import {cacheKeyOf} from '../slices/cache';
 import {callServer} from './callServer';
 
+// The first page is the server's 50. Someone who scrolls on is better served by fewer round trips.
+const NEXT_PAGE_SIZE = 100;
+
 /** Every screen's data is one record or one paged list, named by {url, params}. */
 export const reads = createApi({
   reducerPath: 'reads',
@@ -21,7 +24,9 @@ export const reads = createApi({
       },
       query: ({queryArg: {url, params, background}, pageParam}) => ({
         url,
-        params: {...params, after: pageParam || undefined},
+        params: pageParam
+          ? {limit: NEXT_PAGE_SIZE, ...params, after: pageParam}
+          : params,
         background,
       }),
     }),

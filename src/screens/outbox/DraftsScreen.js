@@ -5,7 +5,7 @@ import SmallButton from '../../components/buttons/SmallButton';
 import Note from '../../components/cards/Note';
 import ScrollBody from '../../components/layout/ScrollBody';
 import EmptyState from '../../components/lists/EmptyState';
-import {selectOwnItems} from '../../redux/slices/outbox';
+import {useOutboxItems} from '../../hooks/useOutboxItems';
 import {readOutbox} from '../../redux/storage/outboxRows';
 import {useText} from '../../translations/useText';
 import Screen from '../frames/Screen';
@@ -34,7 +34,7 @@ function Entry({item}) {
 export default function DraftsScreen() {
   const dispatch = useDispatch();
   const {t} = useText();
-  const items = useSelector(selectOwnItems);
+  const items = useOutboxItems();
   const readFailed = useSelector(state => state.outbox.readFailed);
   return (
     <Screen title={t('outbox.title')}>

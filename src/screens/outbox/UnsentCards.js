@@ -3,14 +3,15 @@ import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import RecordCard from '../../components/cards/RecordCard';
 import ConfirmDialog from '../../components/modals/ConfirmDialog';
-import {itemTakenBack, selectOwnItems} from '../../redux/slices/outbox';
+import {useOutboxItems} from '../../hooks/useOutboxItems';
+import {itemTakenBack} from '../../redux/slices/outbox';
 import {describeFailure} from '../../translations/describeFailure';
 import {useText} from '../../translations/useText';
 import {DRAFT_CARDS} from '../links';
 
 /** The signed-in employee's drafts and waiting items from these forms, newest first. */
 export const useUnsent = (...forms) =>
-  useSelector(selectOwnItems)
+  useOutboxItems()
     .filter(item => forms.includes(item.form))
     .reverse();
 

@@ -4,7 +4,7 @@ import {Box, Icon, Text} from '../../components/basics';
 import Card from '../../components/cards/Card';
 import IconDisc from '../../components/cards/IconDisc';
 import {STATE_LOOKS} from '../../constants/states';
-import {selectOwnItems} from '../../redux/slices/outbox';
+import {useOutboxItems} from '../../hooks/useOutboxItems';
 import {useText} from '../../translations/useText';
 import {stateOf} from './UnsentCards';
 
@@ -19,7 +19,7 @@ const COUNTED = {
 export default function UnsentNotice() {
   const navigation = useNavigation();
   const {t} = useText();
-  const items = useSelector(selectOwnItems);
+  const items = useOutboxItems();
   const readFailed = useSelector(state => state.outbox.readFailed);
   const lines = Object.entries(COUNTED).flatMap(([state, key]) => {
     const count = items.filter(item => stateOf(item) === state).length;
