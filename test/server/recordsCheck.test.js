@@ -9,7 +9,13 @@ import {runScript} from '../support/scripts.js';
 import {startTestServer} from '../support/testServer.js';
 import {IMPORT_KINDS} from '@sevabahi/rules/imports.js';
 import {importCsv, sampleFile} from '../support/imports.js';
-import {applyLeave, decide, giveBackRequest} from '../support/leave.js';
+import {
+  applyLeave,
+  balanceOf,
+  decide,
+  giveBackRequest,
+  leaveYearOf,
+} from '../support/leave.js';
 import {createWorld} from '../support/world.js';
 
 const server = await startTestServer();
@@ -175,6 +181,17 @@ test('commuted leave that is partly given back passes the checks', async () => {
   await decide(world.officer, leave, 'sanction');
   const report = await employee.post(...giveBackRequest(leave, '2027-06-29'));
   await decide(world.officer, report, 'sanction');
+  assert.deepEqual(await findFailedChecks(world), []);
+});
+
+test('a balance that a corrected credit made negative passes the checks', async () => {
+  const world = await createWorld({now: '2026-12-20T05:00:00Z'});
+  const {liveUntil, takeLeave} = leaveYearOf(world);
+  const employee = await world.addEmployee({leave: {EL: 0}});
+  await liveUntil('2027-01-07');
+  await takeLeave(employee, '2027-02-01', '2027-02-15');
+  await takeLeave(employee, '2026-12-21', '2026-12-30', {leaveCode: 'EOL'});
+  assert.equal((await balanceOf(employee)).balance, -1);
   assert.deepEqual(await findFailedChecks(world), []);
 });
 

@@ -29,7 +29,11 @@ export const CHECKS = {
     title: 'No leave account is overdrawn',
     query: sql`
       select employee_id, format('the %s balance is %s days', leave_code, sum(change)::float)
-      from leave_ledger group by employee_id, leave_code having sum(change) < 0`,
+      from leave_ledger group by employee_id, leave_code
+      -- The rules allow a negative balance only as far as corrections withdrew credits already spent.
+      -- A line without an explanation is an administrator's entry, not such a correction.
+      having sum(change) < coalesce(sum(change) filter (
+        where kind in ('creditCorrection', 'adjustment') and explanation is not null and change < 0), 0)`,
   },
   leaveOverlaps: {
     title: 'No submitted or sanctioned leave overlaps',
