@@ -1,5 +1,6 @@
 import {userInfo} from 'node:os';
 import pg from 'pg';
+import {createSerialQueue} from '../serialQueue.js';
 import {toField} from './sql.js';
 import {startWatchdog} from './watchdog.js';
 
@@ -58,14 +59,8 @@ function queriesOn(client) {
 
 // pg deprecates overlapping queries on one client, which `Promise.all` in a transaction would send.
 function serializeQueries(client) {
-  let previous = Promise.resolve();
-  return {
-    query(statement) {
-      const sendQuery = () => client.query(statement);
-      previous = previous.then(sendQuery, sendQuery);
-      return previous;
-    },
-  };
+  const enqueue = createSerialQueue();
+  return {query: statement => enqueue(() => client.query(statement))};
 }
 
 async function runTransaction(pool, work) {

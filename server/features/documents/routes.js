@@ -2,6 +2,7 @@ import {MINUTE_MS} from '@sevabahi/rules/dates.js';
 import {printPaper} from '../../documents/printPaper.js';
 import {SIGNED_IN} from '../../http/access.js';
 import {findEmployeeInReach} from '../../registers/employees.js';
+import {createSerialQueue} from '../../serialQueue.js';
 import {incumbencyChartPaper} from './incumbencyChart.js';
 import {paySlipPaper} from './paySlip.js';
 import {pensionPapers} from './pensionPapers.js';
@@ -9,6 +10,9 @@ import {sanctionOrderPaper} from './sanctionOrder.js';
 import {serviceBookPaper} from './serviceBook.js';
 
 const RATE_LIMIT = {name: 'documents', most: 300, windowMs: 10 * MINUTE_MS};
+
+// Rendering is CPU-bound, so interleaving documents would only multiply the memory in use.
+const enqueueRendering = createSerialQueue();
 
 const fileNameOf = ({title, employee}) =>
   `${title} ${employee?.employeeCode ?? ''}`.trim().replace(/\W+/g, '-');
@@ -20,7 +24,7 @@ const printed = (path, paperOf) => ({
   rateLimit: RATE_LIMIT,
   async handle(context, {params, reply}) {
     const paper = await paperOf(context, params.id);
-    const bytes = await printPaper(context, paper);
+    const bytes = await enqueueRendering(() => printPaper(context, paper));
     reply
       .type('application/pdf')
       .header(
