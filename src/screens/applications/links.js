@@ -1,9 +1,1 @@
-export default {
-  targets: {
-    application: {
-      icon: 'file-document-outline',
-      fill: 'azure',
-      screen: 'Application',
-    },
-  },
-};
+export default {targets: {application: {screen: 'Application'}}};

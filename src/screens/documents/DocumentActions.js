@@ -31,7 +31,7 @@ export default function DocumentActions({url, name}) {
       <FailureNote failure={failure} />
       <ButtonRow>
         {buttons.map(button => (
-          <Button key={button.icon} {...button} />
+          <Button key={button.icon} kind="secondary" {...button} />
         ))}
       </ButtonRow>
     </Box>

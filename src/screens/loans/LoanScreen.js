@@ -7,10 +7,9 @@ import Button from '../../components/buttons/Button';
 import Note from '../../components/cards/Note';
 import MenuGroup from '../../components/lists/MenuGroup';
 import {useMe, useToday} from '../../hooks/useMe';
-import {useRecord} from '../../hooks/useRead';
 import {useText} from '../../translations/useText';
 import RecordScreen from '../frames/RecordScreen';
-import {useMarkNotificationsRead} from '../notifications/useMarkNotificationsRead';
+import {useListedRecord} from '../frames/useListedRecord';
 import {LoanFigures} from './LoanCard';
 import {loanName} from './loanName';
 import RecoveryLedger from './RecoveryLedger';
@@ -58,16 +57,15 @@ export default function LoanScreen({navigation, route}) {
   const {id, employee} = route.params;
   const {t} = useText();
   const me = useMe();
-  const read = useRecord(`/loans/${id}`);
-  useMarkNotificationsRead(read);
-  const loan = read.data ?? route.params.loan;
+  const read = useListedRecord(`/loans/${id}`, route.params.loan);
+  const loan = read.data;
   const mayChange = loan && mayChangePayOf(me, loan.employeeId);
   return (
     <RecordScreen
       white
       title={t('loans.loan')}
       subtitle={employee?.fullName}
-      read={{...read, data: loan, asOf: read.asOf ?? route.params.asOf}}
+      read={read}
       footer={({outstanding}) =>
         mayChange &&
         outstanding > 0 && (

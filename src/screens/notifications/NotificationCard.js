@@ -2,15 +2,24 @@ import {Box, Text} from '../../components/basics';
 import {useIsTextLarge} from '../../components/basics/useIsTextLarge';
 import Card from '../../components/cards/Card';
 import IconDisc from '../../components/cards/IconDisc';
+import {SUBJECTS} from '../../constants/subjects';
 import {describeNotification} from '../../translations/describeNotification';
 import {useText} from '../../translations/useText';
 import {TARGETS} from '../links';
 
+// An application's `textKey` starts with its kind, and every kind but 'loan' concerns leave.
+function getDiscStyle({targetType, textKey}) {
+  if (targetType === 'application') {
+    return textKey.startsWith('loan_') ? SUBJECTS.loans : SUBJECTS.leave;
+  }
+  return TARGETS[targetType] ?? {icon: 'bell-outline'};
+}
+
 export default function NotificationCard({notification, ...card}) {
   const {t, format} = useText();
   const isTextLarge = useIsTextLarge();
-  const {targetType, read, createdAt} = notification;
-  const {icon = 'bell-outline', fill} = TARGETS[targetType] ?? {};
+  const {read, createdAt} = notification;
+  const {icon, fill} = getDiscStyle(notification);
   return (
     <Card
       flexDirection="row"

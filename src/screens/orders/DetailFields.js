@@ -28,6 +28,11 @@ export default function DetailFields({form, names, needed, ownOfficeId}) {
   );
   // A period's end belongs beside its start. A posting seldom has one.
   const isPeriod = has('qualifying');
+  // A censure or a suspension changes neither rank nor pay. A value already entered stays visible.
+  const showsRankOrPay = name =>
+    has(name) &&
+    (!['censure', 'suspension'].includes(details.kind) ||
+      details[name] != null);
   return (
     <>
       {type === 'disciplinary' && (
@@ -47,7 +52,7 @@ export default function DetailFields({form, names, needed, ownOfficeId}) {
           value={details.qualifying !== false}
         />
       )}
-      {has('designation') && (
+      {showsRankOrPay('designation') && (
         <TextField {...field('designation')} autoCapitalize="words" />
       )}
       {has('officeId') && (
@@ -57,7 +62,7 @@ export default function DetailFields({form, names, needed, ownOfficeId}) {
           required={needed === 'officeId'}
         />
       )}
-      {has('basicPay') && (
+      {showsRankOrPay('basicPay') && (
         <RupeeField {...field('basicPay')} hint={t('orders.basicPayHint')} />
       )}
       {!isPeriod && until}

@@ -1,26 +1,12 @@
 import {useState} from 'react';
 import IconButton from '../../components/buttons/IconButton';
-import ConfirmDialog from '../../components/modals/ConfirmDialog';
-import {useAction} from '../../hooks/useAction';
-import {useToast} from '../../providers/ToastProvider';
 import {useText} from '../../translations/useText';
+import ActionDialog from '../frames/ActionDialog';
 
 /** Deletes the record at `url`, known to the user as `name`, after saying the `consequence`. */
 export default function RemoveButton({url, name, consequence}) {
   const {t} = useText();
-  const confirm = useToast();
-  const {run, busy, failure, clearFailure} = useAction();
   const [asking, setAsking] = useState(false);
-  function close() {
-    setAsking(false);
-    clearFailure();
-  }
-  async function remove() {
-    if (await run(url, {}, 'DELETE')) {
-      close();
-      confirm(t('payroll.remove.done'));
-    }
-  }
   return (
     <>
       <IconButton
@@ -30,15 +16,15 @@ export default function RemoveButton({url, name, consequence}) {
         onPress={() => setAsking(true)}
       />
       {asking && (
-        <ConfirmDialog
+        <ActionDialog
+          url={url}
+          method="DELETE"
           icon="trash-can-outline"
           title={t('payroll.remove.title', {name})}
           body={consequence}
           confirmLabel={t('payroll.remove.confirm')}
-          busy={busy}
-          failure={failure}
-          onConfirm={remove}
-          onCancel={close}
+          doneMessage={t('payroll.remove.done')}
+          onClose={() => setAsking(false)}
         />
       )}
     </>

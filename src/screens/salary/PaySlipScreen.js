@@ -6,11 +6,10 @@ import Card from '../../components/cards/Card';
 import DetailCard from '../../components/cards/DetailCard';
 import Note from '../../components/cards/Note';
 import {useMe} from '../../hooks/useMe';
-import {useRecord} from '../../hooks/useRead';
 import {useText} from '../../translations/useText';
 import DocumentActions from '../documents/DocumentActions';
 import RecordScreen from '../frames/RecordScreen';
-import {useMarkNotificationsRead} from '../notifications/useMarkNotificationsRead';
+import {useListedRecord} from '../frames/useListedRecord';
 import {lineLabel} from './lineLabel';
 
 function Lines({title, lines}) {
@@ -38,17 +37,12 @@ export default function PaySlipScreen({navigation, route}) {
   const {id, employee} = route.params;
   const {t, format} = useText();
   const me = useMe();
-  const read = useRecord(`/payslips/${id}`);
-  useMarkNotificationsRead(read);
+  const read = useListedRecord(`/payslips/${id}`, route.params.slip);
   return (
     <RecordScreen
       title={t('salary.slip')}
       subtitle={employee?.fullName}
-      read={{
-        ...read,
-        data: read.data ?? route.params.slip,
-        asOf: read.asOf ?? route.params.asOf,
-      }}
+      read={read}
       footer={({month}) => (
         <DocumentActions
           url={`/documents/payslips/${id}`}

@@ -5,11 +5,10 @@ import Button from '../../components/buttons/Button';
 import DetailCard from '../../components/cards/DetailCard';
 import Note from '../../components/cards/Note';
 import {useMe} from '../../hooks/useMe';
-import {useRecord} from '../../hooks/useRead';
 import {useText} from '../../translations/useText';
 import Changes from '../audit/Changes';
 import RecordScreen from '../frames/RecordScreen';
-import {useMarkNotificationsRead} from '../notifications/useMarkNotificationsRead';
+import {useListedRecord} from '../frames/useListedRecord';
 import {eventRows, eventTitle} from './describeEvent';
 import EventActions from './EventActions';
 
@@ -75,10 +74,8 @@ function EventBody({event}) {
 export default function ServiceEventScreen({navigation, route: {params}}) {
   const {t} = useText();
   const me = useMe();
-  const read = useRecord(`/service-events/${params.id}`);
-  useMarkNotificationsRead(read);
-  // The list hands over its own copy, so that an entry opens at once, and offline.
-  const data = read.data ?? params.event;
+  const read = useListedRecord(`/service-events/${params.id}`, params.event);
+  const {data} = read;
   const isOwn = data?.employeeId === me.id;
 
   function actionsFor(event) {
@@ -100,7 +97,7 @@ export default function ServiceEventScreen({navigation, route: {params}}) {
     <RecordScreen
       title={t('serviceBook.entry')}
       subtitle={isOwn ? undefined : data?.employeeName}
-      read={{...read, data, asOf: read.asOf ?? params.asOf}}
+      read={read}
       footer={actionsFor}>
       {event => <EventBody event={event} />}
     </RecordScreen>

@@ -1,23 +1,18 @@
 import {changePasswordForm} from '@sevabahi/rules/forms/accounts.js';
 import Note from '../../components/cards/Note';
 import PasswordField from '../../components/inputs/PasswordField';
-import {useOnlineForm} from '../../hooks/useOnlineForm';
-import {useToast} from '../../providers/ToastProvider';
+import {useSavingForm} from '../../hooks/useSavingForm';
 import {useText} from '../../translations/useText';
 import NewPasswordField from '../auth/NewPasswordField';
 import FormScreen from '../frames/FormScreen';
 
-export default function ChangePasswordScreen({navigation}) {
+export default function ChangePasswordScreen() {
   const {t} = useText();
-  const confirm = useToast();
-  const form = useOnlineForm({
+  const form = useSavingForm({
     url: '/auth/password/change',
     schema: changePasswordForm,
     initialValues: {currentPassword: '', password: ''},
-    onDone() {
-      confirm(t('settings.passwordChanged'));
-      navigation.goBack();
-    },
+    savedMessage: t('settings.passwordChanged'),
   });
   return (
     <FormScreen title={t('settings.changePassword')} form={form}>
