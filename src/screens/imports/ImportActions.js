@@ -3,10 +3,10 @@ import {useContext, useState} from 'react';
 import Button from '../../components/buttons/Button';
 import {useAction} from '../../hooks/useAction';
 import {useText} from '../../translations/useText';
+import {getCountValues} from '../../utils/counts';
 import SubmitButton from '../frames/SubmitButton';
 import {SyncContext} from '../frames/SyncContext';
 import ReasonDialog from '../records/ReasonDialog';
-import {counted} from './describeImport';
 
 export function ConfirmButton({batch}) {
   const {t} = useText();
@@ -21,7 +21,7 @@ export function ConfirmButton({batch}) {
       label={
         offline
           ? t('common.connectionRequired')
-          : t('imports.confirm', counted(batch.saved))
+          : t('imports.confirm', getCountValues(batch.saved))
       }
       disabled={offline && !failure}
     />
@@ -47,7 +47,7 @@ export function ReverseButton({batch}) {
         <ReasonDialog
           icon="undo-variant"
           title={t('imports.reverseTitle')}
-          body={t('imports.reverseBody', counted(batch.saved))}
+          body={t('imports.reverseBody', getCountValues(batch.saved))}
           confirmLabel={t('imports.reverseAction')}
           request={{
             url: `/admin/imports/${batch.id}/reverse`,

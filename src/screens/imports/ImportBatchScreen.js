@@ -1,8 +1,6 @@
 import {isReversible} from '@sevabahi/rules/imports.js';
-import {Box} from '../../components/basics';
 import Button from '../../components/buttons/Button';
-import IconDisc from '../../components/cards/IconDisc';
-import Note, {FailureNote} from '../../components/cards/Note';
+import {FailureNote} from '../../components/cards/Note';
 import StepHeader, {StepTitle} from '../../components/headers/StepHeader';
 import Loaded, {hasData} from '../../components/layout/Loaded';
 import ScrollBody from '../../components/layout/ScrollBody';
@@ -10,38 +8,25 @@ import {useAdminJob} from '../../hooks/useAdminJob';
 import {useRecord} from '../../hooks/useRead';
 import {useSystemBack} from '../../hooks/useSystemBack';
 import {useText} from '../../translations/useText';
+import {getCountValues} from '../../utils/counts';
 import Screen from '../frames/Screen';
-import {
-  counted,
-  IMPORT_STEPS,
-  isBatch,
-  isWorking,
-  KIND_LOOKS,
-} from './describeImport';
+import {IMPORT_STEPS, isBatch, isWorking, KIND_LOOKS} from './describeImport';
 import {ConfirmButton, ReverseButton} from './ImportActions';
 import ImportReport, {BatchDetails} from './ImportReport';
 import ImportRows from './ImportRows';
-import Progress from './Progress';
-
-const Emblem = props => (
-  <Box alignItems="center">
-    <IconDisc size={72} {...props} />
-  </Box>
-);
+import JobProgress, {Emblem} from './JobProgress';
 
 function Working({batch: {kind, fileName, job}}) {
   const {t} = useText();
   const {share} = useAdminJob(job.id);
   return (
-    <ScrollBody px="xl" justifyContent="center">
-      <Emblem icon={KIND_LOOKS[kind].icon} />
-      <StepTitle title={t(`imports.working.${job.step}`)} />
-      <Progress
-        label={fileName ?? t(`imports.kind.${kind}.name`)}
-        share={share}
-      />
-      <Note text={t('imports.mayLeave')} />
-    </ScrollBody>
+    <JobProgress
+      icon={KIND_LOOKS[kind].icon}
+      title={t(`imports.working.${job.step}`)}
+      label={fileName ?? t(`imports.kind.${kind}.name`)}
+      share={share}
+      note={t('imports.mayLeave')}
+    />
   );
 }
 
@@ -60,7 +45,7 @@ function Opening({batch, stepped}) {
       <Emblem icon="check" fill="jade" />
       <StepTitle
         title={t('imports.finished')}
-        lead={t('imports.rowsSaved', counted(batch.saved))}
+        lead={t('imports.rowsSaved', getCountValues(batch.saved))}
       />
     </>
   ) : (
@@ -95,6 +80,7 @@ export default function ImportBatchScreen({navigation, route}) {
   const {t} = useText();
   const read = useRecord(`/admin/imports/${id}`);
   const batch = hasData(read) && read.data;
+  const isUnsaved = batch && !isBatch(batch);
   const confirmed =
     batch &&
     (isBatch(batch) || (isWorking(batch) && batch.job.step === 'save'));
@@ -122,7 +108,12 @@ export default function ImportBatchScreen({navigation, route}) {
   return (
     <Screen
       white
-      title={t('imports.importedFile')}
+      title={
+        isUnsaved
+          ? t(`imports.kind.${batch.kind}.name`)
+          : t('imports.importedFile')
+      }
+      subtitle={isUnsaved ? batch.fileName : undefined}
       header={
         stepped ? (
           <StepHeader

@@ -5,7 +5,8 @@ import DetailCard from '../../components/cards/DetailCard';
 import IconDisc from '../../components/cards/IconDisc';
 import Note from '../../components/cards/Note';
 import {useText} from '../../translations/useText';
-import {chipOf, counted, grouped, isBatch} from './describeImport';
+import {formatCount, getCountValues} from '../../utils/counts';
+import {chipOf, isBatch} from './describeImport';
 
 const Count = ({icon, fill, label, count}) => (
   <Row accessible gap="m">
@@ -14,7 +15,7 @@ const Count = ({icon, fill, label, count}) => (
       <Text variant="label" flexShrink={1}>
         {label}
       </Text>
-      <Text variant="title">{grouped(count)}</Text>
+      <Text variant="title">{formatCount(count)}</Text>
     </Row>
   </Row>
 );
@@ -32,7 +33,7 @@ export default function ImportReport({batch}) {
       t('imports.keptColumns', {columns: keptColumns.join(', ')}),
     ignoredColumns.length > 0 &&
       t('imports.ignoredColumns', {columns: ignoredColumns.join(', ')}),
-    unplaced > 0 && t('imports.unplaced', counted(unplaced)),
+    unplaced > 0 && t('imports.unplaced', getCountValues(unplaced)),
   ].filter(Boolean);
   return (
     <>

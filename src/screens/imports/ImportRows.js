@@ -8,7 +8,7 @@ import PagedList from '../../components/lists/PagedList';
 import {useFiles} from '../../hooks/useFiles';
 import {useList} from '../../hooks/useRead';
 import {useText} from '../../translations/useText';
-import {counted} from './describeImport';
+import {getCountValues} from '../../utils/counts';
 import {ErrorCard, SampleCard} from './RowCards';
 
 function ShareErrors({batch}) {
@@ -41,7 +41,7 @@ export default function ImportRows({batch, onRefresh, children}) {
   const tabs = [
     batch.errorCount > 0 && {
       value: 'errors',
-      label: t('imports.errorRows', counted(batch.errorCount)),
+      label: t('imports.errorRows', getCountValues(batch.errorCount)),
     },
     batch.saved > 0 && {value: 'samples', label: t('imports.samples')},
   ].filter(Boolean);

@@ -4,14 +4,9 @@ import PagedList from '../../components/lists/PagedList';
 import {useAdminJob} from '../../hooks/useAdminJob';
 import {useList} from '../../hooks/useRead';
 import {useText} from '../../translations/useText';
+import {getCountValues} from '../../utils/counts';
 import Screen from '../frames/Screen';
-import {
-  chipOf,
-  counted,
-  isBatch,
-  isWorking,
-  KIND_LOOKS,
-} from './describeImport';
+import {chipOf, isBatch, isWorking, KIND_LOOKS} from './describeImport';
 
 function BatchCard({batch, onPress}) {
   const {t, format} = useText();
@@ -27,12 +22,12 @@ function BatchCard({batch, onPress}) {
       facts={[
         isBatch(batch) && {
           icon: 'check-circle-outline',
-          value: t('imports.rowsSaved', counted(saved)),
+          value: t('imports.rowsSaved', getCountValues(saved)),
         },
         isBatch(batch) &&
           errorCount > 0 && {
             icon: 'alert-circle-outline',
-            value: t('imports.errorRows', counted(errorCount)),
+            value: t('imports.errorRows', getCountValues(errorCount)),
           },
         {icon: 'account-outline', value: createdByName},
         {icon: 'clock-outline', value: format.time(createdAt)},

@@ -1,4 +1,3 @@
-import {formatRupees} from '@sevabahi/rules/money.js';
 import {SUBJECTS} from '../../constants/subjects';
 
 export const IMPORT_STEPS = 3;
@@ -40,9 +39,3 @@ export function chipOf(batch, t) {
   const stage = stageOf(batch);
   return {state: LOOKS[stage], stateLabel: t(`imports.stage.${stage}`)};
 }
-
-/** Counts take the same lakh grouping as money. */
-export const grouped = count => formatRupees(count).slice(1);
-
-/** The values of a text with a plural: `count` picks the form, and `number` is shown. */
-export const counted = count => ({count, number: grouped(count)});

@@ -3,45 +3,9 @@ import {isReversible} from '@sevabahi/rules/loans.js';
 import {useState} from 'react';
 import {Text} from '../../components/basics';
 import SmallButton from '../../components/buttons/SmallButton';
-import TextField from '../../components/inputs/TextField';
 import {LedgerBand, LedgerRow} from '../../components/lists/Ledger';
-import ConfirmDialog from '../../components/modals/ConfirmDialog';
-import {useOnlineForm} from '../../hooks/useOnlineForm';
-import {useToast} from '../../providers/ToastProvider';
 import {useText} from '../../translations/useText';
-
-function ReversalDialog({repayment: {id, amount, date}, onClose}) {
-  const {t} = useText();
-  const confirm = useToast();
-  const form = useOnlineForm({
-    url: `/admin/repayments/${id}/reversal`,
-    schema: reversalForm,
-    initialValues: {reason: ''},
-    onDone() {
-      confirm(t('loans.reversal.done'));
-      onClose();
-    },
-  });
-  return (
-    <ConfirmDialog
-      icon="undo-variant"
-      title={t('loans.reversal.title')}
-      body={t('loans.reversal.body', {amount, date})}
-      confirmLabel={t('loans.reversal.confirm')}
-      dirty={form.dirty}
-      busy={form.busy}
-      failure={form.failure}
-      onConfirm={form.submit}
-      onCancel={onClose}>
-      <TextField
-        {...form.field('reason')}
-        label={t('loans.reversal.reason')}
-        required
-        multiline
-      />
-    </ConfirmDialog>
-  );
-}
+import ReasonDialog from '../records/ReasonDialog';
 
 export default function RecoveryLedger({loan, mayChange}) {
   const {t, format} = useText();
@@ -78,8 +42,19 @@ export default function RecoveryLedger({loan, mayChange}) {
         </LedgerRow>
       ))}
       {reversing && (
-        <ReversalDialog
-          repayment={reversing}
+        <ReasonDialog
+          icon="undo-variant"
+          title={t('loans.reversal.title')}
+          body={t('loans.reversal.body', {
+            amount: reversing.amount,
+            date: reversing.date,
+          })}
+          confirmLabel={t('loans.reversal.confirm')}
+          doneMessage={t('loans.reversal.done')}
+          request={{
+            url: `/admin/repayments/${reversing.id}/reversal`,
+            schema: reversalForm,
+          }}
           onClose={() => setReversing(null)}
         />
       )}

@@ -7,6 +7,7 @@ import SectionHeading from '../../components/headers/SectionHeading';
 import PagedList from '../../components/lists/PagedList';
 import {describeFailure} from '../../translations/describeFailure';
 import {useText} from '../../translations/useText';
+import {formatCount, getCountValues} from '../../utils/counts';
 import {lineLabel} from '../salary/lineLabel';
 
 function Summary({report}) {
@@ -24,7 +25,7 @@ function Summary({report}) {
       {posted > 0 && !preview && (
         <Note
           tone="success"
-          title={t('payroll.run.posted', {count: posted})}
+          title={t('payroll.run.posted', getCountValues(posted))}
           text={t('payroll.run.notified')}
         />
       )}
@@ -33,14 +34,14 @@ function Summary({report}) {
         state={preview ? 'draft' : undefined}
         stateLabel={t('payroll.run.preview')}
         rows={[
-          {label: t('payroll.run.newSlips'), value: posted},
+          {label: t('payroll.run.newSlips'), value: formatCount(posted)},
           alreadyPosted > 0 && {
             label: t('payroll.run.alreadyPosted'),
-            value: alreadyPosted,
+            value: formatCount(alreadyPosted),
           },
           exceptionCount > 0 && {
             label: t('payroll.run.leftOut'),
-            value: exceptionCount,
+            value: formatCount(exceptionCount),
           },
           total(t('salary.earnings'), 'earnings'),
           total(t('salary.deductions'), 'deductions'),
@@ -107,11 +108,16 @@ export default function PayRunReport({report, onRefresh}) {
   const {t} = useText();
   const section = (title, people, count, Row) =>
     [
-      count > 0 && {Row: SectionHeading, title: t(title, {count})},
+      count > 0 && {
+        Row: SectionHeading,
+        title: t(title, getCountValues(count)),
+      },
       ...people.map(person => ({Row, person})),
       count > people.length && {
         Row: Remark,
-        title: t('payroll.run.andMore', {more: count - people.length}),
+        title: t('payroll.run.andMore', {
+          more: formatCount(count - people.length),
+        }),
       },
     ].filter(Boolean);
   const rows = [

@@ -1,8 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {Box, Text} from '../../components/basics';
-import ProgressBar from '../../components/basics/ProgressBar';
-import Spinner from '../../components/basics/Spinner';
 import Button from '../../components/buttons/Button';
 import IconButton from '../../components/buttons/IconButton';
 import Note from '../../components/cards/Note';
@@ -12,31 +9,11 @@ import EmptyState from '../../components/lists/EmptyState';
 import ConfirmDialog from '../../components/modals/ConfirmDialog';
 import {describeFailure} from '../../translations/describeFailure';
 import {useText} from '../../translations/useText';
+import {getCountValues} from '../../utils/counts';
 import Screen from '../frames/Screen';
+import JobProgress from '../imports/JobProgress';
 import PayRunReport from './PayRunReport';
 import {usePayRun} from './usePayRun';
-
-function Working({preview, share}) {
-  const {t} = useText();
-  const label = t(preview ? 'payroll.run.previewing' : 'payroll.run.posting');
-  return (
-    <Box flex={1} justifyContent="center" p="xxl" gap="l">
-      {share === undefined ? (
-        <Spinner size="large" />
-      ) : (
-        <ProgressBar label={label} share={share} />
-      )}
-      <Text variant="cardTitle" textAlign="center">
-        {label}
-      </Text>
-      {share !== undefined && !preview && (
-        <Text variant="subtitle" textAlign="center">
-          {t('payroll.run.carriesOn')}
-        </Text>
-      )}
-    </Box>
-  );
-}
 
 function RunFailure({failure, preview, onRetry}) {
   const navigation = useNavigation();
@@ -68,11 +45,12 @@ export default function PayRunReportScreen({navigation, route}) {
   const {t} = useText();
   const {preview, start, report, failure, share} = usePayRun(month, office?.id);
   const [asking, setAsking] = useState(false);
+  const officeName = office?.name ?? t('payroll.run.everyone');
 
   function getMainAction() {
     return preview && report.posted > 0
       ? {
-          label: t('payroll.run.post', {count: report.posted}),
+          label: t('payroll.run.post', getCountValues(report.posted)),
           onPress: () => setAsking(true),
         }
       : {
@@ -88,8 +66,9 @@ export default function PayRunReportScreen({navigation, route}) {
 
   return (
     <Screen
+      white={!report}
       title={t('payroll.run.payFor', {month})}
-      subtitle={office?.name ?? t('payroll.run.everyone')}
+      subtitle={officeName}
       actions={
         report && (
           <IconButton
@@ -111,14 +90,20 @@ export default function PayRunReportScreen({navigation, route}) {
       ) : report ? (
         <PayRunReport report={report} onRefresh={() => start(true)} />
       ) : (
-        <Working preview={preview} share={share} />
+        <JobProgress
+          icon="cash-sync"
+          title={t(preview ? 'payroll.run.previewing' : 'payroll.run.posting')}
+          label={officeName}
+          share={share}
+          note={share !== undefined && !preview && t('payroll.run.carriesOn')}
+        />
       )}
       {asking && (
         <ConfirmDialog
           icon="cash-check"
           title={t('payroll.run.confirmTitle', {month})}
           body={t('payroll.run.confirmBody', {
-            count: report.posted,
+            ...getCountValues(report.posted),
             net: report.totals.net,
           })}
           confirmLabel={t('payroll.run.confirm')}
@@ -127,7 +112,10 @@ export default function PayRunReportScreen({navigation, route}) {
           {report.exceptionCount > 0 && (
             <Note
               tone="problem"
-              text={t('payroll.run.unpaid', {count: report.exceptionCount})}
+              text={t(
+                'payroll.run.unpaid',
+                getCountValues(report.exceptionCount),
+              )}
             />
           )}
         </ConfirmDialog>

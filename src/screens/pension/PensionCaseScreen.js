@@ -45,7 +45,7 @@ function StatusCard({pensionCase}) {
       )}
       <DocumentActions
         url={`/documents/pension-cases/${pensionCase.id}`}
-        name={t('pension.papers')}
+        name={`${t('pension.papers')} ${pensionCase.applicant.employeeCode}`}
       />
     </DetailCard>
   );

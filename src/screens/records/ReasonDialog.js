@@ -1,6 +1,5 @@
 import ConfirmDialog from '../../components/modals/ConfirmDialog';
-import {useOnlineForm} from '../../hooks/useOnlineForm';
-import {useToast} from '../../providers/ToastProvider';
+import {useSavingForm} from '../../hooks/useSavingForm';
 import ReasonField from './ReasonField';
 
 /** Asks why, then sends `request`: the options of `useOnlineForm`. */
@@ -11,14 +10,11 @@ export default function ReasonDialog({
   onDone = onClose,
   ...dialog
 }) {
-  const confirm = useToast();
-  const form = useOnlineForm({
+  const form = useSavingForm({
     initialValues: {},
     ...request,
-    onDone() {
-      confirm(doneMessage);
-      onDone();
-    },
+    savedMessage: doneMessage,
+    onSaved: () => onDone(),
   });
   return (
     <ConfirmDialog
