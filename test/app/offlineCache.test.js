@@ -177,3 +177,18 @@ test('a book with a damaged page is not shown as whole, and the damaged row is r
   expect(bookView({order: 'oldest'})).toBeUndefined();
   expect(phone.rows.has(middle)).toBe(false);
 });
+
+test('loading a next page adds its row and leaves the earlier rows unchanged', async () => {
+  await read('list', '/service-events');
+  await phone.settle();
+  const earlierRows = cacheRows();
+  jest.advanceTimersByTime(1000);
+  await phone.dispatch(
+    reads.endpoints.list.initiate(
+      {url: '/service-events', keep: true},
+      {direction: 'forward'},
+    ),
+  );
+  await phone.settle();
+  expect(cacheRows().slice(0, -1)).toEqual(earlierRows);
+});

@@ -73,6 +73,13 @@ describe.each(Object.keys(LANGUAGES).filter(language => language !== 'en'))(
   },
 );
 
+// In Poppins a danda looks like the digit 1 or the letter I, so "10।" reads as 101.
+test('no Hindi text has a danda after a digit, a Latin letter or a placeholder', () => {
+  expect(listEntries('hi').filter(([, text]) => /[\w}]।/.test(text))).toEqual(
+    [],
+  );
+});
+
 describe('the Hindi translator', () => {
   const {t} = createTranslator('hi');
 

@@ -1,6 +1,6 @@
 import {isAnyOf} from '@reduxjs/toolkit';
 import {reads} from '../api/reads';
-import {cacheKeyOf, readKept, readRefused} from '../slices/cache';
+import {cacheKeyOf, readKept, readRefused, selectKept} from '../slices/cache';
 import {changesSession} from '../slices/session';
 
 const {record, list} = reads.endpoints;
@@ -15,12 +15,16 @@ export const keepReads =
     const result = next(action);
     const request = action.meta?.arg?.originalArgs;
     if (isRead(action) && request.keep) {
+      const key = cacheKeyOf(request);
+      // A next page leaves the earlier ones as old as they were, so their rows are not rewritten.
+      const previousEntry =
+        action.meta.arg.direction && selectKept(getState(), key);
       dispatch(
         readKept({
-          key: cacheKeyOf(request),
+          key,
           ownerId: getState().session.employeeId,
           data: action.payload,
-          asOf: action.meta.fulfilledTimeStamp,
+          asOf: previousEntry?.asOf ?? action.meta.fulfilledTimeStamp,
         }),
       );
     } else if (isFailedRead(action) && action.payload?.refused) {
