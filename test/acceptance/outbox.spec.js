@@ -90,8 +90,16 @@ test('a waiting form is kept for its owner through sign-out and through expiry',
   await phone.tap('Back');
   await phone.tab('Home');
   await composeGrievance(phone, 'Written slowly');
-  await hasKept(phone, '/loan-applications');
-  server.clock.advance(31 * MINUTE_MS);
+  // The session expires during the POST. Any earlier, a background read could get the 401 first.
+  await phone.page.route('**/api/submissions', route => {
+    if (
+      route.request().method() === 'POST' &&
+      route.request().postDataJSON().subject === 'Written slowly'
+    ) {
+      server.clock.advance(31 * MINUTE_MS);
+    }
+    return route.continue();
+  });
   await phone.tap('Submit');
   await phone.sees('It will be sent when you sign in again.');
   expect(await submissionsOf(server, 'E403', SUBJECT)).toEqual([]);
