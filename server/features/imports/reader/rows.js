@@ -70,9 +70,9 @@ export async function* readRows(pieces, header, mostRows) {
   let groupBytes = 0;
   for await (const piece of pieces) {
     for (; start < piece.length; start += SLICE_BYTES) {
+      await letOthersRun();
       parser.write(piece.subarray(start, start + SLICE_BYTES));
       groupBytes += SLICE_BYTES;
-      await letOthersRun();
       if (
         parser.errored ||
         rows.length >= GROUP_ROW_COUNT ||
