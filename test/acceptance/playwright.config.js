@@ -6,7 +6,7 @@ export default defineConfig({
   outputDir: '../../test-results',
   fullyParallel: true,
   forbidOnly: true,
-  reporter: 'list',
+  reporter: [['list'], ['./support/ScreenCoverageReporter.js']],
   // Generous, so that a busy machine fails no test. Speed is the benchmark's job.
   timeout: 240_000,
   expect: {timeout: 20_000},

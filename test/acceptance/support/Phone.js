@@ -1,10 +1,7 @@
-import {join} from 'node:path';
-import {AxeBuilder} from '@axe-core/playwright';
 import {expect} from '@playwright/test';
 import {formatDate} from '@sevabahi/rules/dates.js';
 import {SAMPLE_PASSWORD} from '../../../dev/samples/people.js';
-
-const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+import {inspectScreen} from './inspectScreen.js';
 
 /** The app as a person uses it: by the words on the screen. */
 export class Phone {
@@ -99,28 +96,8 @@ export class Phone {
     await this.tap('Done');
   }
 
-  /** Holds the screen to WCAG 2.2 AA in both themes. With SCREENSHOTS set to a folder, it saves both pictures there. */
-  async inspect(name) {
-    for (const colorScheme of ['dark', 'light']) {
-      await this.page.emulateMedia({colorScheme});
-      // Retried, because colours are in between while a sheet or dialog fades in.
-      await expect(async () => {
-        const {violations} = await new AxeBuilder({page: this.page})
-          .setLegacyMode()
-          .withTags(WCAG_AA)
-          .analyze();
-        expect(
-          violations.map(
-            ({id, nodes}) =>
-              `${name}, ${colorScheme}: ${id} at ${nodes[0].html}`,
-          ),
-        ).toEqual([]);
-      }).toPass({timeout: 20_000});
-      if (process.env.SCREENSHOTS) {
-        await this.page.screenshot({
-          path: join(process.env.SCREENSHOTS, `${name}-${colorScheme}.png`),
-        });
-      }
-    }
+  /** Checks the screen's accessibility and layout. Saves screenshots when SCREENSHOTS names a directory. */
+  inspect(name) {
+    return inspectScreen(this.page, name);
   }
 }
