@@ -18,7 +18,8 @@ const WAITING_FOR = {
  * An employee's form. It is a draft in the outbox while it is typed, and is sent
  * from there: at once, or when the connection returns. `draftId`, by default the
  * screen's parameter, reopens a draft. Once the form is sent or safely waiting it
- * says so and goes back, unless `onDone` is given.
+ * shows a toast and closes, unless `onDone` is given. It closes to the `nextScreen`
+ * parameter if there is one, and otherwise to the previous screen.
  */
 export function useQueuedForm({url, sentMessage, onDone, ...options}) {
   const store = useStore();
@@ -26,7 +27,7 @@ export function useQueuedForm({url, sentMessage, onDone, ...options}) {
   const route = useRoute();
   const confirm = useToast();
   const {t} = useTranslation();
-  const {draftId, ...params} = route.params ?? {};
+  const {draftId, nextScreen, ...params} = route.params ?? {};
   const [draft] = useState(
     () =>
       selectOwnItem(store.getState(), options.draftId ?? draftId) ?? {
@@ -46,9 +47,14 @@ export function useQueuedForm({url, sentMessage, onDone, ...options}) {
     savedAt: Date.now(),
   });
 
-  function leave(waitingFor) {
+  function closeForm(waitingFor) {
     confirm(waitingFor ? t(WAITING_FOR[waitingFor]) : sentMessage);
-    if (store.getState().session.token && navigation.isFocused()) {
+    if (!store.getState().session.token || !navigation.isFocused()) {
+      return;
+    }
+    if (nextScreen) {
+      navigation.replace(nextScreen);
+    } else {
       navigation.goBack();
     }
   }
@@ -63,7 +69,7 @@ export function useQueuedForm({url, sentMessage, onDone, ...options}) {
       );
       if (!failure) {
         handedOver.current = true;
-        (onDone ?? leave)(waitingFor);
+        (onDone ?? closeForm)(waitingFor);
       }
       return failure;
     },

@@ -36,6 +36,7 @@ test('leave is applied for, sanctioned and notified in Hindi', async ({
   await employee.sees('इस अवकाश के बाद शेष: 7');
   await employee.inspect('hindi-apply-leave');
   await employee.tap('प्रस्तुत करें');
+  await employee.tap('वापस');
   await employee.sees('3 आरक्षित', '7 उपलब्ध');
 
   const officer = await signInOnHindiPhone(openPhone, 'O301');

@@ -17,6 +17,7 @@ test('check 1: sanctioned leave is deducted, and enters the Service Book', async
   await employee.sees('3 days', 'Balance after this leave: 7');
   await employee.inspect('apply-leave');
   await employee.tap('Submit');
+  await employee.tap('Back');
   await employee.sees('3 reserved', '7 available');
 
   const officer = await openPhone('O301');
@@ -44,6 +45,19 @@ test('check 1: sanctioned leave is deducted, and enters the Service Book', async
   await employee.tap(/Earned leave · 3 days.*18 Jan 2027/);
   await employee.sees('A live transaction', 'Rajesh Verma');
   await employee.inspect('service-event');
+});
+
+test('submitting leave from Home opens the list of applications', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone('E401');
+  await fillLeave(phone, '2027-01-18', '2027-01-20');
+  await phone.tap('Submit');
+  await expect(phone.control('tab', 'Applications')).toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
+  await expect(phone.button(/Submitted.*Family function/)).toBeVisible();
 });
 
 test('check 2: more days than the balance disables Submit', async ({

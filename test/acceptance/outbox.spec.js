@@ -124,6 +124,7 @@ test('leave that is refused on arrival comes back with the reason, to be edited'
   await phone.pickDates('2027-01-18', '2027-01-19');
   await phone.fill('Reason', 'A wedding');
   await phone.tap('Submit');
+  await phone.tap('Back');
   await phone.sees('1 item waiting to send');
   await applyLeave(server.as(await server.findByCode('E401')), '2027-01-19');
 

@@ -105,6 +105,7 @@ test(`the release entry starts as ${Platform.OS}, signs in and applies for leave
   await pressControl('Done');
   await typeText('Reason', 'Family function');
   await pressControl('Submit');
+  await pressControl('Back');
   expect(await screen.findByText('3 reserved')).toBeOnTheScreen();
 
   await pressControl('Profile');

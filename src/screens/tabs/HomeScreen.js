@@ -49,7 +49,9 @@ export default function HomeScreen({navigation}) {
                 kind={Work ? 'secondary' : 'primary'}
                 icon="calendar-plus"
                 label={t('home.applyLeave')}
-                onPress={() => navigation.navigate('ApplyLeave')}
+                onPress={() =>
+                  navigation.navigate('ApplyLeave', {nextScreen: 'Leave'})
+                }
               />
             )}
           </Card>
