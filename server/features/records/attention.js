@@ -21,7 +21,8 @@ const undecided = today => sql`
       except
       select office_id from employees where role = 'officer' and status = 'active')
     select id from unheaded
-    where exists (select from employees where office_id = unheaded.id and status <> 'retired' offset 0)
+    -- With EXISTS, the planner may scan all employees for each empty office.
+    where (select count(*) from employees where office_id = unheaded.id and status <> 'retired') > 0
       and not exists (select from office_officers(unheaded.id, ${today}))
     union
     select sent_up_to from submissions s
