@@ -2,7 +2,7 @@ import pg from 'pg';
 import {openDatabase} from '../server/db/database.js';
 import {raw, sql} from '../server/db/sql.js';
 
-export const POSTGRES_URL =
+const POSTGRES_URL =
   process.env.DATABASE_URL || 'postgres://localhost:5432/postgres';
 
 /** The address of another database on the same server. */

@@ -21,7 +21,7 @@ export const DISCIPLINARY_KINDS = [
 ];
 
 /** The values of `details.kind` that name an event better than its type does. */
-export const EVENT_KINDS = [
+const EVENT_KINDS = [
   ...DISCIPLINARY_KINDS,
   'serviceVerification',
   'leaveGivenBack',

@@ -1,12 +1,12 @@
 import axios from 'axios';
 
-export const TIMEOUT_MS = 20_000;
+const TIMEOUT_MS = 20_000;
 
 /**
  * Every failure takes the shape of the server's refusals. `refused` is true when
  * the server read the request and said no, so that sending it again is pointless.
  */
-export function failureOf(status, body) {
+function failureOf(status, body) {
   // Anything without our code came from a proxy or a captive portal.
   if (typeof body?.code !== 'string') {
     return {

@@ -2,16 +2,15 @@ import {useEffect, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {Box, Icon, Row, Text} from '../../components/basics';
 import Spinner from '../../components/basics/Spinner';
-import IconButton from '../../components/buttons/IconButton';
 import SmallButton from '../../components/buttons/SmallButton';
-import Card from '../../components/cards/Card';
 import Field from '../../components/inputs/Field';
 import {useFiles} from '../../hooks/useFiles';
 import {useServices} from '../../providers/services';
 import {fileStaged} from '../../redux/slices/outbox';
 import {describeFailure} from '../../translations/describeFailure';
 import {useText} from '../../translations/useText';
-import FileRow, {isPicture} from './FileRow';
+import {isPicture} from './FileRow';
+import RemovableFile from './RemovableFile';
 import {useAttachment} from './useAttachment';
 
 // These are buttons and not a sheet: on iOS a picker opened while a sheet closes never appears.
@@ -22,7 +21,6 @@ const SOURCES = [
 ];
 
 function ChosenFile({id, disabled, onRemove}) {
-  const {t} = useText();
   const {files} = useServices();
   const {file, staged} = useAttachment(id);
   const [thumbnail, setThumbnail] = useState();
@@ -33,16 +31,12 @@ function ChosenFile({id, disabled, onRemove}) {
     }
   }, [files, hasThumbnail, id]);
   return (
-    <Card p="s" pl="m">
-      <FileRow file={file} thumbnail={thumbnail}>
-        <IconButton
-          icon="close"
-          label={t('attachments.remove', {name: file.name})}
-          disabled={disabled}
-          onPress={onRemove}
-        />
-      </FileRow>
-    </Card>
+    <RemovableFile
+      file={file}
+      thumbnail={thumbnail}
+      disabled={disabled}
+      onRemove={onRemove}
+    />
   );
 }
 

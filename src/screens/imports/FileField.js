@@ -1,11 +1,9 @@
 import {IMPORT_LIMIT_MB} from '@sevabahi/rules/imports.js';
 import {Icon, Tappable, Text} from '../../components/basics';
 import Spinner from '../../components/basics/Spinner';
-import IconButton from '../../components/buttons/IconButton';
-import Card from '../../components/cards/Card';
 import Field from '../../components/inputs/Field';
 import {useText} from '../../translations/useText';
-import FileRow from '../attachments/FileRow';
+import RemovableFile from '../attachments/RemovableFile';
 
 export default function FileField({
   file,
@@ -19,16 +17,7 @@ export default function FileField({
   return (
     <Field label={t('imports.file')} required error={error}>
       {file ? (
-        <Card p="s" pl="m">
-          <FileRow file={file}>
-            <IconButton
-              icon="close"
-              label={t('attachments.remove', {name: file.name})}
-              disabled={busy}
-              onPress={onRemove}
-            />
-          </FileRow>
-        </Card>
+        <RemovableFile file={file} disabled={busy} onRemove={onRemove} />
       ) : (
         <Tappable
           aria-label={t('imports.pick')}

@@ -26,7 +26,7 @@ export const isBatch = ({state}) => state === 'saved' || state === 'reversed';
 
 export const isWorking = ({job}) => Boolean(job) && !job.failure;
 
-export function stageOf(batch) {
+function stageOf(batch) {
   if (isWorking(batch)) {
     return 'working';
   }

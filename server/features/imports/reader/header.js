@@ -5,7 +5,7 @@ import {plainName, tidyCell} from './text.js';
 
 const SEPARATORS = [',', ';', '\t'];
 const MOST_TITLE_ROWS = 100;
-export const MOST_COLUMNS = 200;
+const MOST_COLUMNS = 200;
 
 /** The columns that a file of error rows adds. They are passed over, so that it can be mended and sent. */
 export const ERROR_COLUMNS = ['Error row', 'Error reason'];
