@@ -18,12 +18,10 @@ const selectColumn = query => world.db.value(sql`select array(${query})`);
 
 test('a count of failed sign-ins is deleted after 90 days', async () => {
   const failSignIn = employeeCode =>
-    world
-      .withToken()
-      .send('POST', '/auth/login', {
-        employeeCode,
-        password: 'incorrect password',
-      });
+    world.withToken().send('POST', '/auth/login', {
+      employeeCode,
+      password: 'incorrect password',
+    });
   await failSignIn('OLD');
   world.clock.advance(HOUR_MS);
   await failSignIn('RECENT');
