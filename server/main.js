@@ -5,11 +5,15 @@ import {openDatabase} from './db/database.js';
 import {migrate} from './db/migrate.js';
 import {createMailGateway} from './gateways/mail.js';
 import {createSmsGateway} from './gateways/sms.js';
-import {createLog} from './log.js';
+import {createBufferedDestination, createLog} from './log.js';
 import {serve, stopOnSignal} from './serve.js';
 import {readSettings, SettingsError} from './settings.js';
 
+// By default V8 lets the heap grow to four times its live size before a full collection.
+const HEAP_GROWTH_FLAG = '--heap-growing-percent=50';
+
 function superviseProcesses(settings, log) {
+  cluster.setupPrimary({execArgv: [HEAP_GROWTH_FLAG, ...process.execArgv]});
   let stopping = false;
   function startProcess() {
     let listened = false;
@@ -43,7 +47,7 @@ async function start() {
       'SMS_GATEWAY_URL must give the address of an SMS gateway: nobody can sign in without one',
     );
   }
-  const log = createLog(settings);
+  const log = createLog(settings, createBufferedDestination());
   const db = openDatabase(settings, log);
   if (cluster.isPrimary) {
     await migrate(db);

@@ -6,6 +6,20 @@ import {queueJob} from './queue.js';
 
 const RESTART_DELAY_MS = 2000;
 
+const BATCHING_OPTIONS = {
+  // Without a refetch delay, every process queries the queue for every new job.
+  // The size is small because a killed process leaves its prefetched jobs locked.
+  localQueue: {
+    size: 3,
+    ttl: 5000,
+    refetchDelay: {durationMs: 100, threshold: 2},
+  },
+  // With batching on, a failure to record a job's result stops the runner.
+  // With it off, that failure is an unhandled rejection and ends the process.
+  completeJobBatchDelay: 100,
+  failJobBatchDelay: 0,
+};
+
 /**
  * Every feature's jobs, as name → {run(context, payload), schedule?}. A job with
  * a cron `schedule` also runs at each start, so it must do whatever is due by
@@ -39,9 +53,7 @@ async function startRunner(services, jobs) {
   return run({
     ...workerOptions(services, jobs),
     concurrency: 2,
-    // With batching on, a failure to record a job's result stops the runner.
-    // With it off, that failure is an unhandled rejection and ends the process.
-    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
+    preset: {worker: BATCHING_OPTIONS},
     parsedCronItems: parseCronItems(
       scheduled.map(name => ({
         task: name,

@@ -23,20 +23,22 @@ const relayJobs = ({mail}) => sql`, ${relayJob('relaySms')},
   (select ${relayJob('relayMail')} from employees
     where ${Boolean(mail)} and id = added.user_id and email is not null)`;
 
-// One statement writes, announces and queues, so a decision pays one round trip for all three.
-const addNotifications = (
-  {db, now},
+// One statement inserts, notifies and queues, and a caller can embed it in a WITH clause to save a round trip.
+const buildInsert = (
+  {now},
   recipients,
   {key, values = {}, targetType, targetId = null},
-  jobs,
-) =>
-  db.run(sql`
-    with added as (
-      insert into notifications (user_id, text_key, text_values, target_type, target_id, created_at)
-      select user_id, ${key}, ${values}, ${targetType}, coalesce(${targetId}::uuid, user_id), ${now}
-      from (${recipients}) recipients (user_id)
-      returning id, user_id)
-    select pg_notify(${NOTIFICATION_CHANNEL}, user_id::text) ${jobs} from added`);
+  jobs = empty,
+) => sql`
+  insert into notifications as added (user_id, text_key, text_values, target_type, target_id, created_at)
+  select user_id, ${key}, ${values}, ${targetType}, coalesce(${targetId}::uuid, user_id), ${now}
+  from (${recipients}) recipients (user_id)
+  returning pg_notify(${NOTIFICATION_CHANNEL}, user_id::text) ${jobs}`;
+
+const selectOtherOfficers = ({today}, officeId, employeeId) => sql`
+  select officer_id
+  from cast(${officeId} as uuid) office, office_officers(office, ${today})
+  where officer_id <> ${employeeId}`;
 
 /**
  * Tells people in the app, and gives how many they are. `recipients` selects
@@ -45,33 +47,40 @@ const addNotifications = (
  * with no `targetId` points at each recipient.
  */
 export const notifyAll = (context, recipients, notice) =>
-  addNotifications(context, recipients, notice, empty);
+  context.db.run(buildInsert(context, recipients, notice));
 
-/** Tells an employee about their own record. A decision or a reply also goes by SMS and e-mail. */
-export const notify = (context, employeeId, notice) =>
-  addNotifications(
+/** Tells an office's officers about an employee, who may be one of them and is left out. */
+export const notifyOfficers = (context, officeId, employeeId, notice) =>
+  notifyAll(
+    context,
+    selectOtherOfficers(context, officeId, employeeId),
+    notice,
+  );
+
+/** The INSERT that notifies `employeeId`. A `targetType` in RELAYED_TEXTS also queues SMS and e-mail. */
+export const buildEmployeeNotification = (context, employeeId, notice) =>
+  buildInsert(
     context,
     sql`select ${employeeId}::uuid`,
     notice,
     notice.targetType in RELAYED_TEXTS ? relayJobs(context) : empty,
   );
 
-/** Tells an office's officers about an employee, who may be one of them and is left out. */
-export const notifyOfficers = (context, officeId, employeeId, notice) =>
-  notifyAll(
+/** The INSERT that notifies each officer who may decide the items of `employeeId`. */
+export const buildDeciderNotification = (context, employeeId, notice) =>
+  buildInsert(
     context,
-    sql`
-      select officer_id
-      from cast(${officeId} as uuid) office, office_officers(office, ${context.today})
-      where officer_id <> ${employeeId}`,
+    selectOtherOfficers(
+      context,
+      sql`deciding_office(${employeeId}, ${context.today})`,
+      employeeId,
+    ),
     notice,
   );
 
-/** Tells whoever decides this employee's items, and gives how many they are. */
+export const notify = (context, employeeId, notice) =>
+  context.db.run(buildEmployeeNotification(context, employeeId, notice));
+
+/** Returns the number of officers notified. */
 export const notifyDeciders = (context, employeeId, notice) =>
-  notifyOfficers(
-    context,
-    sql`deciding_office(${employeeId}, ${context.today})`,
-    employeeId,
-    notice,
-  );
+  context.db.run(buildDeciderNotification(context, employeeId, notice));

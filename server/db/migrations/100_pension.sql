@@ -84,7 +84,10 @@ end $$;
 
 create function recheck_pensions_for_events() returns trigger language plpgsql as $$
 begin
-  perform recheck_pensions(array(select distinct employee_id from written));
+  -- Most employees have no case, and recheck_pensions is planned again on every call.
+  if exists (select from written join pension_cases using (employee_id)) then
+    perform recheck_pensions(array(select distinct employee_id from written));
+  end if;
   return null;
 end $$;
 create trigger recheck_pensions_on_insert after insert on service_events

@@ -5,9 +5,13 @@ import {withSenderId} from '@sevabahi/rules/forms/fields.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
 import {transactional} from '../../db/database.js';
 import {isRepeat} from '../../db/receipts.js';
-import {assignments, sql, valuesOf} from '../../db/sql.js';
+import {assignments, sql, valuesOf, when} from '../../db/sql.js';
 import {lockEmployee} from '../../registers/employees.js';
-import {notify, notifyDeciders} from '../../registers/notifications.js';
+import {
+  buildDeciderNotification,
+  buildEmployeeNotification,
+  notifyDeciders,
+} from '../../registers/notifications.js';
 import {stateChangeOf} from '../../registers/stateChanges.js';
 import {KINDS} from './kinds.js';
 import {
@@ -18,8 +22,8 @@ import {
 } from './queries.js';
 import {issueSanctionOrder} from './sanctionOrders.js';
 
-const noticeOf = ({id, kind, particulars}, applicant, happened) => ({
-  key: `${kind}_${happened}`,
+const buildNotice = ({id, kind, particulars}, applicant, eventName) => ({
+  key: `${kind}_${eventName}`,
   values: {
     fullName: applicant.fullName,
     ...KINDS[kind].noticeValues(particulars),
@@ -47,9 +51,11 @@ const isRetriedAction = (context, applicationId, action, input) =>
   input.id !== applicationId &&
   isRepeat(context, `${action} ${applicationId}`, input);
 
-async function changeState(context, applicant, id, changes) {
+/** `notification` is an optional INSERT to run in the same statement. */
+async function changeState(context, applicant, id, changes, notification) {
   const changed = await context.db.one(sql`
     with history as (${stateChangeOf(context, id, changes.state, changes.remark)})
+      ${when(notification, sql`, notified as (${notification})`)}
     update applications a set ${assignments(changes)} where id = ${id} returning ${APPLICATION}`);
   await KINDS[changed.kind].afterChange?.(context, applicant, changed);
   return changed;
@@ -66,8 +72,18 @@ export const submitApplication = transactional(async (context, kind, input) => {
   const applicant = await lockEmployee(context, context.actor.id);
   requireInService(applicant);
   const id = input.id ?? randomUUID();
+  const fields = await KINDS[kind].assess(context, applicant, input, id);
+  const notification = buildDeciderNotification(
+    context,
+    applicant.id,
+    buildNotice(
+      {id, kind, particulars: fields.particulars},
+      applicant,
+      'submitted',
+    ),
+  );
   const application = await context.db.one(sql`
-    with history as (${stateChangeOf(context, id, 'submitted')})
+    with history as (${stateChangeOf(context, id, 'submitted')}), notified as (${notification})
     insert into applications as a ${valuesOf({
       id,
       kind,
@@ -75,15 +91,13 @@ export const submitApplication = transactional(async (context, kind, input) => {
       officeId: applicant.officeId,
       state: 'submitted',
       submittedAt: context.now,
-      ...(await KINDS[kind].assess(context, applicant, input, id)),
-    })} returning ${APPLICATION}`);
+      ...fields,
+    })} returning ${APPLICATION}, exists (select from notified) as has_decider`);
   await KINDS[kind].afterChange?.(context, applicant, application);
-  const told = await notifyDeciders(
-    context,
-    applicant.id,
-    noticeOf(application, applicant, 'submitted'),
-  );
-  return {...presentApplication(application), hasDecider: told > 0};
+  return {
+    ...presentApplication(application),
+    hasDecider: application.hasDecider,
+  };
 });
 
 export const resubmitApplication = transactional(async (context, id, body) => {
@@ -110,7 +124,7 @@ export const resubmitApplication = transactional(async (context, id, body) => {
   await notifyDeciders(
     context,
     applicant.id,
-    noticeOf(resubmitted, applicant, 'resubmitted'),
+    buildNotice(resubmitted, applicant, 'resubmitted'),
   );
   return presentApplication(resubmitted);
 });
@@ -128,7 +142,7 @@ export const cancelApplication = transactional(async (context, id) => {
     await notifyDeciders(
       context,
       applicant.id,
-      noticeOf(cancelled, applicant, 'cancelled'),
+      buildNotice(cancelled, applicant, 'cancelled'),
     );
   }
   return presentApplication(cancelled);
@@ -165,7 +179,7 @@ export const decideApplication = transactional(async (context, id, input) => {
     throw new Refusal('state_conflict');
   }
   const state = nextState(application.state, decision, {applicant, remark});
-  const decided = await changeState(context, applicant, id, {
+  const changes = {
     state,
     remark,
     decidedBy: context.actor.id,
@@ -173,7 +187,18 @@ export const decideApplication = transactional(async (context, id, input) => {
     decidedAt: context.now,
     ...(state === 'sanctioned' &&
       (await sanction(context, applicant, application, input))),
-  });
-  await notify(context, applicant.id, noticeOf(decided, applicant, state));
+  };
+  const notification = buildEmployeeNotification(
+    context,
+    applicant.id,
+    buildNotice(application, applicant, state),
+  );
+  const decided = await changeState(
+    context,
+    applicant,
+    id,
+    changes,
+    notification,
+  );
   return presentApplication(decided);
 });

@@ -42,13 +42,13 @@ const selectHeldSpans = employeeId => sql`(
   where employee_id = ${employeeId} and kind = 'leave' and state in ('submitted', 'sanctioned')
     and not isempty(held_dates))`;
 
-/** Imported leave of the types that have a career limit. */
+/** Imported leave of the types that have a career limit. The `?` test matches the partial index `legacy_leave_by_end`. */
 const selectLegacySpans = employeeId => sql`(
   select coalesce(json_agg(json_build_object('leaveCode', t.code, 'fromDate', effective_date,
     'toDate', details ->> 'toDate', 'days', details ->> 'days')), '[]')
   from service_events join leave_types t on t.code = upper(details ->> 'leaveCode')
-  where employee_id = ${employeeId} and type = 'leave' and source = 'legacy' and not struck_out
-    and t.max_days_in_career is not null)`;
+  where employee_id = ${employeeId} and type = 'leave' and source = 'legacy' and details ? 'leaveCode'
+    and not struck_out and t.max_days_in_career is not null)`;
 
 /**
  * What `assessLeave` needs to know, and each account's outlook. Its periods reach

@@ -55,7 +55,7 @@ export default function PagedList({
       onEndReached={list.loadMore}
       onEndReachedThreshold={3}
       onViewableItemsChanged={prefetchNextPage}
-      initialNumToRender={5}
+      initialNumToRender={4}
       maxToRenderPerBatch={3}
       windowSize={9}
       refreshControl={refreshControl}
