@@ -10,6 +10,21 @@ import {loadFeatures} from './loadFeatures.js';
 
 const JSON_LIMIT_BYTES = 64 * 1024;
 
+// The API serves no HTML, so the headers that only protect a page are left out of every response.
+const HELMET_OPTIONS = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {defaultSrc: ["'none'"], frameAncestors: ["'none'"]},
+  },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+};
+
 export const loadRoutes = async () => (await loadFeatures('routes.js')).flat();
 
 // The route's pattern, never its address: a query string can hold a name or a mobile number.
@@ -46,7 +61,7 @@ export async function buildApp(services) {
     trustProxy: services.settings.trustedProxies ?? false,
     frameworkErrors: answerFailure,
   });
-  await app.register(helmet);
+  await app.register(helmet, HELMET_OPTIONS);
   await app.register(multipart);
   acceptEmptyJson(app);
   drainOnClose(app);
