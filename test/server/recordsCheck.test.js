@@ -16,6 +16,7 @@ import {
   giveBackRequest,
   leaveYearOf,
 } from '../support/leave.js';
+import {addRetiring, decideCase, submitPapers} from '../support/pension.js';
 import {createWorld} from '../support/world.js';
 
 const server = await startTestServer();
@@ -192,6 +193,14 @@ test('a balance that a corrected credit made negative passes the checks', async 
   await takeLeave(employee, '2027-02-01', '2027-02-15');
   await takeLeave(employee, '2026-12-21', '2026-12-30', {leaveCode: 'EOL'});
   assert.equal((await balanceOf(employee)).balance, -1);
+  assert.deepEqual(await findFailedChecks(world), []);
+});
+
+test('an approved pension case passes the checks', async () => {
+  const world = await createWorld();
+  const authority = await world.addEmployee({role: 'pensionAuthority'});
+  const pensionCase = await submitPapers(await addRetiring(world));
+  await decideCase(authority, pensionCase, 'approve');
   assert.deepEqual(await findFailedChecks(world), []);
 });
 

@@ -61,18 +61,21 @@ export const CHECKS = {
       where expected.principal is distinct from actual.principal`,
   },
   sanctionEvents: {
-    title: 'Each sanction has one Service Book event',
+    title: 'Each sanction and pension approval has one Service Book event',
     query: sql`
       with expected as (
-        select id as application_id, employee_id, 1 as event_count
-        from applications where state = 'sanctioned'),
+        select id as source_ref, employee_id, 1 as event_count
+        from applications where state = 'sanctioned'
+        union all
+        select c.id, c.employee_id, count(*)
+        from pension_cases c join pension_approvals a on a.case_id = c.id group by c.id),
       actual as (
-        select source_ref as application_id, employee_id, count(*) as event_count
+        select source_ref, employee_id, count(*) as event_count
         from service_events where source = 'live' and source_ref is not null and not struck_out
         group by 1, 2)
-      select employee_id, format('application %s: expected %s event(s), found %s',
-        application_id, coalesce(expected.event_count, 0), coalesce(actual.event_count, 0))
-      from expected full join actual using (application_id, employee_id)
+      select employee_id, format('application or pension case %s: expected %s event(s), found %s',
+        source_ref, coalesce(expected.event_count, 0), coalesce(actual.event_count, 0))
+      from expected full join actual using (source_ref, employee_id)
       where expected.event_count is distinct from actual.event_count`,
   },
   applicationHistories: {
