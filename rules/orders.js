@@ -163,11 +163,11 @@ export function followBook(employee, {before, after, changedId, today}) {
     const was = findRuling(before, field, today);
     const is = findRuling(after, field, today);
     // Importing a paper book changes no record, so its events count as no order at all.
-    const under = ({id, isOrder}) =>
+    const getRulingKey = ({id, isOrder}) =>
       isOrder ? getEnteredValueKey(field, id) : field;
     let value;
     if (is.isOrder && is.id === changedId && is.id !== was.id) {
-      enteredValues[under(was)] =
+      enteredValues[getRulingKey(was)] =
         was.isOrder && current === was.value ? undefined : current;
       value = is.value;
     } else if (
@@ -179,7 +179,7 @@ export function followBook(employee, {before, after, changedId, today}) {
       value = is.isOrder ? is.value : 'active';
     } else if (current === was.value) {
       const isUndone = was.isOrder && was.id === changedId && is.id !== was.id;
-      value = (isUndone && enteredValues[under(is)]) || is.value;
+      value = (isUndone && enteredValues[getRulingKey(is)]) || is.value;
     }
     const isFinal = field === 'status' && [current, value].includes('retired');
     if (value && value !== current && !isFinal) {

@@ -1,4 +1,4 @@
-import {PAY_PARTS, payForMonth} from './monthlyPay.js';
+import {PAY_PARTS, calculateMonthlyPay} from './monthlyPay.js';
 import {codedLine, totalOf} from './slips.js';
 
 const NOTHING = PAY_PARTS.map(() => 0);
@@ -17,7 +17,7 @@ const beyondCorrection = (difference, corrected) =>
 /**
  * Due less drawn, for the months that pay runs have posted: {arrears} as month →
  * amounts, or {missing}. Each of the record's `posted` slips has its month's terms
- * (`payForMonth`), what it has `drawn` for that month and others, and by how much it
+ * (`calculateMonthlyPay`), what it has `drawn` for that month and others, and by how much it
  * was `corrected` since. Months up to `settledTo` are known to owe nothing.
  */
 export function arrearsOf(record, rates) {
@@ -31,7 +31,7 @@ export function arrearsOf(record, rates) {
   const arrears = {};
   for (const terms of posted.filter(({month}) => month > settledTo)) {
     const {month, corrected} = terms;
-    const {amounts, missing} = payForMonth(record, rates, terms);
+    const {amounts, missing} = calculateMonthlyPay(record, rates, terms);
     if (missing) {
       return {missing};
     }

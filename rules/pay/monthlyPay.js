@@ -51,7 +51,7 @@ const hundredths = (percent = 0) => Math.round(percent * 100);
  *           `officeId` for days before the first posting, and optionally `officeOverrides`,
  *           from a posting's date to the office that an administrator's edit put in its place
  */
-export function payForMonth(record, rates, terms) {
+export function calculateMonthlyPay(record, rates, terms) {
   const {month, officeId, officeOverrides, contributes} = terms;
   const {basicPay, leave} = record;
   const postings = officeOverrides

@@ -1,7 +1,7 @@
 import {monthOf, shiftMonth} from '../dates.js';
 import {instalmentDue} from '../loans.js';
 import {arrearsLines, arrearsOf} from './arrears.js';
-import {PAY_PARTS, payForMonth} from './monthlyPay.js';
+import {PAY_PARTS, calculateMonthlyPay} from './monthlyPay.js';
 import {codedLine, lineKey, loanLine, netOf, totalOf} from './slips.js';
 
 /** The months that a pay run accepts today, oldest first. */
@@ -41,14 +41,14 @@ const worthALine = lines => lines.filter(({amount}) => amount > 0);
 /**
  * One employee's slip for the month of `terms`: {earnings, deductions, drawn}, or an
  * {exception} as a refusal's code and values. Someone who has retired gets one only for
- * arrears, and otherwise nothing. Besides what `payForMonth` reads, `record` has the
+ * arrears, and otherwise nothing. Besides what `calculateMonthlyPay` reads, `record` has the
  * employee's `status`, `suspensions`, `standingItems`, `loans`, and the `posted` months
  * to look back on.
  */
 export function buildSlip(record, rates, terms, today) {
   const {month} = terms;
   const serving = month <= monthOf(record.retirementDate);
-  const {amounts, missing} = payForMonth(record, rates, terms);
+  const {amounts, missing} = calculateMonthlyPay(record, rates, terms);
   const {arrears, missing: missingBefore} = arrearsOf(record, rates);
   if (!serving && arrears && Object.keys(arrears).length === 0) {
     return undefined;

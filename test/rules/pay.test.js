@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {addDays} from '@sevabahi/rules/dates.js';
 import {basicPayHistory, valueOn} from '@sevabahi/rules/pay/history.js';
-import {datesOf, payForMonth} from '@sevabahi/rules/pay/monthlyPay.js';
+import {datesOf, calculateMonthlyPay} from '@sevabahi/rules/pay/monthlyPay.js';
 import {buildSlip, standingIn} from '@sevabahi/rules/pay/payRun.js';
 import {
   financialYearOf,
@@ -74,7 +74,7 @@ test('basic pay is the sum of each calendar day’s share', () => {
         })
         .reduce((sum, share) => sum + share, 0);
       assert.equal(
-        payForMonth(record, rates, termsOf(month)).amounts[0],
+        calculateMonthlyPay(record, rates, termsOf(month)).amounts[0],
         Math.round(earned / (100 * dates.length)),
       );
     },
@@ -131,7 +131,7 @@ test('half a rupee rounds up, where floating point would round it down', () => {
     houseRent: {},
   };
   assert.deepEqual(
-    payForMonth(record, rates, termsOf('2027-01')).amounts,
+    calculateMonthlyPay(record, rates, termsOf('2027-01')).amounts,
     [25_025, 14_515, 0, 3954],
   );
 });

@@ -13,7 +13,7 @@ import {readRateHistory} from '../../registers/rates.js';
 import {findOfficeName, readHouseRents} from './rates.js';
 import {readPayRecords} from './records.js';
 import {createReport} from './report.js';
-import {addPostedMonths, termsFor, workingsOf} from './workings.js';
+import {addPostedMonths, getPayTerms, workingsOf} from './workings.js';
 
 /** A run for more people than this is a job. */
 const MOST_AT_ONCE = 5000;
@@ -124,7 +124,7 @@ const runBatch = transactional(async (context, run, ids) => {
 
   const slips = [];
   for (const record of records) {
-    const terms = termsFor(record, month);
+    const terms = getPayTerms(record, month);
     const built = buildSlip(record, rates, terms, today);
     if (built?.exception) {
       report.addException(record, built.exception);

@@ -57,7 +57,7 @@ function basisOf(record, rates, {fromMonth, offices}, toMonth) {
 }
 
 /** The terms of a new slip. Days before a first posting were served in the office that it replaced. */
-export const termsFor = (record, month) => ({
+export const getPayTerms = (record, month) => ({
   month,
   officeId: record.officeBeforeOrders ?? record.officeId,
   officeOverrides: record.officeOverrides,

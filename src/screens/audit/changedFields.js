@@ -1,5 +1,5 @@
 import {isDate, isMonth} from '@sevabahi/rules/dates.js';
-import {lineLabel} from '../salary/lineLabel';
+import {getLineLabel} from '../salary/getLineLabel';
 import {eventRows, eventTitle, yesOrNo} from '../serviceBook/describeEvent';
 import {ENTITIES} from './entities';
 
@@ -54,7 +54,7 @@ function payLineFields(heading, lines, {t, format}) {
   for (const line of lines) {
     const label = t('common.labelled', {
       label: heading,
-      value: lineLabel(t, line),
+      value: getLineLabel(t, line),
     });
     totals.set(label, (totals.get(label) ?? 0) + line.amount);
   }

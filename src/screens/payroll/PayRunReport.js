@@ -8,7 +8,7 @@ import PagedList from '../../components/lists/PagedList';
 import {describeFailure} from '../../translations/describeFailure';
 import {useText} from '../../translations/useText';
 import {formatCount, getCountValues} from '../../utils/counts';
-import {lineLabel} from '../salary/lineLabel';
+import {getLineLabel} from '../salary/getLineLabel';
 
 function Summary({report}) {
   const {t, format} = useText();
@@ -92,7 +92,7 @@ function Change({person}) {
       subtitle={`${person.employeeCode} · ${t('payroll.run.comparedWith', {month: person.previousMonth})}`}
       facts={[
         ...person.lines.map(line =>
-          fact(lineLabel(t, line), line.previous, line.amount),
+          fact(getLineLabel(t, line), line.previous, line.amount),
         ),
         person.net !== person.previousNet &&
           fact(t('salary.net'), person.previousNet, person.net),

@@ -21,7 +21,7 @@ import {useText} from '../../translations/useText';
 import FormScreen from '../frames/FormScreen';
 import ReasonField from '../records/ReasonField';
 import {useOwnerSubtitle} from '../records/useOwnerSubtitle';
-import {lineLabel} from '../salary/lineLabel';
+import {getLineLabel} from '../salary/getLineLabel';
 import {useRecordForm} from '../records/useRecordForm';
 
 const linesForm = slipCorrectionForm.pick(['earnings', 'deductions']);
@@ -46,7 +46,7 @@ function LineFields({form, side, title, offers}) {
     <>
       <SectionHeading title={title} />
       {lines.map((line, index) => {
-        const name = lineLabel(t, line) || t('payroll.correction.newLine');
+        const name = getLineLabel(t, line) || t('payroll.correction.newLine');
         return (
           <Box key={index} gap="s">
             {line.isNew && (
@@ -79,7 +79,7 @@ function LineFields({form, side, title, offers}) {
           amount: '',
           isNew: true,
         })}
-        {missing.map(line => addButton(lineLabel(t, line), line))}
+        {missing.map(line => addButton(getLineLabel(t, line), line))}
       </Toolbar>
     </>
   );

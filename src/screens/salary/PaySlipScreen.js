@@ -10,7 +10,7 @@ import {useText} from '../../translations/useText';
 import DocumentActions from '../documents/DocumentActions';
 import RecordScreen from '../frames/RecordScreen';
 import {useListedRecord} from '../frames/useListedRecord';
-import {lineLabel} from './lineLabel';
+import {getLineLabel} from './getLineLabel';
 
 function Lines({title, lines}) {
   const {t, format} = useText();
@@ -19,7 +19,7 @@ function Lines({title, lines}) {
       title={title}
       rows={[
         ...lines.map(line => ({
-          label: lineLabel(t, line),
+          label: getLineLabel(t, line),
           value: format.rupees(line.amount),
         })),
         {

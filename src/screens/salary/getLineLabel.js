@@ -1,7 +1,7 @@
 import {translateStoredText} from '../../translations/translateStoredText';
 
 /** The lines that the rules name are translated. Any other keeps the name it was given. */
-export function lineLabel(t, {code, label}) {
+export function getLineLabel(t, {code, label}) {
   if (code) {
     return t(`payLine.${code}`, {defaultValue: label});
   }
