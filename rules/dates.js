@@ -9,11 +9,12 @@ const write = day => day.toDate().toISOString().slice(0, 10);
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
 
 export const isDate = text =>
   typeof text === 'string' &&
   /^(19|20|21)\d\d-\d\d-\d\d$/.test(text) &&
-  read(text).date() === Number(text.slice(8));
+  new Date(text).getUTCDate() === Number(text.slice(8));
 
 export const addDays = (date, days) => write(read(date).add(days, 'days'));
 
@@ -26,7 +27,7 @@ export const endOfMonth = date => write(read(date).endOf('month'));
 
 /** Counts both the first and the last day. */
 export const countDays = (fromDate, toDate) =>
-  read(toDate).diff(read(fromDate), 'days') + 1;
+  (Date.parse(toDate) - Date.parse(fromDate)) / DAY_MS + 1;
 
 export const laterOf = (a, b) => (a > b ? a : b);
 

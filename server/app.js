@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import {MINUTE_MS} from '@sevabahi/rules/dates.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
@@ -10,20 +9,20 @@ import {loadFeatures} from './loadFeatures.js';
 
 const JSON_LIMIT_BYTES = 64 * 1024;
 
-// The API serves no HTML, so the headers that only protect a page are left out of every response.
-const HELMET_OPTIONS = {
-  contentSecurityPolicy: {
-    useDefaults: false,
-    directives: {defaultSrc: ["'none'"], frameAncestors: ["'none'"]},
-  },
-  crossOriginOpenerPolicy: false,
-  originAgentCluster: false,
-  referrerPolicy: false,
-  xDnsPrefetchControl: false,
-  xDownloadOptions: false,
-  xPermittedCrossDomainPolicies: false,
-  xXssProtection: false,
+// The API serves no HTML, so the headers that only protect a page are left out.
+const SECURITY_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+  'cross-origin-resource-policy': 'same-origin',
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+  'x-frame-options': 'SAMEORIGIN',
 };
+
+function addSecurityHeaders(request, reply, done) {
+  reply.headers(SECURITY_HEADERS);
+  done();
+}
 
 export const loadRoutes = async () => (await loadFeatures('routes.js')).flat();
 
@@ -61,7 +60,7 @@ export async function buildApp(services) {
     trustProxy: services.settings.trustedProxies ?? false,
     frameworkErrors: answerFailure,
   });
-  await app.register(helmet, HELMET_OPTIONS);
+  app.addHook('onRequest', addSecurityHeaders);
   await app.register(multipart);
   acceptEmptyJson(app);
   drainOnClose(app);

@@ -1,23 +1,32 @@
-const wallClocks = new Map();
+const formattersByTimeZone = new Map();
 
-function wallClock(timeZone) {
-  if (!wallClocks.has(timeZone)) {
-    // Swedish writes dates and times in ISO order.
-    wallClocks.set(
-      timeZone,
-      new Intl.DateTimeFormat('sv-SE', {
-        timeZone,
-        dateStyle: 'short',
-        timeStyle: 'medium',
-      }),
-    );
-  }
-  return wallClocks.get(timeZone);
+function createFormatter(timeZone) {
+  // Swedish writes dates and times in ISO order.
+  const {format} = new Intl.DateTimeFormat('sv-SE', {
+    timeZone,
+    dateStyle: 'short',
+    timeStyle: 'medium',
+  });
+  let lastSecond;
+  let lastText;
+  // Intl is slow, and every request within one second has the same result.
+  return instant => {
+    const second = Math.floor(instant / 1000);
+    if (second !== lastSecond) {
+      lastText = format(instant);
+      lastSecond = second;
+    }
+    return lastText;
+  };
 }
 
 /** "2027-03-13 20:30:00": an instant on the configured time zone's wall clock. */
-export const localTimeOf = ({timeZone}, instant) =>
-  wallClock(timeZone).format(instant);
+export function localTimeOf({timeZone}, instant) {
+  if (!formattersByTimeZone.has(timeZone)) {
+    formattersByTimeZone.set(timeZone, createFormatter(timeZone));
+  }
+  return formattersByTimeZone.get(timeZone)(instant);
+}
 
 export const systemClock = {now: () => new Date()};
 

@@ -12,6 +12,8 @@ pg.types.setTypeParser(NUMERIC, Number);
 pg.defaults.user ??= userInfo().username;
 
 const CONNECT_TIMEOUT_MS = 3000;
+// A new connection must plan every statement again, so idle ones outlive pg's default of 10 s.
+const IDLE_TIMEOUT_MS = 600_000;
 const SESSION_OPTIONS = [
   // Compiling a plan takes longer than any of our statements takes to run.
   '-c jit=off',
@@ -95,6 +97,7 @@ export function openDatabase({databaseUrl, databaseConnections}, log) {
   const pool = new pg.Pool({
     ...connectionOptions,
     max: databaseConnections,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     options: SESSION_OPTIONS,
     stream: watchdog.createSocket,
   });

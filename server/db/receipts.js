@@ -9,33 +9,35 @@ const sortKeys = (_, value) =>
       )
     : value;
 
+const getFingerprint = ({actor}, action, input) =>
+  hash('sha256', JSON.stringify([actor.id, action, input], sortKeys), 'buffer');
+
+/** The INSERT of a request's receipt. It returns a row unless `input.id` already has one. */
+export const buildReceiptInsert = (context, action, input) => sql`
+  insert into receipts values (${input.id}, ${getFingerprint(context, action, input)})
+  on conflict do nothing returning id`;
+
+/** Refuses a request whose `input.id` has the receipt of a different request. */
+export async function requireSameRequest(context, action, input) {
+  const isSame = await context.db.value(sql`
+    select fingerprint = ${getFingerprint(context, action, input)} from receipts where id = ${input.id}`);
+  if (!isSame) {
+    throw new Refusal('id_reused');
+  }
+}
+
 /**
  * Whether this request, known by its sender's `input.id`, was already carried
  * out. Call it first in the action's transaction: a twin sent at the same moment
  * waits here, and a refused request leaves no receipt.
  */
-export async function isRepeat({db, actor}, action, input) {
-  if (!input.id) {
-    return false;
-  }
-  const fingerprint = hash(
-    'sha256',
-    JSON.stringify([actor.id, action, input], sortKeys),
-    'buffer',
-  );
+export async function isRepeat(context, action, input) {
   if (
-    await db.run(
-      sql`insert into receipts values (${input.id}, ${fingerprint}) on conflict do nothing`,
-    )
+    !input.id ||
+    (await context.db.run(buildReceiptInsert(context, action, input)))
   ) {
     return false;
   }
-  if (
-    await db.value(
-      sql`select fingerprint = ${fingerprint} from receipts where id = ${input.id}`,
-    )
-  ) {
-    return true;
-  }
-  throw new Refusal('id_reused');
+  await requireSameRequest(context, action, input);
+  return true;
 }

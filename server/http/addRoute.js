@@ -3,6 +3,7 @@ import {checkForm, readForm} from '@sevabahi/rules/forms/checkForm.js';
 import {form, id} from '@sevabahi/rules/forms/fields.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
 import {createContext} from '../context.js';
+import {JsonText} from '../db/jsonText.js';
 import {limitRate} from '../db/rateLimit.js';
 import {authenticate} from '../features/accounts/sessions.js';
 import {ANYONE} from './access.js';
@@ -67,7 +68,7 @@ export function addRoute(app, services, route) {
       await admit(route, request.actionContext, request);
     },
     async handler(request, reply) {
-      reply.code(route.status ?? 200).header('cache-control', 'no-store');
+      reply.code(route.status ?? 200);
       const answer = await route.handle(request.actionContext, {
         params: params && readParams(params, request.params),
         query: route.query && readForm(route.query, {...request.query}),
@@ -75,6 +76,10 @@ export function addRoute(app, services, route) {
         request,
         reply,
       });
+      if (answer instanceof JsonText) {
+        reply.type('application/json; charset=utf-8');
+        return answer.text;
+      }
       return answer ?? {};
     },
   });

@@ -8,8 +8,8 @@ export const queueJob = (
   {db},
   name,
   payload = {},
-  {key = null, maxAttempts = null} = {},
+  {key = null, maxAttempts = null, priority = null} = {},
 ) =>
   db.run(sql`
     select from graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json,
-      job_key => ${key}, max_attempts => ${maxAttempts})`);
+      job_key => ${key}, max_attempts => ${maxAttempts}, priority => ${priority})`);

@@ -2,28 +2,22 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {Logger, parseCronItems, run} from 'graphile-worker';
 import {createContext} from '../context.js';
 import {loadFeatures} from '../loadFeatures.js';
+import {startPoller} from './poller.js';
 import {queueJob} from './queue.js';
 
 const RESTART_DELAY_MS = 2000;
 
 const BATCHING_OPTIONS = {
-  // Without a refetch delay, every process queries the queue for every new job.
-  // The size is small because a killed process leaves its prefetched jobs locked.
-  localQueue: {
-    size: 3,
-    ttl: 5000,
-    refetchDelay: {durationMs: 100, threshold: 2},
-  },
   // With batching on, a failure to record a job's result stops the runner.
   // With it off, that failure is an unhandled rejection and ends the process.
-  completeJobBatchDelay: 100,
+  completeJobBatchDelay: 0,
   failJobBatchDelay: 0,
 };
 
 /**
- * Every feature's jobs, as name → {run(context, payload), schedule?}. A job with
- * a cron `schedule` also runs at each start, so it must do whatever is due by
- * `context.today`, and nothing twice.
+ * Every feature's jobs, as name → {run(context, payload), schedule?, pollIntervalMs?}.
+ * A job with a cron `schedule` also runs at each start, so it must do whatever is due by
+ * `context.today`, and nothing twice. One with `pollIntervalMs` runs in every process (poller.js).
  */
 export const loadJobs = async () =>
   Object.assign({}, ...(await loadFeatures('jobs.js')));
@@ -68,6 +62,9 @@ async function startRunner(services, jobs) {
 export async function startWorker(services) {
   const jobs = await loadJobs();
   let runner = await startRunner(services, jobs);
+  const pollers = Object.entries(jobs)
+    .filter(([, job]) => job.pollIntervalMs)
+    .map(([name, job]) => startPoller(services, name, job));
   let isStopping = false;
 
   async function restartRunner() {
@@ -93,8 +90,11 @@ export async function startWorker(services) {
   return {
     async stop() {
       isStopping = true;
-      // It rejects if an outage has already stopped the runner.
-      await runner.stop().catch(error => services.log.warn(error.message));
+      await Promise.all([
+        ...pollers.map(poller => poller.stop()),
+        // It rejects if an outage has already stopped the runner.
+        runner.stop().catch(error => services.log.warn(error.message)),
+      ]);
     },
   };
 }

@@ -1,7 +1,7 @@
 import {actingRole, maySeeRecords} from '@sevabahi/rules/access.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
 import {refuseAt} from '../db/constraints.js';
-import {assignments, columns, sql} from '../db/sql.js';
+import {assignments, columns, sql, when} from '../db/sql.js';
 import {recordAudit} from './audit.js';
 
 /** An Employee with the name of their office, selected from `employees e`. */
@@ -23,12 +23,14 @@ export async function findEmployeeInReach(context, id) {
 
 /**
  * Every change to an employee's registers takes this lock first, so that changes
- * happen one after another and each sees the last one's result.
+ * happen one after another and each sees the last one's result. `receiptInsert` is an
+ * optional `buildReceiptInsert` to run in the same statement; it adds `hasNewReceipt`.
  */
-export async function lockEmployee({db}, id) {
-  const employee = await db.one(
-    sql`select ${EMPLOYEE} from employees e where id = ${id} for no key update`,
-  );
+export async function lockEmployee({db}, id, receiptInsert) {
+  const employee = await db.one(sql`
+    ${when(receiptInsert, sql`with receipt as (${receiptInsert})`)}
+    select ${EMPLOYEE} ${when(receiptInsert, sql`, exists (select from receipt) as has_new_receipt`)}
+    from employees e where id = ${id} for no key update`);
   if (!employee) {
     throw new Refusal('not_found');
   }

@@ -1,62 +1,61 @@
 import {fillText} from '@sevabahi/rules/texts/fillText.js';
 import {LEDGER_TEXTS} from '@sevabahi/rules/texts/leave.js';
+import {v7 as createTimeOrderedId} from 'uuid';
 import {copyRows} from '../db/copy.js';
+import {buildJsonObject} from '../db/jsonText.js';
 import {columns, sql, valuesOf, when} from '../db/sql.js';
 
-const LINE_FIELDS = [
-  'employeeId',
-  'leaveCode',
-  'date',
-  'change',
-  'kind',
-  'reason',
-  'explanation',
-  'applicationId',
-];
+const LINE_ENCODINGS = {
+  employeeId: 'quoted',
+  leaveCode: 'escaped',
+  date: 'quoted',
+  change: 'decimal',
+  kind: 'quoted',
+  reason: 'escaped',
+  explanation: 'escaped',
+  applicationId: 'escaped',
+};
+const LINE_FIELDS = Object.keys(LINE_ENCODINGS);
 
 export const LEDGER_ENTRY = columns(['id', 'seq', ...LINE_FIELDS]);
 
 export const LEDGER_ORDER = ['date', 'turn', 'seq'];
 
+const buildLineInsert = ({now}, line) => sql`
+  insert into leave_ledger ${valuesOf({
+    id: line.id ?? createTimeOrderedId(),
+    ...Object.fromEntries(LINE_FIELDS.map(field => [field, line[field]])),
+    createdAt: now,
+  })}`;
+
 /** The caller holds the employee's lock. */
-export const addLedgerEntry = (
-  {db, now},
-  {
-    id,
+export const addLedgerEntry = (context, line) =>
+  context.db.one(
+    sql`${buildLineInsert(context, line)} returning ${LEDGER_ENTRY}`,
+  );
+
+const buildExplainedRows = ({employeeId, leaveCode, lines}) =>
+  lines.map(line => ({
     employeeId,
     leaveCode,
-    date,
-    change,
-    kind,
-    reason,
-    explanation,
-    applicationId,
-  },
-) =>
-  db.one(sql`
-    insert into leave_ledger ${valuesOf({id, employeeId, leaveCode, date, change, kind, reason, explanation, applicationId, createdAt: now})}
-    returning ${LEDGER_ENTRY}`);
+    reason: fillText(
+      LEDGER_TEXTS[line.explanation.code],
+      line.explanation.values,
+    ),
+    ...line,
+  }));
+
+/** One INSERT for each line of `account`, as described at `addExplainedLines`. */
+export const buildExplainedLineInserts = (context, account) =>
+  buildExplainedRows(account).map(row => buildLineInsert(context, row));
 
 /**
  * Lines that the rules made, each with its `explanation`, for any number of
  * `accounts`: {employeeId, leaveCode, lines}. The caller holds the employees' locks.
  */
 export async function addExplainedLines({db, now}, accounts) {
-  const rows = accounts.flatMap(({employeeId, leaveCode, lines}) =>
-    lines.map(line => ({
-      employeeId,
-      leaveCode,
-      reason: fillText(
-        LEDGER_TEXTS[line.explanation.code],
-        line.explanation.values,
-      ),
-      ...line,
-    })),
-  );
-  // A sanction writes one line, for which COPY's extra round trip does not pay.
-  if (rows.length === 1) {
-    await addLedgerEntry({db, now}, rows[0]);
-  } else if (rows.length > 1) {
+  const rows = accounts.flatMap(buildExplainedRows);
+  if (rows.length > 0) {
     await copyRows(db, 'leave_ledger', LINE_FIELDS, rows, {createdAt: now});
   }
 }
@@ -68,22 +67,34 @@ export const ledgerOf = (employeeId, leaveCode) => sql`
   from leave_ledger
   where employee_id = ${employeeId} ${when(leaveCode, sql`and leave_code = ${leaveCode}`)}`;
 
+/** A row of `ledgerOf`. */
+export const LEDGER_LINE_JSON = buildJsonObject({
+  id: 'quoted',
+  seq: 'literal',
+  ...LINE_ENCODINGS,
+  turn: 'literal',
+  balance: 'decimal',
+});
+
 export const readLeaveLedger = ({db}, employeeId) =>
   db.all(sql`${ledgerOf(employeeId)} order by ${columns(LEDGER_ORDER)}`);
 
-/** One JSON value: each account's balance, and what submitted applications reserve of it. */
-export const leaveBalancesOf = employeeId => sql`(
+/** Selects the `balance` and `opened_on` of one account. */
+export const selectAccountBalance = (employeeId, leaveCode) => sql`
+  select coalesce(sum(change), 0) as balance, min(date) as opened_on from leave_ledger
+  where employee_id = ${employeeId} and leave_code = ${leaveCode}`;
+
+/** One JSON value: the balance of each account, or only of `accountCode`, and what submitted applications reserve of it. */
+export const leaveBalancesOf = (employeeId, accountCode) => sql`(
   select coalesce(json_agg(json_build_object(
     'leaveCode', t.code, 'name', t.name, 'balance', l.balance, 'reserved', a.reserved,
     'available', l.balance - a.reserved, 'openedOn', l.opened_on) order by t.seq), '[]')
   from leave_types t,
-    lateral (
-      select coalesce(sum(change), 0) as balance, min(date) as opened_on from leave_ledger
-      where employee_id = ${employeeId} and leave_code = t.code) l,
+    lateral (${selectAccountBalance(employeeId, sql`t.code`)}) l,
     lateral (
       select coalesce(sum(account_days), 0) as reserved from applications
       where employee_id = ${employeeId} and state = 'submitted' and account_code = t.code) a
-  where t.account_code = t.code)`;
+  where t.account_code = t.code ${when(accountCode, sql`and t.code = ${accountCode}`)})`;
 
 export const readLeaveBalances = ({db}, employeeId) =>
   db.value(sql`select ${leaveBalancesOf(employeeId)}`);

@@ -1,7 +1,5 @@
-import {empty, sql} from '../db/sql.js';
-
-/** PostgreSQL announces each recipient's id here, when the transaction commits. */
-export const NOTIFICATION_CHANNEL = 'notifications';
+import {v7 as createTimeOrderedId} from 'uuid';
+import {sql, withWrites} from '../db/sql.js';
 
 /** The targets whose news also goes by SMS and e-mail, in words that give nothing away. */
 export const RELAYED_TEXTS = {
@@ -10,30 +8,15 @@ export const RELAYED_TEXTS = {
   submission: 'There is an answer to your submission.',
 };
 
-// The waits between tries grow, and add up to about 16 hours.
-const RELAY_ATTEMPTS = 12;
-// After all other work, so that a dead gateway holds up no import or pay run.
-const RELAY_PRIORITY = 10;
-
-const relayJob = name => sql`
-  (graphile_worker.add_job(${name}, json_build_object('notificationId', added.id),
-    max_attempts => ${RELAY_ATTEMPTS}, priority => ${RELAY_PRIORITY})).id`;
-
-const relayJobs = ({mail}) => sql`, ${relayJob('relaySms')},
-  (select ${relayJob('relayMail')} from employees
-    where ${Boolean(mail)} and id = added.user_id and email is not null)`;
-
-// One statement inserts, notifies and queues, and a caller can embed it in a WITH clause to save a round trip.
 const buildInsert = (
   {now},
   recipients,
   {key, values = {}, targetType, targetId = null},
-  jobs = empty,
+  id = sql`gen_random_uuid()`,
 ) => sql`
-  insert into notifications as added (user_id, text_key, text_values, target_type, target_id, created_at)
-  select user_id, ${key}, ${values}, ${targetType}, coalesce(${targetId}::uuid, user_id), ${now}
-  from (${recipients}) recipients (user_id)
-  returning pg_notify(${NOTIFICATION_CHANNEL}, user_id::text) ${jobs}`;
+  insert into notifications (id, user_id, text_key, text_values, target_type, target_id, created_at)
+  select ${id}, user_id, ${key}, ${values}, ${targetType}, coalesce(${targetId}::uuid, user_id), ${now}
+  from (${recipients}) recipients (user_id)`;
 
 const selectOtherOfficers = ({today}, officeId, employeeId) => sql`
   select officer_id
@@ -57,14 +40,17 @@ export const notifyOfficers = (context, officeId, employeeId, notice) =>
     notice,
   );
 
-/** The INSERT that notifies `employeeId`. A `targetType` in RELAYED_TEXTS also queues SMS and e-mail. */
-export const buildEmployeeNotification = (context, employeeId, notice) =>
-  buildInsert(
-    context,
-    sql`select ${employeeId}::uuid`,
-    notice,
-    notice.targetType in RELAYED_TEXTS ? relayJobs(context) : empty,
-  );
+/** The INSERTs that notify `employeeId`. A `targetType` in RELAYED_TEXTS also queues SMS and e-mail. */
+export function buildEmployeeNotification(context, employeeId, notice) {
+  const id = createTimeOrderedId();
+  const writes = [
+    buildInsert(context, sql`select ${employeeId}::uuid`, notice, id),
+  ];
+  if (notice.targetType in RELAYED_TEXTS) {
+    writes.push(sql`insert into pending_relays values (${id}, ${context.now})`);
+  }
+  return writes;
+}
 
 /** The INSERT that notifies each officer who may decide the items of `employeeId`. */
 export const buildDeciderNotification = (context, employeeId, notice) =>
@@ -79,7 +65,9 @@ export const buildDeciderNotification = (context, employeeId, notice) =>
   );
 
 export const notify = (context, employeeId, notice) =>
-  context.db.run(buildEmployeeNotification(context, employeeId, notice));
+  context.db.run(
+    sql`${withWrites(buildEmployeeNotification(context, employeeId, notice))} select`,
+  );
 
 /** Returns the number of officers notified. */
 export const notifyDeciders = (context, employeeId, notice) =>

@@ -1,32 +1,35 @@
+import {v7 as createTimeOrderedId} from 'uuid';
+import {buildJsonObject} from '../db/jsonText.js';
 import {assignments, columns, sql, valuesOf} from '../db/sql.js';
 import {recordAudit} from './audit.js';
 
-/** A ServiceEvent, selected from `service_events s`. */
-export const SERVICE_EVENT = columns(
-  [
-    'id',
-    'seq',
-    'employeeId',
-    'type',
-    'effectiveDate',
-    'details',
-    'source',
-    'sourceRef',
-    'createdAt',
-    'createdBy',
-    'corrected',
-    'struckOut',
-  ],
-  's',
-);
+const ENCODINGS = {
+  id: 'quoted',
+  seq: 'literal',
+  employeeId: 'quoted',
+  type: 'quoted',
+  effectiveDate: 'quoted',
+  details: 'literal',
+  source: 'quoted',
+  sourceRef: 'escaped',
+  createdAt: 'instant',
+  createdBy: 'escaped',
+  corrected: 'literal',
+  struckOut: 'literal',
+};
 
-export const addServiceEvent = (
-  {db, actor, now},
+/** A ServiceEvent, selected from `service_events s`. */
+export const SERVICE_EVENT = columns(Object.keys(ENCODINGS), 's');
+
+export const SERVICE_EVENT_JSON = buildJsonObject(ENCODINGS);
+
+export const buildServiceEventInsert = (
+  {actor, now},
   {id, employeeId, type, effectiveDate, details, source = 'live', sourceRef},
 ) =>
-  db.one(sql`
+  sql`
     insert into service_events as s ${valuesOf({
-      id,
+      id: id ?? createTimeOrderedId(),
       employeeId,
       type,
       effectiveDate,
@@ -35,7 +38,12 @@ export const addServiceEvent = (
       sourceRef,
       createdAt: now,
       createdBy: actor?.id,
-    })} returning ${SERVICE_EVENT}`);
+    })}`;
+
+export const addServiceEvent = (context, event) =>
+  context.db.one(
+    sql`${buildServiceEventInsert(context, event)} returning ${SERVICE_EVENT}`,
+  );
 
 export const findServiceEvent = ({db}, id) =>
   db.one(sql`select ${SERVICE_EVENT} from service_events s where id = ${id}`);

@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
+import {sql} from '../../server/db/sql.js';
 import {applyLeave, tryLeave} from '../support/leave.js';
+import {until} from '../support/notifications.js';
 import {recordOrder} from '../support/orders.js';
 import {
   addPayee,
@@ -34,6 +37,25 @@ test('items sent during a transfer all reach the new office', () =>
     assert.equal((await idsAt(oldOfficer, '/inbox')).length, 0);
     assert.equal((await idsAt(newOfficer, '/inbox')).length, 2);
   }));
+
+test('an application that waits for a change to its applicant is not taken for a repeat', async () => {
+  const employee = await world.addEmployee();
+  const fields = {id: randomUUID(), leaveCode: 'EOL'};
+  const {applying} = await world.db.transaction(async db => {
+    await db.run(
+      sql`update employees set designation = 'Typist' where id = ${employee.id}`,
+    );
+    const request = {
+      applying: applyLeave(employee, '2027-02-01', '2027-02-02', fields),
+    };
+    await until(() =>
+      world.db.value(sql`
+        select true from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`),
+    );
+    return request;
+  });
+  assert.equal((await applying).state, 'submitted');
+});
 
 test('a repayment during a pay run never recovers more than the principal', () =>
   runRounds(async () => {

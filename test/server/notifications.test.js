@@ -5,6 +5,7 @@ import {MINUTE_MS} from '@sevabahi/rules/dates.js';
 import {buildApp} from '../../server/app.js';
 import {startSession} from '../../server/features/accounts/sessions.js';
 import {createListener} from '../../server/features/notifications/listener.js';
+import {readNewRecipients} from '../../server/features/notifications/queries.js';
 import {notify} from '../../server/registers/notifications.js';
 import {until} from '../support/notifications.js';
 import {assertRefused, createWorld} from '../support/world.js';
@@ -89,7 +90,23 @@ test('one person holds at most 20 calls at a server', async t => {
   await watch();
 });
 
-test('a stop while the listener is still connecting leaves no call held', async () => {
+test('the poll reports each recipient once, in the order of commits', async () => {
+  const [slow, quick] = [await world.addEmployee(), await world.addEmployee()];
+  const start = await readNewRecipients(world);
+  const first = await world.db.transaction(async db => {
+    await tell(slow, 'slow', {db});
+    await tell(quick, 'quick');
+    return readNewRecipients(world, start.next);
+  });
+  const second = await readNewRecipients(world, first.next);
+  const third = await readNewRecipients(world, second.next);
+  assert.deepEqual(
+    [start, first, second, third].map(({userIds}) => userIds),
+    [[], [quick.id], [slow.id], []],
+  );
+});
+
+test('a stop while the listener is still starting leaves no call held', async () => {
   const listener = createListener(world);
   const watching = listener.watch(world.admin.id);
   listener.stop();

@@ -5,6 +5,7 @@ import {after, test} from 'node:test';
 import {HOUR_MS} from '@sevabahi/rules/dates.js';
 import {SMTPServer} from 'smtp-server';
 import {sql} from '../../server/db/sql.js';
+import {CLAIM_TIMEOUT_MS} from '../../server/features/notifications/relays.js';
 import {createMailGateway} from '../../server/gateways/mail.js';
 import {notify} from '../../server/registers/notifications.js';
 import {readSettings} from '../../server/settings.js';
@@ -51,6 +52,7 @@ const mailTo = ({email}) => mailbox.mails.filter(({to}) => to === email);
 const countsFor = person => [smsTo(person).length, mailTo(person).length];
 
 async function runJobsNow() {
+  await world.runJob('sendPendingRelays');
   // A run ends before the worker has written down its last failure.
   await until(() =>
     world.db.value(sql`select count(locked_at) = 0 from graphile_worker.jobs`),
@@ -128,12 +130,60 @@ test('nothing is sent for what was rolled back, already read, or a day old', asy
   assert.deepEqual(countsFor(person), [0, 0]);
 });
 
-test('no e-mail is queued for someone without an address', async () => {
-  await reply(officer, await submit(await world.addEmployee()));
+test('someone without an address gets only the SMS', async () => {
+  const person = await world.addEmployee();
+  const mailCount = mailbox.mails.length;
+  await reply(officer, await submit(person));
+  await runJobsNow();
   assert.deepEqual(
-    await world.db.all(
-      sql`select task_identifier from graphile_worker.jobs where task_identifier like 'relay%'`,
-    ),
-    [{taskIdentifier: 'relaySms'}],
+    [smsTo(person).length, mailbox.mails.length],
+    [1, mailCount],
   );
+});
+
+const queueRelay = person =>
+  notify(world.context(), person.id, {
+    key: 'report_replied',
+    targetType: 'submission',
+  });
+
+test('concurrent senders send each of several batches once', async () => {
+  const person = await world.addEmployee();
+  await Promise.all(Array.from({length: 90}, () => queueRelay(person)));
+  async function sendAllBatches() {
+    let hasMore = true;
+    while (hasMore) {
+      hasMore = await world.runJob('sendPendingRelays');
+    }
+  }
+  await Promise.all([sendAllBatches(), sendAllBatches(), sendAllBatches()]);
+  assert.equal(smsTo(person).length, 90);
+});
+
+test('a relay whose sender never finishes is sent after the claim timeout', async t => {
+  const person = await world.addEmployee();
+  await queueRelay(person);
+  const hungSend = t.mock.method(
+    world.sms,
+    'send',
+    () => new Promise(() => {}),
+  );
+  world.runJob('sendPendingRelays');
+  await until(() => hungSend.mock.callCount() === 1);
+  hungSend.mock.restore();
+
+  await runJobsNow();
+  assert.equal(smsTo(person).length, 0);
+  world.clock.advance(CLAIM_TIMEOUT_MS);
+  await runJobsNow();
+  assert.equal(smsTo(person).length, 1);
+});
+
+test('a sent relay is not sent again after the claim timeout', async () => {
+  const person = await world.addEmployee();
+  await queueRelay(person);
+  await runJobsNow();
+  world.clock.advance(CLAIM_TIMEOUT_MS);
+  await runJobsNow();
+  assert.equal(smsTo(person).length, 1);
 });

@@ -52,3 +52,8 @@ test('a gateway’s refusal is an error', async () => {
   listener.status = 402;
   await assert.rejects(sendWith(), /answered 402/);
 });
+
+test('a redirect is an error', async () => {
+  listener.status = 302;
+  await assert.rejects(sendWith(), /answered 302/);
+});

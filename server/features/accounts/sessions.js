@@ -1,7 +1,7 @@
 import {hash, randomBytes} from 'node:crypto';
 import {SESSION_IDLE_MS} from '@sevabahi/rules/accounts.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
-import {sql} from '../../db/sql.js';
+import {sql, when, withWrites} from '../../db/sql.js';
 import {EMPLOYEE} from '../../registers/employees.js';
 
 // Writing the last-seen time on every request would turn each read into a write.
@@ -26,29 +26,26 @@ export const actorColumns = today => sql`
       where employee_id = e.id and ${today} between from_date and to_date))
     else '[]' end as officer_of`;
 
-// The commit is asynchronous, so a read never waits for the disk. If a database
-// crash loses the update, the session only expires sooner.
-const updateLastSeen = ({db, now}, tokenHash) =>
-  db.run(sql`
-    update sessions set last_seen_at = ${now} where token_hash = ${tokenHash}
-    returning set_config('synchronous_commit', 'off', true)`);
+function findActor({db, now, today}, tokenHash, background) {
+  const isLive = sql`token_hash = ${tokenHash} and last_seen_at > ${new Date(now - SESSION_IDLE_MS)}`;
+  // The commit is asynchronous, so a read never waits for the disk. If a database
+  // crash loses the update, the session only expires sooner.
+  const lastSeenUpdate = sql`
+    update sessions set last_seen_at = ${now}
+    where ${isLive} and last_seen_at <= ${new Date(now - LAST_SEEN_STEP_MS)}
+    returning set_config('synchronous_commit', 'off', true)`;
+  return db.one(sql`
+    ${when(!background, withWrites([lastSeenUpdate]))}
+    select ${actorColumns(today)} from sessions s join employees e on e.id = s.employee_id
+    where ${isLive}`);
+}
 
 /** Gives the actor, with their role, office and status as they are now, and notes the session in `context`. */
 export async function authenticate(context, token, {background}) {
-  const {db, now, today} = context;
   const tokenHash = token && hashSecret(token);
-  const found =
-    token &&
-    (await db.one(sql`
-      select s.last_seen_at, ${actorColumns(today)}
-      from sessions s join employees e on e.id = s.employee_id
-      where s.token_hash = ${tokenHash}`));
-  if (!found || now - found.lastSeenAt >= SESSION_IDLE_MS) {
+  const actor = token && (await findActor(context, tokenHash, background));
+  if (!actor) {
     throw new Refusal('session_expired');
-  }
-  const {lastSeenAt, ...actor} = found;
-  if (!background && now - lastSeenAt >= LAST_SEEN_STEP_MS) {
-    await updateLastSeen(context, tokenHash);
   }
   context.tokenHash = tokenHash;
   return actor;

@@ -4,8 +4,12 @@ import {readForm} from '@sevabahi/rules/forms/checkForm.js';
 import {withSenderId} from '@sevabahi/rules/forms/fields.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
 import {transactional} from '../../db/database.js';
-import {isRepeat} from '../../db/receipts.js';
-import {assignments, sql, valuesOf, when} from '../../db/sql.js';
+import {
+  buildReceiptInsert,
+  isRepeat,
+  requireSameRequest,
+} from '../../db/receipts.js';
+import {assignments, sql, valuesOf, withWrites} from '../../db/sql.js';
 import {lockEmployee} from '../../registers/employees.js';
 import {
   buildDeciderNotification,
@@ -33,12 +37,18 @@ const buildNotice = ({id, kind, particulars}, applicant, eventName) => ({
 });
 
 /** Reads an application under its applicant's lock, for the party that may act on it. */
-async function lockApplication(context, id, neededParty) {
+async function lockApplication(
+  context,
+  id,
+  neededParty,
+  {receiptInsert, isForSanction} = {},
+) {
   const applicant = await lockEmployee(
     context,
     sql`(select employee_id from applications where id = ${id})`,
+    receiptInsert,
   );
-  const application = await findApplication(context, id);
+  const application = await findApplication(context, id, {isForSanction});
   const party = partyTo(context, application, applicant);
   if (party !== neededParty) {
     throw new Refusal(party === 'applicant' ? 'own_record' : 'forbidden');
@@ -47,29 +57,35 @@ async function lockApplication(context, id, neededParty) {
 }
 
 // `input.id` is not an idempotency key when the client echoes the application's own id.
-const isRetriedAction = (context, applicationId, action, input) =>
-  input.id !== applicationId &&
-  isRepeat(context, `${action} ${applicationId}`, input);
+const hasIdempotencyKey = (applicationId, input) =>
+  Boolean(input.id) && input.id !== applicationId;
 
-/** `notification` is an optional INSERT to run in the same statement. */
-async function changeState(context, applicant, id, changes, notification) {
+/** `writes` are further statements to run in the same round trip. */
+async function changeState(context, applicant, id, changes, writes = []) {
+  const history = stateChangeOf(context, id, changes.state, changes.remark);
   const changed = await context.db.one(sql`
-    with history as (${stateChangeOf(context, id, changes.state, changes.remark)})
-      ${when(notification, sql`, notified as (${notification})`)}
+    ${withWrites([history, ...writes])}
     update applications a set ${assignments(changes)} where id = ${id} returning ${APPLICATION}`);
   await KINDS[changed.kind].afterChange?.(context, applicant, changed);
   return changed;
 }
 
 export const submitApplication = transactional(async (context, kind, input) => {
-  if (await isRepeat(context, `apply ${kind}`, input)) {
+  const action = `apply ${kind}`;
+  const receiptInsert = input.id && buildReceiptInsert(context, action, input);
+  const applicant = await lockEmployee(
+    context,
+    context.actor.id,
+    receiptInsert,
+  );
+  if (receiptInsert && !applicant.hasNewReceipt) {
+    await requireSameRequest(context, action, input);
     const earlier = await findApplication(context, input.id);
     return {
       ...presentApplication(earlier),
       hasDecider: earlier.decidingOfficeId !== null,
     };
   }
-  const applicant = await lockEmployee(context, context.actor.id);
   requireInService(applicant);
   const id = input.id ?? randomUUID();
   const fields = await KINDS[kind].assess(context, applicant, input, id);
@@ -83,7 +99,7 @@ export const submitApplication = transactional(async (context, kind, input) => {
     ),
   );
   const application = await context.db.one(sql`
-    with history as (${stateChangeOf(context, id, 'submitted')}), notified as (${notification})
+    with history as (${stateChangeOf(context, id, 'submitted')}), notified as (${notification} returning 1)
     insert into applications as a ${valuesOf({
       id,
       kind,
@@ -108,7 +124,10 @@ export const resubmitApplication = transactional(async (context, id, body) => {
   );
   const kind = KINDS[application.kind];
   const input = readForm(withSenderId(kind.form), body);
-  if (await isRetriedAction(context, id, 'resubmit', input)) {
+  if (
+    hasIdempotencyKey(id, input) &&
+    (await isRepeat(context, `resubmit ${id}`, input))
+  ) {
     return presentApplication(application);
   }
   const resubmitted = await changeState(context, applicant, id, {
@@ -148,57 +167,63 @@ export const cancelApplication = transactional(async (context, id) => {
   return presentApplication(cancelled);
 });
 
-/** Writes the registers, and gives what a sanction changes in the application besides its state. */
-async function sanction(context, applicant, application, input) {
-  const written = await KINDS[application.kind].sanction(
-    context,
-    applicant,
-    application,
-    input,
-  );
+/** Gives the `writes` to the registers, and the `changes` to the application besides its state. */
+async function prepareSanction(context, applicant, application, input) {
+  const {writes = [], particulars} =
+    (await KINDS[application.kind].sanction(
+      context,
+      applicant,
+      application,
+      input,
+    )) ?? {};
   return {
-    particulars: written?.particulars && {
-      ...application.particulars,
-      ...written.particulars,
+    writes,
+    changes: {
+      particulars: particulars && {...application.particulars, ...particulars},
+      sanctionOrder: issueSanctionOrder(context, applicant, application),
     },
-    sanctionOrder: issueSanctionOrder(context, applicant, application),
   };
 }
 
 export const decideApplication = transactional(async (context, id, input) => {
   const {decision, remark = null, revision} = input;
+  const action = `decide ${id}`;
+  const receiptInsert =
+    hasIdempotencyKey(id, input) && buildReceiptInsert(context, action, input);
   const {application, applicant} = await lockApplication(
     context,
     id,
     'officer',
+    {receiptInsert, isForSanction: decision === 'sanction'},
   );
-  if (await isRetriedAction(context, id, 'decide', input)) {
+  if (receiptInsert && !applicant.hasNewReceipt) {
+    await requireSameRequest(context, action, input);
     return presentApplication(application);
   }
   if (revision && revision !== application.revision) {
     throw new Refusal('state_conflict');
   }
   const state = nextState(application.state, decision, {applicant, remark});
+  const sanction =
+    state === 'sanctioned'
+      ? await prepareSanction(context, applicant, application, input)
+      : {writes: [], changes: {}};
   const changes = {
     state,
     remark,
     decidedBy: context.actor.id,
     decidedIn: application.decidingOfficeId,
     decidedAt: context.now,
-    ...(state === 'sanctioned' &&
-      (await sanction(context, applicant, application, input))),
+    ...sanction.changes,
   };
-  const notification = buildEmployeeNotification(
+  const notificationWrites = buildEmployeeNotification(
     context,
     applicant.id,
     buildNotice(application, applicant, state),
   );
-  const decided = await changeState(
-    context,
-    applicant,
-    id,
-    changes,
-    notification,
-  );
+  const decided = await changeState(context, applicant, id, changes, [
+    ...sanction.writes,
+    ...notificationWrites,
+  ]);
   return presentApplication(decided);
 });

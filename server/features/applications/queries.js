@@ -2,7 +2,7 @@ import {isOfficerOf, maySeeRecords} from '@sevabahi/rules/access.js';
 import {allowedActions} from '@sevabahi/rules/applications.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
 import {readPage} from '../../db/paging.js';
-import {columns, join, sql} from '../../db/sql.js';
+import {columns, join, quoteLiteral, sql, when} from '../../db/sql.js';
 import {findEmployee} from '../../registers/employees.js';
 import {readHistory} from '../../registers/stateChanges.js';
 import {readOthersAway} from '../inbox/absences.js';
@@ -59,10 +59,22 @@ export async function listApplications({db}, employee, kinds, page) {
   };
 }
 
-export async function findApplication({db, today}, id) {
+const SANCTION_INPUTS = sql`case a.kind ${join(
+  Object.entries(KINDS)
+    .filter(([, {sanctionInputs}]) => sanctionInputs)
+    .map(
+      ([kind, {sanctionInputs}]) =>
+        sql`when ${quoteLiteral(kind)} then ${sanctionInputs}`,
+    ),
+  ' ',
+)} end`;
+
+/** With `isForSanction`, it also reads its kind's `sanctionInputs`. */
+export async function findApplication({db, today}, id, {isForSanction} = {}) {
   const application = await db.one(sql`
     select ${APPLICATION}, account_code, account_days, sanction_order,
       deciding_office(employee_id, ${today}) as deciding_office_id
+      ${when(isForSanction, sql`, ${SANCTION_INPUTS} as sanction_inputs`)}
     from applications a where id = ${id}`);
   if (!application) {
     throw new Refusal('not_found');

@@ -1,5 +1,6 @@
 import {SUBMISSION_KINDS} from '@sevabahi/rules/submissions.js';
-import {readPage} from '../../db/paging.js';
+import {buildJsonObject} from '../../db/jsonText.js';
+import {readJsonPage} from '../../db/paging.js';
 import {containing, empty, join, sql, when} from '../../db/sql.js';
 
 /** The `pending_items` of an office's own staff. */
@@ -27,40 +28,67 @@ export const referredUp = ({actor, today}, officeId) => sql`
     select * from pending_items where sent_up_to = ${officeId}) referred
   where employee_id <> ${actor.id}`;
 
-/** One page of `items` with their senders. `q` searches names, codes and the `searched` SQL values. */
-async function listItems({db, actor}, items, {kind, q, searched, ...page}) {
+const ITEM_ENCODINGS = {
+  id: 'quoted',
+  kind: 'quoted',
+  state: 'quoted',
+  employeeId: 'quoted',
+  fullName: 'escaped',
+  employeeCode: 'escaped',
+  designation: 'escaped',
+  otherOfficeName: 'escaped',
+};
+
+const PENDING_ITEM_JSON = buildJsonObject(
+  {...ITEM_ENCODINGS, waitingSince: 'instant', daysWaiting: 'literal'},
+  'particulars',
+);
+
+const DECIDED_ITEM_JSON = buildJsonObject(
+  {
+    ...ITEM_ENCODINGS,
+    decidedAt: 'instant',
+    decidedByName: 'escaped',
+    sanctionOrderNumber: 'escaped',
+  },
+  'particulars',
+);
+
+/**
+ * Selects `items i` with their senders `e`, joined by the condition `isSender`.
+ * `q` searches names, codes and the `searched` SQL values.
+ */
+function selectWithSenders({actor}, {items, isSender, searched}, {kind, q}) {
   const matching = q
     ? sql`and concat_ws(' ', e.full_name, e.employee_code, ${searched}) ilike ${containing(q)}`
     : empty;
-  const found = await readPage(
-    db,
-    sql`
-      select i.*, e.full_name, e.employee_code, e.designation,
-        case when e.office_id <> all (${actor.officerOf})
-          then (select name from offices where id = e.office_id) end as other_office_name
-      from (${items}) i join employees e on e.id = i.employee_id
-        ${when(kind, sql`and i.kind = ${kind}`)} ${matching}`,
-    page,
-  );
-  return {
-    ...found,
-    items: found.items.map(({particulars, seq, ...item}) =>
-      Object.assign(particulars, item),
-    ),
-  };
+  // "offset 0" keeps the join a nested loop, which stops at the end of the page.
+  return sql`
+    select i.*, e.full_name, e.employee_code, e.designation,
+      case when e.office_id <> all (${actor.officerOf})
+        then (select name from offices where id = e.office_id) end as other_office_name
+    from (${items}) i join lateral (
+      select full_name, employee_code, designation, office_id from employees e where ${isSender} offset 0) e
+      on true ${when(kind, sql`and i.kind = ${kind}`)} ${matching}`;
 }
 
 const SUBJECT = sql`i.particulars ->> 'subject'`;
 
-export const listPending = (context, pending, {since, ...query}) =>
-  listItems(
-    context,
-    sql`
-      select id, seq, kind, state, employee_id, waiting_since, particulars,
-        ${context.today}::date - (waiting_since at time zone ${context.settings.timeZone})::date as days_waiting
-      from (${pending}) pending ${when(since, sql`where waiting_since >= ${since}`)}`,
-    {...query, searched: SUBJECT, by: ['waitingSince', 'seq']},
+export function listPending(context, pending, query) {
+  const {since, limit, after} = query;
+  const items = sql`
+    select id, seq, kind, state, employee_id, office_id, waiting_since, particulars,
+      ${context.today}::date - (waiting_since at time zone ${context.settings.timeZone})::date as days_waiting
+    from (${pending}) pending ${when(since, sql`where waiting_since >= ${since}`)}`;
+  // A pending item moves with its sender, and the office selects the index `inbox_senders`.
+  const isSender = sql`e.office_id = i.office_id and e.id = i.employee_id`;
+  return readJsonPage(
+    context.db,
+    selectWithSenders(context, {items, isSender, searched: SUBJECT}, query),
+    PENDING_ITEM_JSON,
+    {by: ['waitingSince', 'seq'], limit, after},
   );
+}
 
 /** Whether the officer may still open a row of `decided_items d`, which a transfer can change. */
 const stillInReach = ({actor, today}) => sql`
@@ -71,17 +99,18 @@ const stillInReach = ({actor, today}) => sql`
       or (select office_id from employees where id = d.employee_id) = any (${actor.officerOf}) end`;
 
 /** What was decided in an office, referred items included. Newest first. */
-export const listDecided = (context, officeId, query) =>
-  listItems(
-    context,
-    sql`
-      select id, seq, kind, state, employee_id, decided_at, particulars, sanction_order_number,
-        (select full_name from employees where id = d.decided_by) as decided_by_name
-      from decided_items d where decided_in = ${officeId} and ${stillInReach(context)}`,
-    {
-      ...query,
-      searched: sql`${SUBJECT}, i.sanction_order_number`,
-      by: ['decidedAt', 'seq'],
-      descending: true,
-    },
+export function listDecided(context, officeId, query) {
+  const {limit, after} = query;
+  const items = sql`
+    select id, seq, kind, state, employee_id, decided_at, particulars, sanction_order_number,
+      (select full_name from employees where id = d.decided_by) as decided_by_name
+    from decided_items d where decided_in = ${officeId} and ${stillInReach(context)}`;
+  const isSender = sql`e.id = i.employee_id`;
+  const searched = sql`${SUBJECT}, i.sanction_order_number`;
+  return readJsonPage(
+    context.db,
+    selectWithSenders(context, {items, isSender, searched}, query),
+    DECIDED_ITEM_JSON,
+    {by: ['decidedAt', 'seq'], descending: true, limit, after},
   );
+}

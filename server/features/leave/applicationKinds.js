@@ -6,22 +6,19 @@ import {
 } from '@sevabahi/rules/forms/leave.js';
 import {assessLeave, withinService} from '@sevabahi/rules/leave.js';
 import {isUnpaid} from '@sevabahi/rules/leavePeriods.js';
-import {selectValues} from '../../db/sql.js';
-import {
-  leaveBalancesOf,
-  readLeaveBalances,
-} from '../../registers/leaveLedger.js';
-import {addServiceEvent} from '../../registers/serviceBook.js';
+import {sql} from '../../db/sql.js';
+import {readLeaveBalances} from '../../registers/leaveLedger.js';
+import {buildServiceEventInsert} from '../../registers/serviceBook.js';
 import {attachFiles} from '../attachments/attachFiles.js';
 import {settleEmployee} from '../leaveYear/settle.js';
-import {debitLeave} from './charges.js';
+import {buildDebitInserts, selectChargedAccount} from './charges.js';
 import {givingBack} from './givingBack.js';
-import {findSanctionedLeave, readStanding} from './queries.js';
-import {findLeaveType, LEAVE_TYPES} from './types.js';
+import {findSanctionedLeave, readStandingFor} from './queries.js';
+import {findLeaveType, selectLeaveType} from './types.js';
 
 async function assess(context, applicant, input, id, returned) {
   const {leaveCode, fromDate, toDate, reason, attachmentIds = []} = input;
-  const standing = await readStanding(context, applicant, {toDate});
+  const standing = await readStandingFor(context, applicant, input);
   const {type, days, accountDays, refusal} = assessLeave(input, standing);
   if (refusal) {
     throw refusal;
@@ -45,22 +42,24 @@ async function assess(context, applicant, input, id, returned) {
   };
 }
 
-async function sanction(context, applicant, application, {medical = false}) {
+const SANCTION_INPUTS = sql`json_build_object(
+  'type', ${selectLeaveType(sql`a.leave_code`)},
+  'account', ${selectChargedAccount(sql`a.employee_id`, sql`a.account_code`)})`;
+
+function sanction(context, applicant, application, {medical = false}) {
   // The retirement date may have been brought forward since.
   const outsideService = withinService(application.particulars, applicant);
   if (outsideService) {
     throw outsideService;
   }
-  const {types, balances} = await context.db.one(
-    selectValues({types: LEAVE_TYPES, balances: leaveBalancesOf(applicant.id)}),
-  );
-  if (application.accountCode) {
-    await debitLeave(context, application, {types, balances});
-  }
+  const {type, account} = application.sanctionInputs;
+  const debitInserts = application.accountCode
+    ? buildDebitInserts(context, application, account)
+    : [];
   const {leaveCode, leaveName, fromDate, toDate, days} =
     application.particulars;
-  const unpaid = isUnpaid(types.find(({code}) => code === leaveCode));
-  await addServiceEvent(context, {
+  const unpaid = isUnpaid(type);
+  const eventInsert = buildServiceEventInsert(context, {
     employeeId: applicant.id,
     type: 'leave',
     effectiveDate: fromDate,
@@ -74,7 +73,10 @@ async function sanction(context, applicant, application, {medical = false}) {
     },
     sourceRef: application.id,
   });
-  return unpaid ? {particulars: {medical}} : {};
+  return {
+    writes: [...debitInserts, eventInsert],
+    particulars: unpaid ? {medical} : undefined,
+  };
 }
 
 async function afterChange(context, applicant, {particulars}) {
@@ -111,6 +113,7 @@ export default {
     form: leaveForm,
     remarkField: 'officerRemark',
     assess,
+    sanctionInputs: SANCTION_INPUTS,
     sanction,
     afterChange,
     background,

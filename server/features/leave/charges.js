@@ -1,63 +1,70 @@
 import {laterOf} from '@sevabahi/rules/dates.js';
 import {lengthOf, splitByPeriod} from '@sevabahi/rules/leavePeriods.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
+import {sql} from '../../db/sql.js';
 import {
-  addExplainedLines,
-  findLeaveBalance,
+  buildExplainedLineInserts,
+  selectAccountBalance,
 } from '../../registers/leaveLedger.js';
+import {selectLeaveType} from './types.js';
 
-/** One line for each period that the application's dates fall in, at the rate of `leave`. */
-async function enterDays(
+/** One JSON value: the {type, balance, openedOn} of the account that leave is charged to. */
+export const selectChargedAccount = (employeeId, accountCode) => sql`(
+  select json_build_object('type', ${selectLeaveType(accountCode)}, 'balance', balance, 'openedOn', opened_on)
+  from (${selectAccountBalance(employeeId, accountCode)}) account)`;
+
+/** One INSERT for each period that the application's dates fall in, at the rate of `leave`. */
+function buildPeriodInserts(
   context,
   leave,
   application,
-  {kind, sign, openedOn, types},
+  {kind, sign, account},
 ) {
   const {employeeId, accountCode, accountDays} = leave;
   const {leaveCode, leaveName, days} = leave.particulars;
   const factor = accountDays / days;
-  const type = types.find(({code}) => code === accountCode);
-  const lines = splitByPeriod(type, application.particulars).map(part => ({
-    date: laterOf(part.fromDate, openedOn),
-    change: sign * factor * lengthOf(part),
-    kind,
-    explanation: {
-      code: factor === 1 ? 'leave' : 'leaveMultiple',
-      values: {leaveCode, leaveName, factor, ...part},
-    },
-    applicationId: application.id,
-  }));
-  await addExplainedLines(context, [
-    {employeeId, leaveCode: accountCode, lines},
-  ]);
+  const parts = splitByPeriod(account.type, application.particulars);
+  return buildExplainedLineInserts(context, {
+    employeeId,
+    leaveCode: accountCode,
+    lines: parts.map(part => ({
+      date: laterOf(part.fromDate, account.openedOn),
+      change: sign * factor * lengthOf(part),
+      kind,
+      explanation: {
+        code: factor === 1 ? 'leave' : 'leaveMultiple',
+        values: {leaveCode, leaveName, factor, ...part},
+      },
+      applicationId: application.id,
+    })),
+  });
 }
 
-export async function debitLeave(context, leave, {types, balances}) {
+export function buildDebitInserts(context, leave, account) {
   // An administrator may have lowered the balance since the days were reserved.
-  const {balance = 0, openedOn} =
-    balances.find(({leaveCode}) => leaveCode === leave.accountCode) ?? {};
-  if (balance < leave.accountDays) {
-    throw new Refusal('insufficient_balance', {values: {available: balance}});
+  if (account.balance < leave.accountDays) {
+    throw new Refusal('insufficient_balance', {
+      values: {available: account.balance},
+    });
   }
-  await enterDays(context, leave, leave, {
+  return buildPeriodInserts(context, leave, leave, {
     kind: 'leave',
     sign: -1,
-    openedOn,
-    types,
+    account,
   });
 }
 
 /** `request` is the joining report or the withdrawal that gives days of `leave` back. */
-export async function creditBack(context, leave, request, types) {
-  const {openedOn} = await findLeaveBalance(
-    context,
-    leave.employeeId,
-    leave.accountCode,
+export async function creditBack(context, leave, request) {
+  const account = await context.db.value(
+    sql`select ${selectChargedAccount(leave.employeeId, leave.accountCode)}`,
   );
-  await enterDays(context, leave, request, {
+  const inserts = buildPeriodInserts(context, leave, request, {
     kind: 'givenBack',
     sign: 1,
-    types,
-    openedOn,
+    account,
   });
+  for (const insert of inserts) {
+    await context.db.run(insert);
+  }
 }

@@ -5,7 +5,6 @@ import {addServiceEvent} from '../../registers/serviceBook.js';
 import {reconcileLeaveAccounts} from '../leaveYear/serviceDates.js';
 import {creditBack} from './charges.js';
 import {findSanctionedLeave} from './queries.js';
-import {readLeaveTypes} from './types.js';
 
 async function assess(context, applicant, input) {
   const {leaveApplicationId, rejoinedOn, reason} = input;
@@ -51,7 +50,7 @@ async function sanction(context, applicant, request) {
     update applications set held_dates = daterange(lower(held_dates), ${fromDate})
     where id = ${leaveApplicationId}`);
   if (leave.accountCode) {
-    await creditBack(context, leave, request, await readLeaveTypes(context));
+    await creditBack(context, leave, request);
   }
   await addServiceEvent(context, {
     employeeId: applicant.id,

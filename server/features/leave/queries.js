@@ -6,10 +6,11 @@ import {
   laterOf,
 } from '@sevabahi/rules/dates.js';
 import {outlookOf, workOutPeriods} from '@sevabahi/rules/leaveYear.js';
-import {readPage} from '../../db/paging.js';
-import {selectValues, sql} from '../../db/sql.js';
+import {readJsonPage} from '../../db/paging.js';
+import {selectValues, sql, when} from '../../db/sql.js';
 import {
   leaveBalancesOf,
+  LEDGER_LINE_JSON,
   LEDGER_ORDER,
   ledgerOf,
 } from '../../registers/leaveLedger.js';
@@ -18,7 +19,7 @@ import {
   HELD_SPAN,
   selectAccountRecords,
 } from '../leaveYear/accounts.js';
-import {LEAVE_TYPES} from './types.js';
+import {selectLeaveTypes} from './types.js';
 
 /** An imported event may give its days in place of a last day, or neither for a single day. */
 const daysOf = ({fromDate, toDate, days}) =>
@@ -36,54 +37,65 @@ const countCareerDays = (types, spans) =>
       ]),
   );
 
-const selectHeldSpans = employeeId => sql`(
-  select coalesce(json_agg(json_build_object(${HELD_SPAN}, 'leaveCode', leave_code, 'state', state)), '[]')
-  from applications
-  where employee_id = ${employeeId} and kind = 'leave' and state in ('submitted', 'sanctioned')
-    and not isempty(held_dates))`;
-
 /** Imported leave of the types that have a career limit. The `?` test matches the partial index `legacy_leave_by_end`. */
-const selectLegacySpans = employeeId => sql`(
-  select coalesce(json_agg(json_build_object('leaveCode', t.code, 'fromDate', effective_date,
-    'toDate', details ->> 'toDate', 'days', details ->> 'days')), '[]')
-  from service_events join leave_types t on t.code = upper(details ->> 'leaveCode')
-  where employee_id = ${employeeId} and type = 'leave' and source = 'legacy' and details ? 'leaveCode'
-    and not struck_out and t.max_days_in_career is not null)`;
+const readLegacySpans = ({db}, employeeId) =>
+  db.all(sql`
+    select t.code as leave_code, effective_date as from_date,
+      details ->> 'toDate' as to_date, details ->> 'days' as days
+    from service_events join leave_types t on t.code = upper(details ->> 'leaveCode')
+    where employee_id = ${employeeId} and type = 'leave' and source = 'legacy' and details ? 'leaveCode'
+      and not struck_out and t.max_days_in_career is not null`);
 
-/**
- * What `assessLeave` needs to know, and each account's outlook. Its periods reach
- * a year ahead, and past any leave that is held or that ends on `toDate`.
- */
-export async function readStanding(context, employee, {toDate} = {}) {
-  const {db, today} = context;
-  const {id, joiningDate, retirementDate} = employee;
-  const {types, accountRecords, balances, heldSpans, legacySpans} =
-    await db.one(
-      selectValues({
-        types: LEAVE_TYPES,
-        accountRecords: selectAccountRecords(id),
-        balances: leaveBalancesOf(id),
-        heldSpans: selectHeldSpans(id),
-        legacySpans: selectLegacySpans(id),
-      }),
-    );
-  const accounts = buildAccounts({id, retirementDate}, accountRecords, types);
+/** With `leaveCode`, it selects only the types and the account that an application for that type depends on. */
+function selectLeaveRecords(employeeId, leaveCode) {
+  const accountCode = leaveCode && sql`charged.code`;
+  // Unpaid leave reduces the credits of other types.
+  const typeCondition =
+    leaveCode && sql`code in (${leaveCode}, ${accountCode}) or pay_percent = 0`;
+  return sql`
+    ${selectValues({
+      types: selectLeaveTypes(typeCondition),
+      accountRecords: selectAccountRecords(employeeId, {accountCode}),
+      balances: leaveBalancesOf(employeeId, accountCode),
+    })}
+    ${when(leaveCode, sql`from (select (select account_code from leave_types where code = ${leaveCode}) as code offset 0) charged`)}`;
+}
+
+async function readLeaveRecords(context, {id, retirementDate}, leaveCode) {
+  const {types, accountRecords, balances} = await context.db.one(
+    selectLeaveRecords(id, leaveCode),
+  );
+  const hasCareerLimit = types.some(type => type.maxDaysInCareer !== null);
+  return {
+    types,
+    accounts: buildAccounts({id, retirementDate}, accountRecords, types),
+    balances,
+    heldSpans: accountRecords.heldSpans,
+    legacySpans: hasCareerLimit ? await readLegacySpans(context, id) : [],
+  };
+}
+
+const mapByAccount = (accounts, describe) =>
+  Object.fromEntries(
+    accounts.map(account => [account.type.code, describe(account)]),
+  );
+
+/** The periods reach a year ahead, and past any leave that is held or that ends on `toDate`. */
+function buildStanding({today}, employee, records, toDate) {
+  const {joiningDate, retirementDate} = employee;
+  const {types, accounts, balances, heldSpans, legacySpans} = records;
   const horizon = heldSpans
     .map(span => span.toDate)
     .reduce(
       laterOf,
-      laterOf(addYears(today, 1), earlierOf(toDate ?? today, retirementDate)),
-    );
-  const byAccount = describe =>
-    Object.fromEntries(
-      accounts.map(account => [account.type.code, describe(account)]),
+      laterOf(addYears(today, 1), earlierOf(toDate, retirementDate)),
     );
   return {
     types,
     balances,
     heldSpans,
     careerDays: countCareerDays(types, [...heldSpans, ...legacySpans]),
-    periods: byAccount(account =>
+    periods: mapByAccount(accounts, account =>
       workOutPeriods(account, horizon).map(period => ({
         fromDate: period.fromDate,
         toDate: period.toDate,
@@ -91,14 +103,31 @@ export async function readStanding(context, employee, {toDate} = {}) {
         limit: period.limit,
       })),
     ),
-    outlooks: byAccount(account => outlookOf(account, today)),
     joiningDate,
     retirementDate,
   };
 }
 
+/** What `assessLeave` needs to know for any application, and each account's outlook. */
+export async function readStanding(context, employee) {
+  const {today} = context;
+  const records = await readLeaveRecords(context, employee);
+  return {
+    ...buildStanding(context, employee, records, today),
+    outlooks: mapByAccount(records.accounts, account =>
+      outlookOf(account, today),
+    ),
+  };
+}
+
+/** What `assessLeave` needs to know for this one `request`. */
+export async function readStandingFor(context, employee, request) {
+  const records = await readLeaveRecords(context, employee, request.leaveCode);
+  return buildStanding(context, employee, records, request.toDate);
+}
+
 export const listLedger = ({db}, employee, {leaveCode, order, ...page}) =>
-  readPage(db, ledgerOf(employee.id, leaveCode), {
+  readJsonPage(db, ledgerOf(employee.id, leaveCode), LEDGER_LINE_JSON, {
     ...page,
     by: LEDGER_ORDER,
     descending: order === 'newest',

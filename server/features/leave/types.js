@@ -33,11 +33,19 @@ const refuseTaken = refuseAt({
 const pick = (record, fields) =>
   Object.fromEntries(fields.map(field => [field, record[field]]));
 
-/** One JSON value: every LeaveType. */
-export const LEAVE_TYPES = sql`(
-  select json_agg(t) from (select ${LEAVE_TYPE} from leave_types order by seq) t (${join(FIELDS.map(quoteField))}))`;
+const JSON_KEYS = join(FIELDS.map(quoteField));
 
-export const readLeaveTypes = ({db}) => db.value(sql`select ${LEAVE_TYPES}`);
+/** One JSON value: every LeaveType that meets the SQL `condition`. */
+export const selectLeaveTypes = (condition = sql`true`) => sql`(
+  select coalesce(json_agg(t), '[]')
+  from (select ${LEAVE_TYPE} from leave_types where ${condition} order by seq) t (${JSON_KEYS}))`;
+
+/** One JSON value: the LeaveType with this `code`. */
+export const selectLeaveType = code => sql`(
+  select to_json(t) from (select ${LEAVE_TYPE} from leave_types where code = ${code}) t (${JSON_KEYS}))`;
+
+export const readLeaveTypes = ({db}) =>
+  db.value(sql`select ${selectLeaveTypes()}`);
 
 export const findLeaveType = ({db}, code) =>
   db.one(sql`select ${LEAVE_TYPE} from leave_types where code = ${code}`);

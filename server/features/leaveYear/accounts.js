@@ -1,15 +1,17 @@
-import {sql} from '../../db/sql.js';
+import {isUnpaid, lengthOf} from '@sevabahi/rules/leavePeriods.js';
+import {sql, when} from '../../db/sql.js';
 
 /** The first and last of an application's `held_dates`, as arguments of json_build_object. */
 export const HELD_SPAN = sql`'fromDate', lower(held_dates), 'toDate', upper(held_dates) - 1`;
 
 /**
  * One JSON value for `buildAccounts`. Ledger lines before the date `since` are
- * summed and not listed.
+ * summed and not listed, and sanctioned leave that ended a year before it is left out.
+ * `accountCode` optionally limits the ledgers to one.
  */
 export const selectAccountRecords = (
   employeeId,
-  since = sql`'-infinity'::date`,
+  {since = sql`'-infinity'::date`, accountCode},
 ) => sql`
   json_build_object(
     'ledgers', (
@@ -18,26 +20,35 @@ export const selectAccountRecords = (
           coalesce(sum(change) filter (where date < ${since}), 0) as "broughtForward",
           coalesce(json_agg(json_build_object('date', date, 'change', change, 'kind', kind))
             filter (where date >= ${since}), '[]') as lines
-        from leave_ledger where employee_id = ${employeeId} group by leave_code) account),
-    'reserved', (
-      select coalesce(json_agg(json_build_object(${HELD_SPAN}, 'accountCode', account_code,
-        'factor', account_days / (upper(held_dates) - lower(held_dates)))), '[]')
+        from leave_ledger
+        where employee_id = ${employeeId} ${when(accountCode, sql`and leave_code = ${accountCode}`)}
+        group by leave_code) account),
+    'heldSpans', (
+      select coalesce(json_agg(json_build_object(${HELD_SPAN}, 'leaveCode', leave_code, 'state', state,
+        'accountCode', account_code, 'accountDays', account_days)), '[]')
       from applications
-      where employee_id = ${employeeId} and state = 'submitted' and account_code is not null),
-    'unpaid', (
-      select coalesce(json_agg(json_build_object(${HELD_SPAN})), '[]')
-      from applications
-      where employee_id = ${employeeId} and kind = 'leave' and state = 'sanctioned'
-        and held_dates && daterange(${since} - 366, null)
-        and leave_code = any (array(select code from leave_types where pay_percent = 0))))`;
+      where employee_id = ${employeeId} and kind = 'leave'
+        and (state = 'submitted' or state = 'sanctioned' and upper(held_dates) > ${since} - 366)))`;
 
 /** An employee's open accounts, in the form that rules/leaveYear.js reads. */
-export const buildAccounts = (
+export function buildAccounts(
   {id, retirementDate, since},
-  {ledgers, reserved, unpaid},
+  {ledgers, heldSpans},
   types,
-) =>
-  ledgers.map(({code, openedOn, broughtForward, lines}) => ({
+) {
+  const unpaidCodes = types.filter(isUnpaid).map(({code}) => code);
+  const unpaid = heldSpans.filter(
+    span => span.state === 'sanctioned' && unpaidCodes.includes(span.leaveCode),
+  );
+  const listReserved = code =>
+    heldSpans
+      .filter(span => span.state === 'submitted' && span.accountCode === code)
+      .map(span => ({
+        fromDate: span.fromDate,
+        toDate: span.toDate,
+        factor: span.accountDays / lengthOf(span),
+      }));
+  return ledgers.map(({code, openedOn, broughtForward, lines}) => ({
     employeeId: id,
     type: types.find(type => type.code === code),
     openedOn,
@@ -45,16 +56,17 @@ export const buildAccounts = (
     since,
     broughtForward,
     lines,
-    reserved: reserved.filter(({accountCode}) => accountCode === code),
+    reserved: listReserved(code),
     unpaid,
   }));
+}
 
 /** The accounts of `employees`, each of whom may have a `since`. */
 export async function readAccounts({db}, types, employees) {
   const ids = employees.map(({id}) => id);
   const starts = employees.map(({since}) => since ?? '-infinity');
   const rows = await db.all(sql`
-    select ${selectAccountRecords(sql`e.id`, sql`e.since`)} as records
+    select ${selectAccountRecords(sql`e.id`, {since: sql`e.since`})} as records
     from unnest(${ids}::uuid[], ${starts}::date[]) with ordinality e (id, since, index)
     order by index`);
   return rows.flatMap(({records}, index) =>

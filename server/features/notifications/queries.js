@@ -53,3 +53,20 @@ export async function readNewNotifications({db, actor}, after = null) {
     next: rows[0].next,
   };
 }
+
+/** The `userIds` with an unread notification committed since the snapshot `after`, and the `next` snapshot. */
+export const readNewRecipients = ({db}, after = null) =>
+  // Id ranges, because a scan from the snapshot's xmin would grow for as long as any transaction stays open.
+  // "offset 0" keeps each range an index scan, however many rows share one transaction.
+  db.one(sql`
+    with ended (first_id, last_id) as (
+      select pg_snapshot_xmax(${after}::pg_snapshot), pg_snapshot_xmax(pg_current_snapshot())
+      union all
+      select id, id from pg_snapshot_xip(${after}::pg_snapshot) id
+      where pg_visible_in_snapshot(id, pg_current_snapshot()))
+    select pg_current_snapshot()::text as next, coalesce(json_agg(user_id), '[]') as user_ids
+    from ended, lateral (
+      select user_id from notifications
+      where not read and written_in between first_id and last_id
+        and written_in < pg_snapshot_xmax(pg_current_snapshot())
+      offset 0) written`);

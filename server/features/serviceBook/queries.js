@@ -1,15 +1,19 @@
 import {Refusal} from '@sevabahi/rules/Refusal.js';
-import {readPage} from '../../db/paging.js';
+import {readJsonPage} from '../../db/paging.js';
 import {sql, when} from '../../db/sql.js';
 import {findEmployeeInReach} from '../../registers/employees.js';
-import {SERVICE_EVENT} from '../../registers/serviceBook.js';
+import {
+  SERVICE_EVENT,
+  SERVICE_EVENT_JSON,
+} from '../../registers/serviceBook.js';
 
 export const listServiceEvents = ({db}, employee, {type, order, ...page}) =>
-  readPage(
+  readJsonPage(
     db,
     sql`
       select ${SERVICE_EVENT} from service_events s
       where employee_id = ${employee.id} ${when(type, sql`and type = ${type}`)}`,
+    SERVICE_EVENT_JSON,
     {...page, by: ['effectiveDate', 'seq'], descending: order === 'newest'},
   );
 
