@@ -5,7 +5,8 @@ import moment from 'moment';
 
 // Several times quicker than moment's own parser and formatter, which batch jobs would feel.
 const read = date => moment.utc(Date.parse(date));
-const write = day => day.toDate().toISOString().slice(0, 10);
+const toDateText = epochMs => new Date(epochMs).toISOString().slice(0, 10);
+const write = day => toDateText(day.valueOf());
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -16,10 +17,22 @@ export const isDate = text =>
   /^(19|20|21)\d\d-\d\d-\d\d$/.test(text) &&
   new Date(text).getUTCDate() === Number(text.slice(8));
 
-export const addDays = (date, days) => write(read(date).add(days, 'days'));
+// These run for every event of a career, where moment's objects would be most of the cost.
+export const addDays = (date, days) =>
+  toDateText(Date.parse(date) + days * DAY_MS);
 
-export const addMonths = (date, months) =>
-  write(read(date).add(months, 'months'));
+/** A day that the resulting month lacks becomes its last day. */
+export function addMonths(date, months) {
+  const start = new Date(date);
+  const year = start.getUTCFullYear();
+  const monthIndex = start.getUTCMonth() + months;
+  return toDateText(
+    Math.min(
+      Date.UTC(year, monthIndex, start.getUTCDate()),
+      Date.UTC(year, monthIndex + 1, 0),
+    ),
+  );
+}
 
 export const addYears = (date, years) => addMonths(date, 12 * years);
 

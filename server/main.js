@@ -9,11 +9,15 @@ import {createBufferedDestination, createLog} from './log.js';
 import {serve, stopOnSignal} from './serve.js';
 import {readSettings, SettingsError} from './settings.js';
 
-// By default V8 lets the heap grow to four times its live size before a full collection.
-const HEAP_GROWTH_FLAG = '--heap-growing-percent=50';
+const HEAP_FLAGS = [
+  // By default V8 lets the heap grow to four times its live size before a full collection.
+  '--heap-growing-percent=50',
+  // In MB. The default of 16 is no faster here, and frees attachments' buffers later.
+  '--max-semi-space-size=4',
+];
 
 function superviseProcesses(settings, log) {
-  cluster.setupPrimary({execArgv: [HEAP_GROWTH_FLAG, ...process.execArgv]});
+  cluster.setupPrimary({execArgv: [...HEAP_FLAGS, ...process.execArgv]});
   let stopping = false;
   function startProcess() {
     let listened = false;

@@ -31,7 +31,7 @@ function readCursor(cursor, length) {
 }
 
 /** Selects one row more than `limit`, which shows whether another page follows. */
-function selectPage(select, {by, descending = false, limit, after}) {
+export function selectPage(select, {by, descending = false, limit, after}) {
   const onward = after
     ? sql`where (${columns(by)}) ${raw(descending ? '<' : '>')} (${join(readCursor(after, by.length))})`
     : empty;

@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {
   addDays,
+  addMonths,
   countDays,
   dateAfter,
+  endOfMonth,
   isDate,
   readTypedDate,
   toTypedDate,
@@ -13,6 +15,7 @@ import {
   isPensionEligible,
 } from '@sevabahi/rules/employees.js';
 import fc from 'fast-check';
+import moment from 'moment';
 import {anyDate, holdsForAll} from '../support/properties.js';
 
 test('counting days undoes adding them, and counts both ends', () => {
@@ -20,6 +23,21 @@ test('counting days undoes adding them, and counts both ends', () => {
     assert.equal(countDays(date, addDays(date, days)), days + 1);
   });
 });
+
+for (const [unit, add] of [
+  ['days', addDays],
+  ['months', addMonths],
+]) {
+  test(`adding ${unit} agrees with moment`, () => {
+    const dates = fc.oneof(anyDate(), anyDate().map(endOfMonth));
+    holdsForAll(dates, fc.integer({min: -800, max: 800}), (date, count) => {
+      assert.equal(
+        add(date, count),
+        moment.utc(date).add(count, unit).format('YYYY-MM-DD'),
+      );
+    });
+  });
+}
 
 test('only real calendar dates are dates', () => {
   assert.ok(isDate('2024-02-29'));

@@ -86,21 +86,32 @@ export const createLeaveType = transactional(async (context, input) => {
   return type;
 });
 
-const readUse = ({db}, code) =>
-  db.one(sql`
-    select exists (select from leave_ledger where leave_code = ${code} and kind = 'opening') as has_accounts,
-      exists (select from applications where leave_code = ${code} and state in ('submitted', 'sanctioned')) as has_leave,
-      exists (select from leave_types where account_code = ${code} and code <> ${code}) as pays_for_others`);
+// These two scan a large table when the type is unused, so they run only for a change that needs them.
+const hasAccounts = ({db}, code) =>
+  db.value(sql`
+    select exists (select from leave_ledger where leave_code = ${code} and kind = 'opening')`);
 
-/** These two would change what past leave paid, or where it was charged. */
-function checkUse(changed, {hasAccounts, hasLeave, paysForOthers}) {
-  const fixed = {
-    payPercent: hasLeave,
-    accountCode: hasLeave || hasAccounts || paysForOthers,
-  };
-  const field = changed.find(name => fixed[name]);
-  if (field) {
-    throw new Refusal('leave_type_in_use', {field});
+const hasLeave = ({db}, code) =>
+  db.value(sql`
+    select exists (select from applications where leave_code = ${code} and state in ('submitted', 'sanctioned'))`);
+
+const paysForOthers = ({db}, code) =>
+  db.value(sql`
+    select exists (select from leave_types where account_code = ${code} and code <> ${code})`);
+
+// These fields would change what past leave paid, or where it was charged.
+const USE_CHECKS_BY_FIELD = {
+  payPercent: [hasLeave],
+  accountCode: [paysForOthers, hasAccounts, hasLeave],
+};
+
+async function checkUse(context, code, changedFields) {
+  for (const field of changedFields) {
+    for (const isInUse of USE_CHECKS_BY_FIELD[field] ?? []) {
+      if (await isInUse(context, code)) {
+        throw new Refusal('leave_type_in_use', {field});
+      }
+    }
   }
 }
 
@@ -117,10 +128,12 @@ export const changeLeaveType = transactional(async (context, code, input) => {
     return before;
   }
   const changes = pick(input, changed);
-  const use = await readUse(context, code);
-  checkUse(changed, use);
+  await checkUse(context, code, changed);
   await checkAccount(context, {...before, ...changes});
-  if (use.hasAccounts && changed.some(field => TERMS.includes(field))) {
+  if (
+    changed.some(field => TERMS.includes(field)) &&
+    (await hasAccounts(context, code))
+  ) {
     changes.earlierTerms = JSON.stringify([
       ...before.earlierTerms,
       {until: context.today, ...pick(before, TERMS)},

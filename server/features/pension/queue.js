@@ -1,7 +1,8 @@
 import {addMonths} from '@sevabahi/rules/dates.js';
 import {pensionHorizon} from '@sevabahi/rules/employees.js';
 import {readPage} from '../../db/paging.js';
-import {containing, empty, sql} from '../../db/sql.js';
+import {empty, sql} from '../../db/sql.js';
+import {matchAnywhere} from '../records/search.js';
 import {gapsOf} from './summary.js';
 
 // Someone who retires without submitting stays on the list this long.
@@ -11,8 +12,7 @@ const PERSON = sql`
   e.full_name, e.employee_code, e.designation, e.status, e.pension_scheme,
   (select name from offices where id = e.office_id) as office_name`;
 
-const matching = q =>
-  q ? sql`and e.search_text like lower(${containing(q)})` : empty;
+const matching = q => (q ? sql`and ${matchAnywhere(q)}` : empty);
 
 /** The cases in a state, or the `flagged` ones, that the caller may decide: a condition on `pension_cases c`. */
 export const inQueue = ({actor, today}, state) => sql`

@@ -1,37 +1,52 @@
 import {actingRole} from '@sevabahi/rules/access.js';
-import {readPage} from '../../db/paging.js';
-import {containing, empty, quoteLiteral, sql, when} from '../../db/sql.js';
+import {readPage, selectPage} from '../../db/paging.js';
+import {empty, quoteLiteral, sql, when} from '../../db/sql.js';
 import {EMPLOYEE, findEmployeeInReach} from '../../registers/employees.js';
 import {findHeldPost} from '../../registers/incumbency.js';
 import {readLeaveBalances} from '../../registers/leaveLedger.js';
 import {readLeftToSetUp} from './leftToSetUp.js';
+import {matchInfix, matchPrefix, SEARCH_KEY} from './search.js';
 
 const TRIGRAM_LENGTH = 3;
 
-// The trigram index is kept out of searches that it can only slow down.
-const matching = (q, officeId) =>
-  officeId || q.length < TRIGRAM_LENGTH
-    ? sql`and strpos(search_text, lower(${q})) > 0`
-    : sql`and search_text like lower(${containing(q)})`;
+const scanNames = (db, filter, q, page) =>
+  readPage(
+    db,
+    sql`select full_name, id from employees where ${filter} ${when(q, sql`and strpos(search_text, lower(${q})) > 0`)}`,
+    {...page, by: ['fullName', 'id']},
+  );
+
+function searchDepartment(db, filter, q, {limit, after}) {
+  const page = {limit, after, by: ['searchKey']};
+  const selectMatches = condition =>
+    selectPage(
+      sql`select ${SEARCH_KEY} as search_key, id from employees where ${filter} and ${condition}`,
+      page,
+    );
+  return readPage(
+    db,
+    sql`(${selectMatches(matchPrefix(q))}) union (${selectMatches(matchInfix(q))})`,
+    page,
+  );
+}
 
 export async function listEmployees(
   {db},
   {q, officeId, role, status, ...page},
 ) {
-  // Keys first: a common name is then found in the name index alone.
-  const keys = sql`
-    select full_name, id from employees where true
-    ${q ? matching(q, officeId) : empty}
+  const filter = sql`true
     ${when(officeId, sql`and office_id = ${officeId}`)}
     ${role ? sql`and role = ${quoteLiteral(role)}` : empty}
     ${status ? sql`and status = ${quoteLiteral(status)}` : empty}`;
-  const {items, next} = await readPage(db, keys, {
-    ...page,
-    by: ['fullName', 'id'],
-  });
+  // The search indexes would only slow down a short `q`, or a search of one office.
+  const readKeys =
+    q?.length >= TRIGRAM_LENGTH && !officeId ? searchDepartment : scanNames;
+  // Keys first: a common name is then found in an index alone.
+  const {items, next} = await readKeys(db, filter, q, page);
+  const ids = items.map(({id}) => id);
   return {
     items: await db.all(sql`
-      select ${EMPLOYEE} from employees e where id = any (${items.map(({id}) => id)}) order by full_name, id`),
+      select ${EMPLOYEE} from employees e where id = any (${ids}) order by array_position(${ids}::uuid[], id)`),
     next,
   };
 }
