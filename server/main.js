@@ -12,8 +12,10 @@ import {readSettings, SettingsError} from './settings.js';
 const HEAP_FLAGS = [
   // By default V8 lets the heap grow to four times its live size before a full collection.
   '--heap-growing-percent=50',
-  // In MB. The default of 16 is no faster here, and frees attachments' buffers later.
-  '--max-semi-space-size=4',
+  // In MB. At the default of 16, the buffers of finished uploads are freed later.
+  '--max-semi-space-size=8',
+  // The other cores are busy, so a collection would wait for its helper threads.
+  '--no-parallel-scavenge',
 ];
 
 function superviseProcesses(settings, log) {

@@ -31,7 +31,7 @@ function isTimeZone(timeZone) {
   }
 }
 
-// These two reject at start-up what fetch would reject later, with the secret in its error message.
+// These two reject at start-up what would fail at the first SMS, possibly with the secret in its error message.
 function isFetchableUrl(url) {
   try {
     return url === undefined || Boolean(new Request(url));
@@ -48,6 +48,12 @@ function areValidHeaders(headers) {
   }
 }
 
+// PostgreSQL needs about as much CPU as the server does, and often shares its machine.
+const DEFAULT_PROCESS_COUNT = Math.min(
+  Math.floor(availableParallelism() / 2) + 1,
+  4,
+);
+
 const ENVIRONMENT = yup.object({
   DATABASE_URL: address('postgres', 'postgresql').required(
     'DATABASE_URL must give the address of the PostgreSQL database',
@@ -55,7 +61,7 @@ const ENVIRONMENT = yup.object({
   DATABASE_CONNECTIONS: count(4, 200).default(10),
   HOST: yup.string().default('127.0.0.1'),
   PORT: count(0, 65535).default(4000),
-  PROCESSES: count(1, 64).default(Math.min(availableParallelism(), 4)),
+  PROCESSES: count(1, 64).default(DEFAULT_PROCESS_COUNT),
   TRUSTED_PROXIES: yup.string(),
   TIME_ZONE: yup
     .string()

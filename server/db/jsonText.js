@@ -10,32 +10,44 @@ export class JsonText {
   }
 }
 
-/** For each encoding, the arguments of `concat` that write a column as JSON. */
-const ENCODERS = {
+/** For each encoding, the SQL value that writes a column as JSON, and whether it still lacks its quotes. */
+const ENCODINGS = {
   // Any column. This is the only encoding for users' text and for nullable columns.
-  escaped: column => sql`coalesce(to_json(${column}), 'null')`,
+  escaped: {encode: column => sql`coalesce(to_json(${column}), 'null')`},
   // A uuid, a date or a keyword of ours, none of which needs escaping.
-  quoted: column => sql`'"', ${column}, '"'`,
+  quoted: {encode: column => column, needsQuotes: true},
   // An integer, a boolean or jsonb, whose text is JSON.
-  literal: column => sql`${column}::text`,
+  literal: {encode: column => sql`${column}::text`},
   // A numeric, without trailing zeros.
-  decimal: column => sql`trim_scale(${column})`,
+  decimal: {encode: column => sql`trim_scale(${column})`},
   // In the format of Date#toJSON.
-  instant: column =>
-    sql`'"', to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), '"'`,
+  instant: {
+    encode: column =>
+      sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
+    needsQuotes: true,
+  },
 };
 
 /**
- * An SQL value: the text of a JSON object. `encodings` maps each field to a key of ENCODERS.
+ * An SQL value: the text of a JSON object. `encodings` maps each field to a key of ENCODINGS.
  * `mergedField` optionally names a non-empty jsonb object whose members are added.
  */
 export function buildJsonObject(encodings, mergedField) {
-  const members = Object.entries(encodings).map(([field, encoding], index) => {
-    const key = quoteLiteral(`${index === 0 ? '{' : ','}"${field}":`);
-    return sql`${key}, ${ENCODERS[encoding](raw(toColumn(field)))}`;
-  });
+  const parts = [];
+  // The quote that ends the previous value shares one literal with the next key.
+  let closingQuote = '';
+  for (const [field, encoding] of Object.entries(encodings)) {
+    const {encode, needsQuotes} = ENCODINGS[encoding];
+    const quote = needsQuotes ? '"' : '';
+    const separator = parts.length === 0 ? '{' : `${closingQuote},`;
+    parts.push(
+      quoteLiteral(`${separator}"${field}":${quote}`),
+      encode(raw(toColumn(field))),
+    );
+    closingQuote = quote;
+  }
   const ending = mergedField
-    ? sql`',', right(${raw(toColumn(mergedField))}::text, -1)`
-    : sql`'}'`;
-  return sql`concat(${join(members)}, ${ending})`;
+    ? sql`${quoteLiteral(`${closingQuote},`)}, right(${raw(toColumn(mergedField))}::text, -1)`
+    : quoteLiteral(`${closingQuote}}`);
+  return sql`concat(${join(parts)}, ${ending})`;
 }

@@ -3,21 +3,24 @@ import sql, {empty, join, raw} from 'sql-template-tag';
 
 export {empty, join, raw, sql};
 
-export const toColumn = field =>
-  field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
-
-const fieldsByColumn = new Map();
-
-/** Memoized, since it is called for every column of every result. */
-export function toField(column) {
-  if (!fieldsByColumn.has(column)) {
-    fieldsByColumn.set(
-      column,
-      column.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase()),
-    );
-  }
-  return fieldsByColumn.get(column);
+function memoize(convert) {
+  const results = new Map();
+  return name => {
+    if (!results.has(name)) {
+      results.set(name, convert(name));
+    }
+    return results.get(name);
+  };
 }
+
+// These two run for every column of every statement and result.
+export const toColumn = memoize(field =>
+  field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`),
+);
+
+export const toField = memoize(column =>
+  column.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase()),
+);
 
 /** A column list, from field names that the code itself supplies. */
 export const columns = (fields, table) =>
@@ -29,6 +32,9 @@ export const columns = (fields, table) =>
 
 /** A camel-case alias, from a field name that the code itself supplies. */
 export const quoteField = field => raw(`"${field}"`);
+
+/** A subquery's column aliases, which `to_json` uses as keys. */
+export const aliasColumns = fields => join(fields.map(quoteField));
 
 /** One of a few known strings, written into the statement so that a partial index can match it. */
 export const quoteLiteral = value => raw(pg.escapeLiteral(value));

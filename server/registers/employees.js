@@ -1,13 +1,32 @@
 import {actingRole, maySeeRecords} from '@sevabahi/rules/access.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
 import {refuseAt} from '../db/constraints.js';
-import {assignments, columns, sql, when} from '../db/sql.js';
+import {aliasColumns, assignments, columns, sql, when} from '../db/sql.js';
 import {recordAudit} from './audit.js';
+
+const STORED_FIELDS = [
+  'id',
+  'employeeCode',
+  'fullName',
+  'designation',
+  'officeId',
+  'dateOfBirth',
+  'joiningDate',
+  'retirementDate',
+  'mobile',
+  'email',
+  'role',
+  'status',
+  'pensionScheme',
+  'recordedOn',
+];
 
 /** An Employee with the name of their office, selected from `employees e`. */
 export const EMPLOYEE = sql`
-  ${columns(['id', 'employeeCode', 'fullName', 'designation', 'officeId', 'dateOfBirth', 'joiningDate', 'retirementDate', 'mobile', 'email', 'role', 'status', 'pensionScheme', 'recordedOn'], 'e')},
-  (select name from offices where id = e.office_id) as office_name`;
+  ${columns(STORED_FIELDS, 'e')}, (select name from offices where id = e.office_id) as office_name`;
+
+/** For a frequent statement to return EMPLOYEE as one JSON value, which pg reads faster than 15 columns. */
+export const EMPLOYEE_ALIASES = aliasColumns([...STORED_FIELDS, 'officeName']);
 
 export const findEmployee = ({db}, id) =>
   db.one(sql`select ${EMPLOYEE} from employees e where id = ${id}`);
@@ -27,10 +46,15 @@ export async function findEmployeeInReach(context, id) {
  * optional `buildReceiptInsert` to run in the same statement; it adds `hasNewReceipt`.
  */
 export async function lockEmployee({db}, id, receiptInsert) {
-  const employee = await db.one(sql`
+  const hasNewReceipt = when(
+    receiptInsert,
+    sql`, exists (select from receipt) as "hasNewReceipt"`,
+  );
+  const employee = await db.value(sql`
     ${when(receiptInsert, sql`with receipt as (${receiptInsert})`)}
-    select ${EMPLOYEE} ${when(receiptInsert, sql`, exists (select from receipt) as has_new_receipt`)}
-    from employees e where id = ${id} for no key update`);
+    select to_json(locked) from (
+      select ${EMPLOYEE} ${hasNewReceipt} from employees e where id = ${id} for no key update
+    ) locked (${EMPLOYEE_ALIASES})`);
   if (!employee) {
     throw new Refusal('not_found');
   }

@@ -1,7 +1,7 @@
 import {fillText} from '@sevabahi/rules/texts/fillText.js';
 import {LEDGER_TEXTS} from '@sevabahi/rules/texts/leave.js';
-import {v7 as createTimeOrderedId} from 'uuid';
 import {copyRows} from '../db/copy.js';
+import {createTimeOrderedId} from '../db/createTimeOrderedId.js';
 import {buildJsonObject} from '../db/jsonText.js';
 import {columns, sql, valuesOf, when} from '../db/sql.js';
 
@@ -23,7 +23,7 @@ export const LEDGER_ORDER = ['date', 'turn', 'seq'];
 
 const buildLineInsert = ({now}, line) => sql`
   insert into leave_ledger ${valuesOf({
-    id: line.id ?? createTimeOrderedId(),
+    id: line.id ?? createTimeOrderedId(now),
     ...Object.fromEntries(LINE_FIELDS.map(field => [field, line[field]])),
     createdAt: now,
   })}`;

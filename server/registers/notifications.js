@@ -1,4 +1,4 @@
-import {v7 as createTimeOrderedId} from 'uuid';
+import {createTimeOrderedId} from '../db/createTimeOrderedId.js';
 import {sql, withWrites} from '../db/sql.js';
 
 /** The targets whose news also goes by SMS and e-mail, in words that give nothing away. */
@@ -42,7 +42,7 @@ export const notifyOfficers = (context, officeId, employeeId, notice) =>
 
 /** The INSERTs that notify `employeeId`. A `targetType` in RELAYED_TEXTS also queues SMS and e-mail. */
 export function buildEmployeeNotification(context, employeeId, notice) {
-  const id = createTimeOrderedId();
+  const id = createTimeOrderedId(context.now);
   const writes = [
     buildInsert(context, sql`select ${employeeId}::uuid`, notice, id),
   ];

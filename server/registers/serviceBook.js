@@ -1,4 +1,4 @@
-import {v7 as createTimeOrderedId} from 'uuid';
+import {createTimeOrderedId} from '../db/createTimeOrderedId.js';
 import {buildJsonObject} from '../db/jsonText.js';
 import {assignments, columns, sql, valuesOf} from '../db/sql.js';
 import {recordAudit} from './audit.js';
@@ -29,7 +29,7 @@ export const buildServiceEventInsert = (
 ) =>
   sql`
     insert into service_events as s ${valuesOf({
-      id: id ?? createTimeOrderedId(),
+      id: id ?? createTimeOrderedId(now),
       employeeId,
       type,
       effectiveDate,

@@ -3,7 +3,7 @@ import {hash, verify} from '@node-rs/argon2';
 import {sql} from '../../db/sql.js';
 import {createSerialQueue} from '../../serialQueue.js';
 
-// A hash takes 19 MB and a whole core, and each core has a process of its own.
+// A hash takes 19 MB and a whole core, and most cores have a process of their own.
 const enqueueHashing = createSerialQueue();
 
 // Keyboards compose the same Hindi letter in different ways.

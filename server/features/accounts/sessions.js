@@ -2,7 +2,7 @@ import {hash, randomBytes} from 'node:crypto';
 import {SESSION_IDLE_MS} from '@sevabahi/rules/accounts.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
 import {sql, when, withWrites} from '../../db/sql.js';
-import {EMPLOYEE} from '../../registers/employees.js';
+import {EMPLOYEE, EMPLOYEE_ALIASES} from '../../registers/employees.js';
 
 // Writing the last-seen time on every request would turn each read into a write.
 const LAST_SEEN_STEP_MS = 5000;
@@ -34,10 +34,12 @@ function findActor({db, now, today}, tokenHash, background) {
     update sessions set last_seen_at = ${now}
     where ${isLive} and last_seen_at <= ${new Date(now - LAST_SEEN_STEP_MS)}
     returning set_config('synchronous_commit', 'off', true)`;
-  return db.one(sql`
+  return db.value(sql`
     ${when(!background, withWrites([lastSeenUpdate]))}
-    select ${actorColumns(today)} from sessions s join employees e on e.id = s.employee_id
-    where ${isLive}`);
+    select to_json(actor) from (
+      select ${actorColumns(today)} from employees e
+      where id = (select employee_id from sessions where ${isLive})
+    ) actor (${EMPLOYEE_ALIASES}, "officerOf")`);
 }
 
 /** Gives the actor, with their role, office and status as they are now, and notes the session in `context`. */

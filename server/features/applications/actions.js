@@ -18,13 +18,15 @@ import {
 } from '../../registers/notifications.js';
 import {stateChangeOf} from '../../registers/stateChanges.js';
 import {KINDS} from './kinds.js';
-import {
-  APPLICATION,
-  findApplication,
-  partyTo,
-  presentApplication,
-} from './queries.js';
+import {findApplication, partyTo, presentApplication} from './queries.js';
 import {issueSanctionOrder} from './sanctionOrders.js';
+
+const UNDECIDED = {
+  remark: null,
+  decidedBy: null,
+  decidedIn: null,
+  decidedAt: null,
+};
 
 const buildNotice = ({id, kind, particulars}, applicant, eventName) => ({
   key: `${kind}_${eventName}`,
@@ -61,12 +63,20 @@ const hasIdempotencyKey = (applicationId, input) =>
   Boolean(input.id) && input.id !== applicationId;
 
 /** `writes` are further statements to run in the same round trip. */
-async function changeState(context, applicant, id, changes, writes = []) {
+async function changeState(
+  context,
+  applicant,
+  application,
+  changes,
+  writes = [],
+) {
+  const {id, kind} = application;
   const history = stateChangeOf(context, id, changes.state, changes.remark);
-  const changed = await context.db.one(sql`
+  await context.db.run(sql`
     ${withWrites([history, ...writes])}
-    update applications a set ${assignments(changes)} where id = ${id} returning ${APPLICATION}`);
-  await KINDS[changed.kind].afterChange?.(context, applicant, changed);
+    update applications set ${assignments(changes)} where id = ${id}`);
+  const changed = Object.assign({}, application, changes);
+  await KINDS[kind].afterChange?.(context, applicant, changed);
   return changed;
 }
 
@@ -98,22 +108,22 @@ export const submitApplication = transactional(async (context, kind, input) => {
       'submitted',
     ),
   );
-  const application = await context.db.one(sql`
-    with history as (${stateChangeOf(context, id, 'submitted')}), notified as (${notification} returning 1)
-    insert into applications as a ${valuesOf({
-      id,
-      kind,
-      employeeId: applicant.id,
-      officeId: applicant.officeId,
-      state: 'submitted',
-      submittedAt: context.now,
-      ...fields,
-    })} returning ${APPLICATION}, exists (select from notified) as has_decider`);
-  await KINDS[kind].afterChange?.(context, applicant, application);
-  return {
-    ...presentApplication(application),
-    hasDecider: application.hasDecider,
+  const application = {
+    id,
+    kind,
+    employeeId: applicant.id,
+    officeId: applicant.officeId,
+    state: 'submitted',
+    revision: 1,
+    submittedAt: context.now,
+    ...UNDECIDED,
+    ...fields,
   };
+  const hasDecider = await context.db.value(sql`
+    with history as (${stateChangeOf(context, id, 'submitted')}), notified as (${notification} returning 1)
+    insert into applications ${valuesOf(application)} returning exists (select from notified)`);
+  await KINDS[kind].afterChange?.(context, applicant, application);
+  return Object.assign(presentApplication(application), {hasDecider});
 });
 
 export const resubmitApplication = transactional(async (context, id, body) => {
@@ -130,14 +140,11 @@ export const resubmitApplication = transactional(async (context, id, body) => {
   ) {
     return presentApplication(application);
   }
-  const resubmitted = await changeState(context, applicant, id, {
+  const resubmitted = await changeState(context, applicant, application, {
     state: nextState(application.state, 'resubmit', {applicant}),
     revision: application.revision + 1,
     submittedAt: context.now,
-    remark: null,
-    decidedBy: null,
-    decidedIn: null,
-    decidedAt: null,
+    ...UNDECIDED,
     ...(await kind.assess(context, applicant, input, id, application)),
   });
   await notifyDeciders(
@@ -154,7 +161,7 @@ export const cancelApplication = transactional(async (context, id) => {
     id,
     'applicant',
   );
-  const cancelled = await changeState(context, applicant, id, {
+  const cancelled = await changeState(context, applicant, application, {
     state: nextState(application.state, 'cancel', {applicant}),
   });
   if (application.state === 'submitted') {
@@ -179,8 +186,10 @@ async function prepareSanction(context, applicant, application, input) {
   return {
     writes,
     changes: {
-      particulars: particulars && {...application.particulars, ...particulars},
       sanctionOrder: issueSanctionOrder(context, applicant, application),
+      ...(particulars && {
+        particulars: {...application.particulars, ...particulars},
+      }),
     },
   };
 }
@@ -221,7 +230,7 @@ export const decideApplication = transactional(async (context, id, input) => {
     applicant.id,
     buildNotice(application, applicant, state),
   );
-  const decided = await changeState(context, applicant, id, changes, [
+  const decided = await changeState(context, applicant, application, changes, [
     ...sanction.writes,
     ...notificationWrites,
   ]);

@@ -10,7 +10,7 @@ import {DAYS_GIVEN_BACK} from '../leave/queries.js';
 import {KINDS} from './kinds.js';
 
 /** Selected from `applications a`. */
-export const APPLICATION = columns(
+const APPLICATION = columns(
   [
     'id',
     'seq',

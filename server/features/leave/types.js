@@ -4,10 +4,9 @@ import {refuseAt} from '../../db/constraints.js';
 import {transactional} from '../../db/database.js';
 import {isRepeat} from '../../db/receipts.js';
 import {
+  aliasColumns,
   assignments,
   columns,
-  join,
-  quoteField,
   sql,
   valuesOf,
 } from '../../db/sql.js';
@@ -33,7 +32,7 @@ const refuseTaken = refuseAt({
 const pick = (record, fields) =>
   Object.fromEntries(fields.map(field => [field, record[field]]));
 
-const JSON_KEYS = join(FIELDS.map(quoteField));
+const JSON_KEYS = aliasColumns(FIELDS);
 
 /** One JSON value: every LeaveType that meets the SQL `condition`. */
 export const selectLeaveTypes = (condition = sql`true`) => sql`(
