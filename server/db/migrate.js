@@ -4,8 +4,8 @@ import {runner} from 'node-pg-migrate';
 
 const quiet = () => {};
 
-/** Brings the schema up to date. Servers that start together take turns. */
-export async function migrate({pool}) {
+/** Applies the pending migrations, or the first `count` of them. Servers that start together take turns. */
+export async function migrate({pool}, {count = Infinity} = {}) {
   const client = await pool.connect();
   try {
     await client.query("select pg_advisory_lock(hashtext('sevabahi.migrate'))");
@@ -15,6 +15,7 @@ export async function migrate({pool}) {
       dir: fileURLToPath(new URL('migrations', import.meta.url)),
       migrationsTable: 'migrations',
       direction: 'up',
+      count,
       singleTransaction: true,
       noLock: true,
       log: quiet,

@@ -40,15 +40,6 @@ function readParams(schema, params) {
   return value;
 }
 
-/** Most requests have no query string, so that case is validated only once. */
-function createQueryReader(schema) {
-  const {value: defaults} = checkForm(schema, {});
-  return query =>
-    defaults && Object.keys(query).length === 0
-      ? {...defaults}
-      : readForm(schema, {...query});
-}
-
 /**
  * Serves one route that a feature declares:
  *
@@ -67,7 +58,6 @@ export function addRoute(app, services, route) {
   }
   const [method, url] = route.route.split(' ');
   const params = route.params ?? (url.includes(':id') && ID_PARAM);
-  const readQuery = route.query && createQueryReader(route.query);
   app.route({
     ...route.options,
     method,
@@ -81,7 +71,7 @@ export function addRoute(app, services, route) {
       reply.code(route.status ?? 200);
       const answer = await route.handle(request.actionContext, {
         params: params && readParams(params, request.params),
-        query: readQuery?.(request.query),
+        query: route.query && readForm(route.query, {...request.query}),
         body: route.body && readForm(route.body, request.body ?? {}),
         request,
         reply,
