@@ -1,7 +1,8 @@
-import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {useContext} from 'react';
+import {I18nContext} from 'react-i18next';
 
-const formatsFor = t => ({
+const createFormats = t => ({
   date: value => t('format.date', {value}),
   month: value => t('format.month', {value}),
   time: value => t('format.time', {value}),
@@ -13,8 +14,11 @@ const formatsFor = t => ({
       : t('format.span', {fromDate, toDate}),
 });
 
+const getText = weakMapMemoize(({t}) => ({t, format: createFormats(t)}));
+
 /** The translator `t`, and `format` for dates, times, days and rupees in the same language. */
 export function useText() {
-  const {t} = useTranslation();
-  return useMemo(() => ({t, format: formatsFor(t)}), [t]);
+  // `useTranslation` would copy the i18next instance and subscribe to it in every
+  // list row. Neither is needed, since LanguageProvider replaces the instance.
+  return getText(useContext(I18nContext).i18n);
 }
