@@ -1,17 +1,12 @@
-import {
-  boxRestyleFunctions,
-  composeRestyleFunctions,
-  useRestyle,
-} from '@shopify/restyle';
 import {Pressable} from 'react-native';
 import {TOUCH_SIZE} from '../../constants/theme';
+import {useBoxProps} from './restyle';
 
-const boxProps = composeRestyleFunctions(boxRestyleFunctions);
 const FAINT = {opacity: 0.5};
 
 /** Everything that can be pressed: a Box with a role, a thumb-sized area and a pressed look. */
 export default function Tappable(props) {
-  const {style, ...rest} = useRestyle(boxProps, {
+  const {style, ...rest} = useBoxProps({
     minHeight: TOUCH_SIZE,
     minWidth: TOUCH_SIZE,
     ...props,
