@@ -14,7 +14,13 @@ const createFormats = t => ({
       : t('format.span', {fromDate, toDate}),
 });
 
-const getText = weakMapMemoize(({t}) => ({t, format: createFormats(t)}));
+const getText = weakMapMemoize(i18n => {
+  // A text without options never changes, and i18next's lookup is slow.
+  const translateKey = weakMapMemoize(key => i18n.t(key));
+  const t = (key, options) =>
+    options === undefined ? translateKey(key) : i18n.t(key, options);
+  return {t, format: createFormats(t)};
+});
 
 /** The translator `t`, and `format` for dates, times, days and rupees in the same language. */
 export function useText() {

@@ -90,7 +90,7 @@ export default function SyncBar({
 }) {
   const {t} = useText();
   const waitingText = waiting > 0 && t('outbox.waiting', {count: waiting});
-  const asOfText = asOf && t('outbox.asOf', {asOf});
+  const getAsOfText = () => asOf && t('outbox.asOf', {asOf});
   if (upload) {
     return <UploadBar {...upload} />;
   }
@@ -105,13 +105,13 @@ export default function SyncBar({
       fill: waiting ? 'amber' : 'coral',
       icon: 'cloud-off-outline',
       title: t('outbox.offline'),
-      lines: [waitingText, asOfText],
+      lines: [waitingText, getAsOfText()],
     }) ||
     (outOfDate && {
       fill: 'amber',
       icon: 'cloud-alert-outline',
       title: t('outbox.outOfDate'),
-      lines: [waitingText, asOfText],
+      lines: [waitingText, getAsOfText()],
     }) ||
     (setback && {
       fill: 'amber',

@@ -1,19 +1,17 @@
-import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import RecordCard from '../../components/cards/RecordCard';
 import {useText} from '../../translations/useText';
-import {EVENT_ICONS, eventTitle, summarise} from './describeEvent';
+import {EVENT_ICONS, eventTitle, summariseEvent} from './describeEvent';
 
-export default memo(function EventCard({event, today, asOf}) {
-  const navigation = useNavigation();
+export default memo(function EventCard({event, today, onOpen}) {
   const text = useText();
   const {t, format} = text;
-  const {id, type, effectiveDate, source, corrected, struckOut} = event;
+  const {type, effectiveDate, source, corrected, struckOut} = event;
   return (
     <RecordCard
       icon={EVENT_ICONS[type]}
       title={eventTitle(event, t)}
-      subtitle={summarise(event, text)}
+      subtitle={summariseEvent(event, text)}
       state={struckOut ? 'rejected' : source}
       stateLabel={struckOut ? t('serviceBook.struckOut') : undefined}
       facts={[
@@ -31,7 +29,7 @@ export default memo(function EventCard({event, today, asOf}) {
           value: t('serviceBook.corrected'),
         },
       ]}
-      onPress={() => navigation.push('ServiceEvent', {id, event, asOf})}
+      onPress={() => onOpen(event)}
     />
   );
 });

@@ -1,6 +1,6 @@
 import {mayRecordOrders} from '@sevabahi/rules/orders.js';
 import {EVENT_TYPES} from '@sevabahi/rules/serviceBook.js';
-import {useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import FilterButton from '../../components/buttons/FilterButton';
 import IconButton from '../../components/buttons/IconButton';
 import PlusButton from '../../components/buttons/PlusButton';
@@ -12,6 +12,23 @@ import {registerUrl} from '../../utils/registerUrl';
 import {DocumentToolbar} from '../documents/DocumentActions';
 import Screen from '../frames/Screen';
 import EventCard from './EventCard';
+
+/** Returns a stable callback. `asOf` changes with each page, and as a prop it would render every card again. */
+function useOpenEvent(navigation, asOf) {
+  const asOfRef = useRef(asOf);
+  useEffect(() => {
+    asOfRef.current = asOf;
+  }, [asOf]);
+  return useCallback(
+    event =>
+      navigation.push('ServiceEvent', {
+        id: event.id,
+        event,
+        asOf: asOfRef.current,
+      }),
+    [navigation],
+  );
+}
 
 /** One's own Service Book, or that of the `employee` parameter. */
 export default function ServiceBookScreen({navigation, route}) {
@@ -25,6 +42,7 @@ export default function ServiceBookScreen({navigation, route}) {
     params: {type, order},
     keep: !employee,
   });
+  const openEvent = useOpenEvent(navigation, list.asOf);
   const isBookEmpty = !type && list.data?.length === 0;
   const recordOrder =
     employee && mayRecordOrders(me, employee)
@@ -71,7 +89,7 @@ export default function ServiceBookScreen({navigation, route}) {
           )
         }
         renderItem={event => (
-          <EventCard event={event} today={today} asOf={list.asOf} />
+          <EventCard event={event} today={today} onOpen={openEvent} />
         )}
         empty={{
           text: t(

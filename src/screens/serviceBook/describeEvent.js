@@ -73,10 +73,13 @@ export const eventRows = (event, text) => [
   ...detailRows(event, text),
 ];
 
-export function summarise(event, text) {
-  const rows = detailRows(event, text);
-  const telling = rows.filter(({name}) => SELF_EXPLAINING.includes(name));
-  return telling.length > 0
-    ? [...new Set(telling.map(({value}) => value))].slice(0, 2).join(' · ')
-    : rows[0] && text.t('common.labelled', {replace: rows[0]});
+export function summariseEvent(event, text) {
+  const values = shownDetails(event)
+    .filter(({name}) => SELF_EXPLAINING.includes(name))
+    .map(detail => inWords(detail, event.details, text));
+  if (values.length > 0) {
+    return [...new Set(values)].slice(0, 2).join(' · ');
+  }
+  const [firstRow] = detailRows(event, text);
+  return firstRow && text.t('common.labelled', {replace: firstRow});
 }
