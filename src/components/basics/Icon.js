@@ -1,8 +1,9 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
 import {useTheme} from '@shopify/restyle';
+import {memo} from 'react';
 
 /** Decoration only: the control around an icon carries the name. */
-export default function Icon({name, size = 24, color = 'text'}) {
+export default memo(function Icon({name, size = 24, color = 'text'}) {
   const {colors} = useTheme();
   return (
     <MaterialDesignIcons
@@ -12,4 +13,4 @@ export default function Icon({name, size = 24, color = 'text'}) {
       color={colors[color]}
     />
   );
-}
+});

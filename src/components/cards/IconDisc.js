@@ -1,8 +1,9 @@
+import {memo} from 'react';
 import {inkOn} from '../../constants/theme';
 import {Box, Icon} from '../basics';
 
 /** Pale blue unless it is given a `fill`. */
-export default function IconDisc({icon, fill, size = 40}) {
+export default memo(function IconDisc({icon, fill, size = 40}) {
   return (
     <Box
       width={size}
@@ -18,4 +19,4 @@ export default function IconDisc({icon, fill, size = 40}) {
       />
     </Box>
   );
-}
+});

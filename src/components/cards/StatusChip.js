@@ -1,10 +1,11 @@
+import {memo} from 'react';
 import {STATE_LOOKS} from '../../constants/states';
 import {inkOn} from '../../constants/theme';
 import {useText} from '../../translations/useText';
 import {Icon, Row, Text} from '../basics';
 
 /** `label` gives another word the look of `state`. */
-export default function StatusChip({state, label}) {
+export default memo(function StatusChip({state, label}) {
   const {t} = useText();
   const {fill, icon} = STATE_LOOKS[state];
   return (
@@ -15,4 +16,4 @@ export default function StatusChip({state, label}) {
       </Text>
     </Row>
   );
-}
+});

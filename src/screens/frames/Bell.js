@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import IconButton from '../../components/buttons/IconButton';
 import {useMe} from '../../hooks/useMe';
 import {useText} from '../../translations/useText';
 
-export default function Bell() {
+export default memo(function Bell() {
   const navigation = useNavigation();
   const {t} = useText();
   const unread = useMe().unreadNotifications;
@@ -19,4 +20,4 @@ export default function Bell() {
       onPress={() => navigation.navigate('Notifications')}
     />
   );
-}
+});

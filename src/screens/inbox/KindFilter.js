@@ -1,4 +1,5 @@
 import {SUBMISSION_KINDS} from '@sevabahi/rules/submissions.js';
+import {memo} from 'react';
 import {Row} from '../../components/basics';
 import FilterButton from '../../components/buttons/FilterButton';
 import SmallButton from '../../components/buttons/SmallButton';
@@ -7,7 +8,7 @@ import {useText} from '../../translations/useText';
 import {KINDS} from '../applications/kinds';
 
 /** Filters by kind: one button for each kind in `counts`, or a sheet of every kind without it. */
-export default function KindFilter({counts, value, onChange}) {
+export default memo(function KindFilter({counts, value, onChange}) {
   const {t} = useText();
   const options = [...Object.keys(KINDS), ...SUBMISSION_KINDS].map(kind => ({
     value: kind,
@@ -56,4 +57,4 @@ export default function KindFilter({counts, value, onChange}) {
       ))}
     </Row>
   );
-}
+});
