@@ -85,11 +85,14 @@ const viewOf = weakMapMemoize(({data, asOf}, type, order) => {
   return {asOf, data: {pages: [{items, next: null}]}};
 });
 
+/** The cache entry of one's own Service Book, if it holds every page. */
+export function selectWholeBook(state) {
+  const book = selectKept(state, cacheKeyOf(WHOLE_BOOK));
+  return book && !book.data.pages.at(-1).next ? book : undefined;
+}
+
 /** Answers any filter and order of one's own Service Book from the whole book, as {data, asOf}. */
 export function selectBookView(state, {url, params}) {
-  const book =
-    url === WHOLE_BOOK.url && selectKept(state, cacheKeyOf(WHOLE_BOOK));
-  return book && !book.data.pages.at(-1).next
-    ? viewOf(book, params?.type, params?.order)
-    : undefined;
+  const book = url === WHOLE_BOOK.url && selectWholeBook(state);
+  return book ? viewOf(book, params?.type, params?.order) : undefined;
 }
