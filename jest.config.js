@@ -5,10 +5,11 @@ const runningAs = (platform, testFiles) => ({
   preset: '@react-native/jest-preset',
   haste: {...preset.haste, defaultPlatform: platform},
   roots: ['<rootDir>/test/app'],
+  setupFiles: ['@shopify/flash-list/jestSetup'],
   testMatch: [`**/${testFiles}.test.js`],
   transform: {...preset.transform, '\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@dr.pogodin|immer|react-redux|@reduxjs|redux-remember))',
+    'node_modules/(?!(@?react-native|@react-navigation|@dr.pogodin|@shopify/flash-list|immer|react-redux|@reduxjs|redux-remember))',
   ],
 });
 

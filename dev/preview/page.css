@@ -49,6 +49,11 @@ body {
   flex: 1;
   min-width: 0;
 }
+/* A covered screen keeps its layout, as on a phone. With display: none, a list would measure its rows as 0 high. */
+#phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
 #phone iframe {
   flex: 1;
   border: 0;

@@ -1,11 +1,19 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {skipToken} from '@reduxjs/toolkit/query';
-import {useCallback, useEffect, useEffectEvent, useMemo, useRef} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import {useDispatch, useSelector, useStore} from 'react-redux';
 import {selectBookView} from '../redux/api/offlineReads';
 import {reads} from '../redux/api/reads';
 import {cacheKeyOf, selectKept} from '../redux/slices/cache';
 import {failedRefreshCounted} from '../redux/slices/connection';
+import {isAtTop, usePaging} from './usePaging';
 
 const FRESH_MS = 5000;
 
@@ -21,33 +29,58 @@ function choose({live, kept, whole, failed}) {
   return whole && failed && newest.data.pages.at(-1).next ? whole : newest;
 }
 
+// Without the request's status, so that starting a request renders no screen.
+const selectFromResult = ({
+  currentData,
+  fulfilledTimeStamp,
+  error,
+  isFetching,
+}) => ({
+  currentData,
+  fulfilledTimeStamp,
+  error,
+  failure: isFetching ? undefined : error,
+});
+
 /** Shows what is at hand at once, and reads again behind it, but only while the screen is in view. */
-function useCachedQuery(endpoint, url, {params, keep = false} = {}) {
+function useCachedQuery(
+  endpoint,
+  url,
+  {params, keep = false, getRefetchOptions} = {},
+) {
+  const store = useStore();
   const dispatch = useDispatch();
   const request = {url, params, keep};
   const useQuery = endpoint.useQuery ?? endpoint.useInfiniteQuery;
-  const query = useQuery(url ? request : skipToken);
+  // Not `useIsFocused`, which would render the screen being left while the next one opens.
+  const navigation = useNavigation();
+  // A preloaded screen sends no request until it is opened.
+  const [wasFocused, setWasFocused] = useState(() => navigation.isFocused());
+  useFocusEffect(useCallback(() => setWasFocused(true), []));
+  const query = useQuery(url && wasFocused ? request : skipToken, {
+    selectFromResult,
+  });
+  const getQueryState = () => endpoint.select(request)(store.getState());
   const key = cacheKeyOf(request);
   const kept = useSelector(state => selectKept(state, key));
   const whole = useSelector(state => selectBookView(state, request));
   const changedAt = useSelector(state => state.connection.changedAt);
-  // Not `useIsFocused`, which would render the screen being left while the next one opens.
-  const navigation = useNavigation();
-  const {currentData, isFetching, isUninitialized, error} = query;
+  const {currentData, fulfilledTimeStamp, error, failure} = query;
 
   const readAgain = background =>
     url &&
     dispatch(
       endpoint.initiate(
         {...request, background},
-        {forceRefetch: true, subscribe: false},
+        {forceRefetch: true, subscribe: false, ...getRefetchOptions?.()},
       ),
     );
   const refreshIfOlderThan = useEffectEvent((time, {background}) => {
+    const {startedTimeStamp, isUninitialized, isLoading} = getQueryState();
     const stale = [time, changedAt].some(instant =>
-      cameBefore(query.startedTimeStamp, instant),
+      cameBefore(startedTimeStamp, instant),
     );
-    if (navigation.isFocused() && !isUninitialized && !isFetching && stale) {
+    if (navigation.isFocused() && !isUninitialized && !isLoading && stale) {
       readAgain(background);
     }
   });
@@ -60,15 +93,14 @@ function useCachedQuery(endpoint, url, {params, keep = false} = {}) {
   }, [navigation, key]);
   useEffect(
     () => refreshIfOlderThan(changedAt, {background: true}),
-    [changedAt, isFetching],
+    [changedAt, fulfilledTimeStamp, failure],
   );
 
   const live = currentData && {
     data: currentData,
-    asOf: query.fulfilledTimeStamp,
+    asOf: fulfilledTimeStamp,
   };
   const shown = choose({live, kept, whole, failed: Boolean(error)});
-  const failure = isFetching ? undefined : error;
 
   const outOfDate = Boolean(shown && failure && !failure.refused);
   useFocusEffect(
@@ -82,10 +114,14 @@ function useCachedQuery(endpoint, url, {params, keep = false} = {}) {
 
   return {
     query,
-    data: shown?.data,
-    asOf: shown?.asOf,
-    failure,
-    refresh: () => readAgain(false),
+    getQueryState,
+    wholeList: whole?.data,
+    read: {
+      data: shown?.data,
+      asOf: shown?.asOf,
+      failure,
+      refresh: () => readAgain(false),
+    },
   };
 }
 
@@ -94,36 +130,59 @@ function useCachedQuery(endpoint, url, {params, keep = false} = {}) {
  * offline and after a restart. A null `url` reads nothing.
  */
 export function useRecord(url, options) {
-  const {query, ...read} = useCachedQuery(reads.endpoints.record, url, options);
-  return read;
+  return useCachedQuery(reads.endpoints.record, url, options).read;
 }
 
-/** A paged list. Like `useRecord`, with the loaded items as `data`, plus `hasMore` and `loadMore`. */
+const flattenPages = list => list?.pages.flatMap(page => page.items);
+
+/** `loadedItems`, then the items that follow them in `cachedItems`. */
+function appendCachedItems(loadedItems, cachedItems) {
+  const lastId = loadedItems.at(-1).id;
+  const lastIndex = cachedItems.findIndex(({id}) => id === lastId);
+  if (lastIndex === -1) {
+    return loadedItems;
+  }
+  const loadedIds = new Set(loadedItems.map(({id}) => id));
+  return loadedItems.concat(
+    cachedItems.slice(lastIndex).filter(({id}) => !loadedIds.has(id)),
+  );
+}
+
+/** A paged list. Like `useRecord`, with the items as `data`, plus `hasMore` and the functions of `usePaging`. */
 export function useList(url, options) {
-  const {query, data, ...read} = useCachedQuery(
+  // Null until the list for this `key` is scrolled.
+  const firstVisibleIndexRef = useRef(null);
+  const key = cacheKeyOf({url, ...options});
+  useEffect(() => {
+    firstVisibleIndexRef.current = null;
+  }, [key]);
+  const {query, getQueryState, wholeList, read} = useCachedQuery(
     reads.endpoints.list,
     url,
-    options,
+    {
+      ...options,
+      // Pages are requested one after another, so a list at its top drops all but the first.
+      getRefetchOptions: () => ({
+        refetchCachedPages: !isAtTop(firstVisibleIndexRef.current),
+      }),
+    },
   );
-  const items = useMemo(() => data?.pages.flatMap(page => page.items), [data]);
-  const hasMore = Boolean(data?.pages.at(-1).next);
-
-  // A list reports its end only once, so a call made during a refresh runs after it.
-  const isRefreshing = query.isFetching && !query.isFetchingNextPage;
-  const isLoadDeferred = useRef(false);
-  function loadMore() {
-    isLoadDeferred.current = hasMore && isRefreshing;
-    if (hasMore && !query.isFetching) {
-      // Pages shown from the offline cache have to be read again before more can follow.
-      return query.currentData ? query.fetchNextPage() : query.refetch();
-    }
-  }
-  const runDeferredLoad = useEffectEvent(() => {
-    if (isLoadDeferred.current && !read.failure) {
-      loadMore();
-    }
+  const hasMore = Boolean(read.data?.pages.at(-1).next);
+  const loadedItems = useMemo(() => flattenPages(read.data), [read.data]);
+  // Otherwise the first page to arrive would cut short a list that was shown whole.
+  const items = useMemo(
+    () =>
+      hasMore && wholeList
+        ? appendCachedItems(loadedItems, flattenPages(wholeList))
+        : loadedItems,
+    [hasMore, loadedItems, wholeList],
+  );
+  const paging = usePaging({
+    query,
+    getQueryState,
+    hasMore,
+    loadedCount: loadedItems?.length ?? 0,
+    firstVisibleIndexRef,
   });
-  useEffect(() => runDeferredLoad(), [isRefreshing]);
-
-  return {...read, data: items, hasMore, loadMore};
+  return {...read, ...paging, data: items, hasMore};
 }

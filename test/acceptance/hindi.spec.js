@@ -41,6 +41,7 @@ test('leave is applied for, sanctioned and notified in Hindi', async ({
 
   const officer = await signInOnHindiPhone(openPhone, 'O301');
   await officer.tab(/^इनबॉक्स/);
+  await officer.scrollTo('Sunita Sharma');
   await officer.tap(/^Sunita Sharma.*अर्जित अवकाश/);
   await officer.sees('बहन का विवाह');
   await officer.inspect('hindi-decision');

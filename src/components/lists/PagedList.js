@@ -1,18 +1,28 @@
+import {FlashList} from '@shopify/flash-list';
 import {useTheme} from '@shopify/restyle';
-import {FlatList} from 'react-native';
+import {useCallback, useRef} from 'react';
 import {useText} from '../../translations/useText';
 import {Box} from '../basics';
 import {hasData, Pending} from '../layout/Loaded';
 import {usePullToRefresh} from '../layout/usePullToRefresh';
 import EmptyState from './EmptyState';
-import {usePagePrefetch} from './usePagePrefetch';
 
 // Room for the plus button, so that it never hides the last card.
 const END_SPACE = 88;
+// FlashList's default on phones. It is explicit so that the benchmark measures the same window.
+const DRAW_DISTANCE = 250;
+// With scroll anchoring, a record added at the top would be out of view.
+const NO_SCROLL_ANCHORING = {disabled: true};
+// A screen of cards in one layout pass, instead of two cards in each.
+const INITIAL_BATCH = {initialDrawBatchSize: 6};
+const NO_ITEMS = [];
+
+const getItemKey = (item, index) => String(item.id ?? index);
 
 /**
  * A screen's one list, in every state. `list` comes from `useList`; `empty` is an
  * EmptyState's props. Give `onClearFilter` while a filter or a search is on.
+ * Rows are recycled, so a component with state in a row needs its item's id as `key`.
  */
 export default function PagedList({
   list,
@@ -24,8 +34,9 @@ export default function PagedList({
 }) {
   const {t} = useText();
   const {spacing} = useTheme();
+  const listRef = useRef(null);
   const refreshControl = usePullToRefresh(list.refresh);
-  const prefetchNextPage = usePagePrefetch(list);
+  const Separator = useCallback(() => <Box pt={gap} />, [gap]);
   const loaded = hasData(list);
   const emptyState = onClearFilter
     ? {
@@ -34,12 +45,27 @@ export default function PagedList({
         onPress: onClearFilter,
       }
     : empty;
+  function reportScrollPosition() {
+    // A scroll event can arrive after the list has unmounted.
+    if (listRef.current) {
+      list.onScrollToIndex?.(listRef.current.getFirstVisibleIndex());
+    }
+  }
   return (
-    <FlatList
+    <FlashList
+      ref={listRef}
       tabIndex={0}
-      data={loaded ? list.data : []}
+      data={loaded ? list.data : NO_ITEMS}
+      keyExtractor={getItemKey}
       renderItem={({item, index}) => renderItem(item, index)}
-      ListHeaderComponent={header ? <Box gap="m">{header}</Box> : null}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponent={
+        header ? (
+          <Box gap="m" pb={gap}>
+            {header}
+          </Box>
+        ) : null
+      }
       ListEmptyComponent={
         loaded ? (
           emptyState && <EmptyState {...emptyState} />
@@ -52,17 +78,17 @@ export default function PagedList({
           <Pending read={{failure: list.failure, refresh: list.loadMore}} />
         ) : null
       }
+      ListFooterComponentStyle={{paddingTop: spacing[gap]}}
       onEndReached={list.loadMore}
       onEndReachedThreshold={3}
-      onViewableItemsChanged={prefetchNextPage}
-      initialNumToRender={4}
-      maxToRenderPerBatch={3}
-      windowSize={9}
+      onScroll={reportScrollPosition}
+      overrideProps={INITIAL_BATCH}
+      drawDistance={DRAW_DISTANCE}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         flexGrow: 1,
-        gap: spacing[gap],
         padding: spacing.l,
         paddingBottom: END_SPACE,
       }}

@@ -2,7 +2,9 @@ import {createApi} from '@reduxjs/toolkit/query/react';
 import {cacheKeyOf} from '../slices/cache';
 import {callServer} from './callServer';
 
-// The first page is the server's 50. Someone who scrolls on is better served by fewer round trips.
+// Enough rows for a fling to outlast the 3 s that the next page takes on slow 3G.
+const FIRST_PAGE_SIZE = 64;
+// Someone who scrolls on is better served by fewer round trips.
 const NEXT_PAGE_SIZE = 100;
 
 /** Every screen's data is one record or one paged list, named by {url, params}. */
@@ -26,7 +28,7 @@ export const reads = createApi({
         url,
         params: pageParam
           ? {limit: NEXT_PAGE_SIZE, ...params, after: pageParam}
-          : params,
+          : {limit: FIRST_PAGE_SIZE, ...params},
         background,
       }),
     }),

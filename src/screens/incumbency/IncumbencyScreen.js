@@ -68,7 +68,9 @@ export default function IncumbencyScreen({navigation, route: {params}}) {
                 />
               )
             }
-            renderItem={post => <PostCard post={post} onEdit={editor(post)} />}
+            renderItem={post => (
+              <PostCard key={post.id} post={post} onEdit={editor(post)} />
+            )}
             empty={{
               text: t(
                 addPost ? 'incumbency.empty' : 'incumbency.emptyForOfficer',

@@ -34,6 +34,7 @@ export default function RateHistoryScreen({navigation, route}) {
         period={rate === inForce ? 'inForce' : otherPeriod}>
         {rate !== kept && (
           <RemoveButton
+            key={rate.id}
             url={`${removeUrl}/${rate.id}`}
             name={t('payroll.rates.valueFrom', {value, fromDate})}
             consequence={t('payroll.rates.removeBody')}

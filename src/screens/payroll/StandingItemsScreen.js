@@ -47,6 +47,7 @@ export default function StandingItemsScreen({navigation, route}) {
               onPress={() => edit(item)}
             />
             <RemoveButton
+              key={id}
               url={`/admin/standing-items/${id}`}
               name={label}
               consequence={t('payroll.items.removeBody')}

@@ -68,7 +68,11 @@ export default function PensionQueueScreen() {
         {...found}
         header={showsCases && <StateFilter value={state} onChange={setState} />}
         renderItem={item =>
-          showsCases ? <CaseCard item={item} /> : <RetiringCard person={item} />
+          showsCases ? (
+            <CaseCard item={item} />
+          ) : (
+            <RetiringCard key={item.id} person={item} />
+          )
         }
         empty={{text: t(`pensionQueue.empty.${listed}`)}}
       />

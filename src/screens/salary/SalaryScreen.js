@@ -60,6 +60,7 @@ function useSlipsOfYear(employee, year) {
         data: latest.data?.filter(({month}) => financialYearOf(month) === year),
         hasMore: false,
         loadMore: undefined,
+        onScrollToIndex: undefined,
       };
 }
 

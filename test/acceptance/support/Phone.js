@@ -53,6 +53,18 @@ export class Phone {
     }
   }
 
+  /** Scrolls down to `text`. A list renders only the rows near the screen. */
+  async scrollTo(text) {
+    await this.page.mouse.move(180, 400);
+    await expect(async () => {
+      if ((await this.text(text).count()) === 0) {
+        await this.page.mouse.wheel(0, 400);
+        throw new Error(`${text} is not rendered`);
+      }
+    }).toPass({intervals: [100], timeout: 60_000});
+    await this.text(text).first().scrollIntoViewIfNeeded();
+  }
+
   doesNotSee(text) {
     return expect(this.text(text)).toHaveCount(0);
   }

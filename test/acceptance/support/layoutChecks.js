@@ -9,7 +9,7 @@ export function findSmallControls(minimumSize) {
     ...roles.map(role => `[role="${role}"]`),
   ].join();
   return [...document.querySelectorAll(selector)]
-    .filter(control => control.checkVisibility())
+    .filter(control => control.checkVisibility({visibilityProperty: true}))
     .filter(
       ({offsetWidth, offsetHeight}) =>
         Math.min(offsetWidth, offsetHeight) < minimumSize,
@@ -99,7 +99,7 @@ export function findTextProblems() {
     const node = walker.currentNode;
     const isVisible =
       node.data.trim() &&
-      node.parentElement.checkVisibility() &&
+      node.parentElement.checkVisibility({visibilityProperty: true}) &&
       !node.parentElement.closest(`textarea, ${UNFOCUSED_TAB}`);
     const problem = isVisible && findProblem(node);
     if (problem) {
@@ -112,6 +112,7 @@ export function findTextProblems() {
 /** Lists the pages and sheets whose pinned parts leave the scrolling content less than `minimumHeight`. */
 export function findShortScrollAreas(minimumHeight) {
   return [...document.querySelectorAll('div[tabindex="0"]')]
+    .filter(area => area.checkVisibility({visibilityProperty: true}))
     .filter(area => getComputedStyle(area).overflowY === 'auto')
     .filter(
       ({clientHeight, scrollHeight}) =>
