@@ -15,10 +15,10 @@ import {TILES} from '../links';
 import UnsentNotice from '../outbox/UnsentNotice';
 import AuthorityWork from '../pension/AuthorityWork';
 import AdminWork from '../records/AdminWork';
-import {useServiceBookPreload} from '../serviceBook/useServiceBookPreload';
 import UnreadReplies from '../submissions/UnreadReplies';
 import HomeHeader from './HomeHeader';
 import Tiles from './Tiles';
+import {useTabPreload} from './useTabPreload';
 
 const WORK_OF_ROLE = {
   officer: OfficerWork,
@@ -30,7 +30,7 @@ export default function HomeScreen({navigation}) {
   const {t} = useText();
   const home = useHome();
   const Work = WORK_OF_ROLE[actingRole(home.data)];
-  useServiceBookPreload();
+  useTabPreload();
   return (
     <RecordScreen read={home} header={<HomeHeader />}>
       {me => (
