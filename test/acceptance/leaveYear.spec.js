@@ -131,6 +131,7 @@ test('an administrator adds a leave type, and opens an account from an earlier d
   await admin.fill('Days credited in a year', '4');
   await admin.inspect('leave-type-form');
   await admin.tap('Save');
+  await admin.scrollTo('Field leave');
   await admin.tap(/^Field leave/);
   await admin.fill('Most days carried forward', '6');
   await admin.fill('Reason', 'Finance Department order 12');
