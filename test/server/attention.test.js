@@ -78,6 +78,25 @@ test('an office is listed while nobody can decide for its staff, or for its only
   assert.equal(await listed(), false);
 });
 
+const DEPARTURES = {
+  retires: head => edit(admin, 'employees', head, {status: 'retired'}),
+  'loses the role': head => edit(admin, 'employees', head, {role: 'employee'}),
+  'is transferred': head =>
+    recordOrder(admin, head, 'transfer', world.context().today, {
+      officeId: world.office.id,
+    }),
+};
+
+for (const [description, depart] of Object.entries(DEPARTURES)) {
+  test(`an office that the job dropped is listed once its officer ${description}`, async () => {
+    const office = await addStaffedOffice(world);
+    await world.runJob('dropHeadedOffices');
+    await depart(office.officer);
+    await world.runJob('dropHeadedOffices');
+    assert.equal(await isListed('withoutOfficer', office), true);
+  });
+}
+
 test('an office is listed while a grievance sent up to it has no officer', async () => {
   const parent = await world.addOffice();
   const head = await world.addEmployee({officeId: parent.id, role: 'officer'});

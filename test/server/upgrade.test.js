@@ -41,7 +41,10 @@ await migrate(server.db);
 
 test('an SMS queued before the upgrade is sent after it', async () => {
   await server.runQueuedJobs();
-  assert.deepEqual(server.sms.messages.map(({to}) => to), [admin.mobile]);
+  assert.deepEqual(
+    server.sms.messages.map(({to}) => to),
+    [admin.mobile],
+  );
 });
 
 test('an employee stored before the upgrade is found by either name', async () => {

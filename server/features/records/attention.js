@@ -11,15 +11,16 @@ const unfinished = lacks => sql`
   select ${EMPLOYEE} from records_to_check r join employees e on e.id = r.employee_id
   where e.status <> 'retired' and ${lacks(TO_CHECK)}`;
 
+const HAS_OWN_OFFICER = sql`exists (
+  select from employees where office_id = c.office_id and role = 'officer' and status = 'active' offset 0)`;
+
 // An office with no officer for its staff or for a grievance sent up to it, or one whose
 // only officer waits with nobody above.
 const undecided = today => sql`
   select ${OFFICE} from offices o
-  where o.id in (
+  where o.id = any (array(
     with unheaded as (
-      select id from offices
-      except
-      select office_id from employees where role = 'officer' and status = 'active')
+      select distinct office_id as id from offices_to_check c where not ${HAS_OWN_OFFICER})
     select id from unheaded
     -- With EXISTS, the planner may scan all employees for each empty office.
     where (select count(*) from employees where office_id = unheaded.id and status <> 'retired') > 0
@@ -40,7 +41,7 @@ const undecided = today => sql`
           select from employees e
           where e.office_id = p.office_id and e.role = 'officer' and e.status = 'active' and e.id <> p.employee_id)
       offset 0) unheard
-    where deciding_office(employee_id, ${today}) is null)`;
+    where deciding_office(employee_id, ${today}) is null))`;
 
 const listsOf = ({today}) => ({
   withoutOfficer: undecided(today),
@@ -70,3 +71,6 @@ export const dropCompleteRecords = ({db}) =>
   db.run(sql`
     delete from records_to_check r using employees e
     where e.id = r.employee_id and (e.status = 'retired' or not (${lacksBalance(TO_CHECK)} or ${lacksBasicPay(TO_CHECK)}))`);
+
+export const dropHeadedOffices = ({db}) =>
+  db.run(sql`delete from offices_to_check c where ${HAS_OWN_OFFICER}`);

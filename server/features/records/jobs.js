@@ -1,6 +1,7 @@
-import {dropCompleteRecords} from './attention.js';
+import {dropCompleteRecords, dropHeadedOffices} from './attention.js';
 
 export default {
   warnOldMobile: {run: ({sms}, message) => sms.send(message)},
   dropCompleteRecords: {schedule: '*/10 * * * *', run: dropCompleteRecords},
+  dropHeadedOffices: {schedule: '*/10 * * * *', run: dropHeadedOffices},
 };

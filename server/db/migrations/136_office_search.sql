@@ -1,0 +1,1 @@
+create index office_search on offices using gin (name gin_trgm_ops);
