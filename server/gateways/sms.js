@@ -49,7 +49,8 @@ export function createSmsGateway(settings) {
         body,
         signal: AbortSignal.timeout(TIMEOUT_MS),
       });
-      await response.body.dump();
+      // Not awaited, since the status alone says whether the message was accepted.
+      response.body.dump();
       if (response.statusCode >= 300) {
         throw new Error(`The SMS gateway answered ${response.statusCode}`);
       }

@@ -3,7 +3,7 @@ import {LEDGER_TEXTS} from '@sevabahi/rules/texts/leave.js';
 import {copyRows} from '../db/copy.js';
 import {createTimeOrderedId} from '../db/createTimeOrderedId.js';
 import {buildJsonObject} from '../db/jsonText.js';
-import {columns, sql, valuesOf, when} from '../db/sql.js';
+import {columns, join, sql, when} from '../db/sql.js';
 
 const LINE_ENCODINGS = {
   employeeId: 'quoted',
@@ -21,17 +21,18 @@ export const LEDGER_ENTRY = columns(['id', 'seq', ...LINE_FIELDS]);
 
 export const LEDGER_ORDER = ['date', 'turn', 'seq'];
 
-const buildLineInsert = ({now}, line) => sql`
-  insert into leave_ledger ${valuesOf({
-    id: line.id ?? createTimeOrderedId(now),
-    ...Object.fromEntries(LINE_FIELDS.map(field => [field, line[field]])),
-    createdAt: now,
-  })}`;
+function buildLinesInsert({now}, lines) {
+  const rows = lines.map(line => {
+    const values = LINE_FIELDS.map(field => line[field] ?? null);
+    return sql`(${line.id ?? createTimeOrderedId(now)}, ${join(values)}, ${now})`;
+  });
+  return sql`insert into leave_ledger (id, ${columns(LINE_FIELDS)}, created_at) values ${join(rows)}`;
+}
 
 /** The caller holds the employee's lock. */
 export const addLedgerEntry = (context, line) =>
   context.db.one(
-    sql`${buildLineInsert(context, line)} returning ${LEDGER_ENTRY}`,
+    sql`${buildLinesInsert(context, [line])} returning ${LEDGER_ENTRY}`,
   );
 
 const buildExplainedRows = ({employeeId, leaveCode, lines}) =>
@@ -45,9 +46,9 @@ const buildExplainedRows = ({employeeId, leaveCode, lines}) =>
     ...line,
   }));
 
-/** One INSERT for each line of `account`, as described at `addExplainedLines`. */
-export const buildExplainedLineInserts = (context, account) =>
-  buildExplainedRows(account).map(row => buildLineInsert(context, row));
+/** The INSERT of the lines of one `account`, as described at `addExplainedLines`. */
+export const buildExplainedLinesInsert = (context, account) =>
+  buildLinesInsert(context, buildExplainedRows(account));
 
 /**
  * Lines that the rules made, each with its `explanation`, for any number of

@@ -3,10 +3,14 @@ import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {MINUTE_MS} from '@sevabahi/rules/dates.js';
 import {buildApp} from '../../server/app.js';
+import {sql} from '../../server/db/sql.js';
 import {startSession} from '../../server/features/accounts/sessions.js';
 import {createListener} from '../../server/features/notifications/listener.js';
-import {readNewRecipients} from '../../server/features/notifications/queries.js';
-import {notify} from '../../server/registers/notifications.js';
+import {
+  MAX_RECIPIENT_COUNT,
+  readNewRecipients,
+} from '../../server/features/notifications/queries.js';
+import {notify, notifyAll} from '../../server/registers/notifications.js';
 import {until} from '../support/notifications.js';
 import {assertRefused, createWorld} from '../support/world.js';
 
@@ -104,6 +108,20 @@ test('the poll reports each recipient once, in the order of commits', async () =
     [start, first, second, third].map(({userIds}) => userIds),
     [[], [quick.id], [slow.id], []],
   );
+});
+
+test('a recipient beyond MAX_RECIPIENT_COUNT is still woken', async t => {
+  const [other, last] = [await world.addEmployee(), await world.addEmployee()];
+  const listener = createListener(world);
+  t.after(listener.stop);
+  let isWoken = false;
+  (await listener.watch(last.id)).heard.then(value => (isWoken = value));
+  await notifyAll(
+    world.context(),
+    sql`select ${other.id}::uuid from generate_series(1, ${MAX_RECIPIENT_COUNT}) union all select ${last.id}`,
+    {key: 'slip_corrected', targetType: 'paySlip'},
+  );
+  await assert.doesNotReject(until(() => isWoken));
 });
 
 test('a stop while the listener is still starting leaves no call held', async () => {

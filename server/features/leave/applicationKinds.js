@@ -11,7 +11,7 @@ import {readLeaveBalances} from '../../registers/leaveLedger.js';
 import {buildServiceEventInsert} from '../../registers/serviceBook.js';
 import {attachFiles} from '../attachments/attachFiles.js';
 import {settleEmployee} from '../leaveYear/settle.js';
-import {buildDebitInserts, selectChargedAccount} from './charges.js';
+import {buildDebitInsert, selectChargedAccount} from './charges.js';
 import {givingBack} from './givingBack.js';
 import {findSanctionedLeave, readStandingFor} from './queries.js';
 import {findLeaveType, selectLeaveType} from './types.js';
@@ -54,7 +54,7 @@ function sanction(context, applicant, application, {medical = false}) {
   }
   const {type, account} = application.sanctionInputs;
   const debitInserts = application.accountCode
-    ? buildDebitInserts(context, application, account)
+    ? [buildDebitInsert(context, application, account)]
     : [];
   const {leaveCode, leaveName, fromDate, toDate, days} =
     application.particulars;

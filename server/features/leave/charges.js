@@ -3,7 +3,7 @@ import {lengthOf, splitByPeriod} from '@sevabahi/rules/leavePeriods.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
 import {sql} from '../../db/sql.js';
 import {
-  buildExplainedLineInserts,
+  buildExplainedLinesInsert,
   selectAccountBalance,
 } from '../../registers/leaveLedger.js';
 import {selectLeaveType} from './types.js';
@@ -13,18 +13,13 @@ export const selectChargedAccount = (employeeId, accountCode) => sql`(
   select json_build_object('type', ${selectLeaveType(accountCode)}, 'balance', balance, 'openedOn', opened_on)
   from (${selectAccountBalance(employeeId, accountCode)}) account)`;
 
-/** One INSERT for each period that the application's dates fall in, at the rate of `leave`. */
-function buildPeriodInserts(
-  context,
-  leave,
-  application,
-  {kind, sign, account},
-) {
+/** The INSERT of one line for each period that the application's dates fall in, at the rate of `leave`. */
+function buildDaysInsert(context, leave, application, {kind, sign, account}) {
   const {employeeId, accountCode, accountDays} = leave;
   const {leaveCode, leaveName, days} = leave.particulars;
   const factor = accountDays / days;
   const parts = splitByPeriod(account.type, application.particulars);
-  return buildExplainedLineInserts(context, {
+  return buildExplainedLinesInsert(context, {
     employeeId,
     leaveCode: accountCode,
     lines: parts.map(part => ({
@@ -40,14 +35,14 @@ function buildPeriodInserts(
   });
 }
 
-export function buildDebitInserts(context, leave, account) {
+export function buildDebitInsert(context, leave, account) {
   // An administrator may have lowered the balance since the days were reserved.
   if (account.balance < leave.accountDays) {
     throw new Refusal('insufficient_balance', {
       values: {available: account.balance},
     });
   }
-  return buildPeriodInserts(context, leave, leave, {
+  return buildDaysInsert(context, leave, leave, {
     kind: 'leave',
     sign: -1,
     account,
@@ -59,12 +54,10 @@ export async function creditBack(context, leave, request) {
   const account = await context.db.value(
     sql`select ${selectChargedAccount(leave.employeeId, leave.accountCode)}`,
   );
-  const inserts = buildPeriodInserts(context, leave, request, {
+  const insert = buildDaysInsert(context, leave, request, {
     kind: 'givenBack',
     sign: 1,
     account,
   });
-  for (const insert of inserts) {
-    await context.db.run(insert);
-  }
+  await context.db.run(insert);
 }

@@ -1,6 +1,6 @@
 import {Refusal} from '@sevabahi/rules/Refusal.js';
 import {startPoller} from '../../jobs/poller.js';
-import {readNewRecipients} from './queries.js';
+import {MAX_RECIPIENT_COUNT, readNewRecipients} from './queries.js';
 
 const MOST_WATCHES_EACH = 20;
 const POLL_INTERVAL_MS = 250;
@@ -18,7 +18,8 @@ export function createListener(services) {
   async function wakeRecipients(context) {
     const {userIds, next} = await readNewRecipients(context, snapshot);
     snapshot = next;
-    for (const userId of userIds) {
+    const isTruncated = userIds.length === MAX_RECIPIENT_COUNT;
+    for (const userId of isTruncated ? watches.keys() : userIds) {
       watches.get(userId)?.forEach(end => end(true));
     }
   }

@@ -1,7 +1,7 @@
 import {fillText} from '@sevabahi/rules/texts/fillText.js';
 import {NOTICES} from '@sevabahi/rules/texts/index.js';
 import {readPage} from '../../db/paging.js';
-import {columns, sql} from '../../db/sql.js';
+import {columns, raw, sql} from '../../db/sql.js';
 
 // More than a phone's tray will show. The list has any others.
 const MOST_AT_ONCE = 200;
@@ -54,7 +54,10 @@ export async function readNewNotifications({db, actor}, after = null) {
   };
 }
 
-/** The `userIds` with an unread notification committed since the snapshot `after`, and the `next` snapshot. */
+// A pay run notifies the whole state in one transaction.
+export const MAX_RECIPIENT_COUNT = 10_000;
+
+/** Up to MAX_RECIPIENT_COUNT `userIds` with an unread notification committed since the snapshot `after`, and the `next` snapshot. */
 export const readNewRecipients = ({db}, after = null) =>
   // Id ranges, because a scan from the snapshot's xmin would grow for as long as any transaction stays open.
   // "offset 0" keeps each range an index scan, however many rows share one transaction.
@@ -65,8 +68,10 @@ export const readNewRecipients = ({db}, after = null) =>
       select id, id from pg_snapshot_xip(${after}::pg_snapshot) id
       where pg_visible_in_snapshot(id, pg_current_snapshot()))
     select pg_current_snapshot()::text as next, coalesce(json_agg(user_id), '[]') as user_ids
-    from ended, lateral (
-      select user_id from notifications
-      where not read and written_in between first_id and last_id
-        and written_in < pg_snapshot_xmax(pg_current_snapshot())
-      offset 0) written`);
+    from (
+      select user_id from ended, lateral (
+        select user_id from notifications
+        where not read and written_in between first_id and last_id
+          and written_in < pg_snapshot_xmax(pg_current_snapshot())
+        offset 0) written
+      limit ${raw(MAX_RECIPIENT_COUNT)}) recipients`);
