@@ -40,6 +40,17 @@ function readParams(schema, params) {
   return value;
 }
 
+/** Every phone asks for a list's first page with the same URL, so the last result is reused. */
+function createQueryReader(schema) {
+  let last;
+  return ({url, query}) => {
+    if (last?.url !== url) {
+      last = {url, value: readForm(schema, {...query})};
+    }
+    return {...last.value};
+  };
+}
+
 /**
  * Serves one route that a feature declares:
  *
@@ -58,6 +69,7 @@ export function addRoute(app, services, route) {
   }
   const [method, url] = route.route.split(' ');
   const params = route.params ?? (url.includes(':id') && ID_PARAM);
+  const readQuery = route.query && createQueryReader(route.query);
   app.route({
     ...route.options,
     method,
@@ -71,7 +83,7 @@ export function addRoute(app, services, route) {
       reply.code(route.status ?? 200);
       const answer = await route.handle(request.actionContext, {
         params: params && readParams(params, request.params),
-        query: route.query && readForm(route.query, {...request.query}),
+        query: readQuery?.(request),
         body: route.body && readForm(route.body, request.body ?? {}),
         request,
         reply,
