@@ -112,8 +112,6 @@ export function openDatabase({databaseUrl, databaseConnections}, log) {
     ...queriesOn(pool),
     pool,
     transaction: work => runTransaction(pool, work),
-    /** The `stream` option for a pg client outside the pool. */
-    createSocket: watchdog.createSocket,
     close: () => pool.end().finally(watchdog.stop),
   };
 }

@@ -31,7 +31,7 @@ export const columns = (fields, table) =>
   );
 
 /** A camel-case alias, from a field name that the code itself supplies. */
-export const quoteField = field => raw(`"${field}"`);
+const quoteField = field => raw(`"${field}"`);
 
 /** A subquery's column aliases, which `to_json` uses as keys. */
 export const aliasColumns = fields => join(fields.map(quoteField));

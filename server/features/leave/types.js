@@ -34,14 +34,16 @@ const pick = (record, fields) =>
 
 const JSON_KEYS = aliasColumns(FIELDS);
 
+const fromLeaveTypes = clauses =>
+  sql`from (select ${LEAVE_TYPE} from leave_types ${clauses}) t (${JSON_KEYS})`;
+
 /** One JSON value: every LeaveType that meets the SQL `condition`. */
-export const selectLeaveTypes = (condition = sql`true`) => sql`(
-  select coalesce(json_agg(t), '[]')
-  from (select ${LEAVE_TYPE} from leave_types where ${condition} order by seq) t (${JSON_KEYS}))`;
+export const selectLeaveTypes = (condition = sql`true`) =>
+  sql`(select coalesce(json_agg(t), '[]') ${fromLeaveTypes(sql`where ${condition} order by seq`)})`;
 
 /** One JSON value: the LeaveType with this `code`. */
-export const selectLeaveType = code => sql`(
-  select to_json(t) from (select ${LEAVE_TYPE} from leave_types where code = ${code}) t (${JSON_KEYS}))`;
+export const selectLeaveType = code =>
+  sql`(select to_json(t) ${fromLeaveTypes(sql`where code = ${code}`)})`;
 
 export const readLeaveTypes = ({db}) =>
   db.value(sql`select ${selectLeaveTypes()}`);
