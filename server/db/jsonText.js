@@ -30,7 +30,7 @@ const ENCODINGS = {
 
 /**
  * An SQL value: the text of a JSON object. `encodings` maps each field to a key of ENCODINGS.
- * `mergedField` optionally names a non-empty jsonb object whose members are added.
+ * `mergedField` optionally names a non-empty JSON object whose members are added.
  */
 export function buildJsonObject(encodings, mergedField) {
   const parts = [];

@@ -3,11 +3,11 @@ import {randomUUID} from 'node:crypto';
 import {beforeEach, test} from 'node:test';
 import {sql} from '../../server/db/sql.js';
 import {START} from '../support/clock.js';
-import {applyLeave, decide} from '../support/leave.js';
+import {applyLeave, decide, leaveFields} from '../support/leave.js';
 import {idsAt, reply, submit} from '../support/submissions.js';
 import {createWorld} from '../support/world.js';
 
-const {db, clock, addEmployee, addOffice} = await createWorld();
+const {db, clock, admin, addEmployee, addOffice} = await createWorld();
 beforeEach(() => clock.set(START));
 
 const itemsAt = async (person, url) => (await person.get(url)).items;
@@ -166,4 +166,35 @@ test('retrying a decision with the same request id is idempotent', async () => {
     firstResponse,
   );
   assert.equal((await asha.get(url)).history.length, 2);
+});
+
+test('pending items show their sender’s corrected name', async () => {
+  const {officer, asha} = await newDesk();
+  await unpaidLeave(asha, '2027-02-01');
+  await complain(asha, 'Travel claim');
+  const fullName = 'Asha "Didi" Rao';
+  await admin.patch(`/admin/employees/${asha.id}`, {
+    fullName,
+    reason: 'Gazette notice',
+  });
+  assert.deepEqual(
+    (await itemsAt(officer, '/inbox')).map(item => item.fullName),
+    [fullName, fullName],
+  );
+});
+
+test('a resubmitted application shows its new dates and waiting time', async () => {
+  const {officer, asha} = await newDesk();
+  const leave = await unpaidLeave(asha, '2027-02-01');
+  await decide(officer, leave, 'return');
+  clock.set('2027-01-08T10:00:00.250Z');
+  await asha.post(
+    `/applications/${leave.id}/resubmit`,
+    leaveFields('2027-03-01', '2027-03-02', {leaveCode: 'EOL'}),
+  );
+  const [{fromDate, days, waitingSince}] = await itemsAt(officer, '/inbox');
+  assert.deepEqual(
+    {fromDate, days, waitingSince},
+    {fromDate: '2027-03-01', days: 2, waitingSince: '2027-01-08T10:00:00.250Z'},
+  );
 });

@@ -141,6 +141,11 @@ const DAMAGE_CASES = [
     `update applications a set office_id = (select id from offices where id <> a.office_id limit 1)`,
   ],
   [
+    'an outdated name in the Inbox',
+    'inboxEntries',
+    `update employees set full_name = 'Renamed'`,
+  ],
+  [
     'a missing attachment',
     'attachments',
     `update submissions set attachment_ids = array[gen_random_uuid()]`,

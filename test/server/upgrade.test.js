@@ -26,6 +26,13 @@ async function fillOldDatabase(services) {
     values (${admin.id}, 'report_replied', '{}', 'submission', ${admin.id}, ${context.now})
     returning id`);
   await queueJob(context, 'relaySms', {notificationId});
+  await context.db.run(sql`
+    insert into applications (id, kind, employee_id, office_id, state, particulars, submitted_at)
+    values (gen_random_uuid(), 'loan', ${admin.id}, ${admin.officeId}, 'submitted', '{"amount": 5000}', ${context.now})`);
+  await context.db.run(sql`
+    insert into submissions (employee_id, office_id, kind, subject, body, state, created_at, created_on, updated_at, waiting_since)
+    select ${admin.id}, ${admin.officeId}, 'request', 'A chair', 'Please', 'open', sent_at, sent_at, sent_at, sent_at
+    from cast(${context.now} as timestamptz) sent_at`);
   return admin;
 }
 
@@ -52,4 +59,20 @@ test('an employee stored before the upgrade is found by either name', async () =
     const {items} = await server.as(admin).get(`/admin/employees?q=${q}`);
     assert.deepEqual(items, [admin]);
   }
+});
+
+test('items pending before the upgrade are in the Inbox after it', async () => {
+  const officer = await server
+    .as(admin)
+    .post(
+      '/admin/employees',
+      employeeFields({role: 'officer', officeId: admin.officeId}),
+    );
+  const {items} = await server.as(officer).get('/inbox');
+  assert.deepEqual(
+    items
+      .map(item => `${item.fullName}: ${item.amount ?? item.subject}`)
+      .sort(),
+    ['Asha Rao: 5000', 'Asha Rao: A chair'],
+  );
 });

@@ -28,25 +28,21 @@ export const referredUp = ({actor, today}, officeId) => sql`
     select * from pending_items where sent_up_to = ${officeId}) referred
   where employee_id <> ${actor.id}`;
 
-const ITEM_ENCODINGS = {
-  id: 'quoted',
-  kind: 'quoted',
-  state: 'quoted',
-  employeeId: 'quoted',
-  fullName: 'escaped',
-  employeeCode: 'escaped',
-  designation: 'escaped',
-  otherOfficeName: 'escaped',
-};
-
 const PENDING_ITEM_JSON = buildJsonObject(
-  {...ITEM_ENCODINGS, waitingSince: 'instant', daysWaiting: 'literal'},
-  'particulars',
+  {daysWaiting: 'literal', otherOfficeName: 'escaped'},
+  'inboxJson',
 );
 
 const DECIDED_ITEM_JSON = buildJsonObject(
   {
-    ...ITEM_ENCODINGS,
+    id: 'quoted',
+    kind: 'quoted',
+    state: 'quoted',
+    employeeId: 'quoted',
+    fullName: 'escaped',
+    employeeCode: 'escaped',
+    designation: 'escaped',
+    otherOfficeName: 'escaped',
     decidedAt: 'instant',
     decidedByName: 'escaped',
     sanctionOrderNumber: 'escaped',
@@ -54,40 +50,30 @@ const DECIDED_ITEM_JSON = buildJsonObject(
   'particulars',
 );
 
-/**
- * Selects `items i` with their senders `e`, joined by the condition `isSender`.
- * `q` searches names, codes and the `searched` SQL values.
- */
-function selectWithSenders({actor}, {items, isSender, searched}, {kind, q}) {
-  const matching = q
-    ? sql`and concat_ws(' ', e.full_name, e.employee_code, ${searched}) ilike ${containing(q)}`
-    : empty;
-  // "offset 0" keeps the join a nested loop, which stops at the end of the page.
-  return sql`
-    select i.*, e.full_name, e.employee_code, e.designation,
-      case when e.office_id <> all (${actor.officerOf})
-        then (select name from offices where id = e.office_id) end as other_office_name
-    from (${items}) i join lateral (
-      select full_name, employee_code, designation, office_id from employees e where ${isSender} offset 0) e
-      on true ${when(kind, sql`and i.kind = ${kind}`)} ${matching}`;
-}
+const selectOtherOfficeName = ({actor}, officeId) => sql`
+  case when ${officeId} <> all (${actor.officerOf}) then (select name from offices where id = ${officeId}) end`;
 
-const SUBJECT = sql`i.particulars ->> 'subject'`;
+// "offset 0" keeps the join a nested loop, which stops at the end of the page.
+const SENDER = sql`lateral (
+  select full_name, employee_code, designation, office_id from employees where id = i.employee_id offset 0) e`;
 
-export function listPending(context, pending, query) {
-  const {since, limit, after} = query;
-  const items = sql`
-    select id, seq, kind, state, employee_id, office_id, waiting_since, particulars,
-      ${context.today}::date - (waiting_since at time zone ${context.settings.timeZone})::date as days_waiting
-    from (${pending}) pending ${when(since, sql`where waiting_since >= ${since}`)}`;
-  // A pending item moves with its sender, and the office selects the index `inbox_senders`.
-  const isSender = sql`e.office_id = i.office_id and e.id = i.employee_id`;
-  return readJsonPage(
-    context.db,
-    selectWithSenders(context, {items, isSender, searched: SUBJECT}, query),
-    PENDING_ITEM_JSON,
-    {by: ['waitingSince', 'seq'], limit, after},
-  );
+/** Whether `q` is in the SENDER's name or code, or in the `searched` SQL values. */
+const matchSearch = (q, searched) =>
+  sql`concat_ws(' ', e.full_name, e.employee_code, ${searched}) ilike ${containing(q)}`;
+
+export function listPending(context, pending, {kind, q, since, limit, after}) {
+  const {today, settings} = context;
+  const select = sql`
+    select seq, waiting_since, inbox_json,
+      ${today}::date - (waiting_since at time zone ${settings.timeZone})::date as days_waiting,
+      ${selectOtherOfficeName(context, sql`i.office_id`)} as other_office_name
+    from (${pending}) i ${q ? sql`join ${SENDER} on ${matchSearch(q, sql`subject`)}` : empty}
+    where true ${when(kind, sql`and kind = ${kind}`)} ${when(since, sql`and waiting_since >= ${since}`)}`;
+  return readJsonPage(context.db, select, PENDING_ITEM_JSON, {
+    by: ['waitingSince', 'seq'],
+    limit,
+    after,
+  });
 }
 
 /** Whether the officer may still open a row of `decided_items d`, which a transfer can change. */
@@ -99,18 +85,21 @@ const stillInReach = ({actor, today}) => sql`
       or (select office_id from employees where id = d.employee_id) = any (${actor.officerOf}) end`;
 
 /** What was decided in an office, referred items included. Newest first. */
-export function listDecided(context, officeId, query) {
-  const {limit, after} = query;
+export function listDecided(context, officeId, {kind, q, limit, after}) {
   const items = sql`
     select id, seq, kind, state, employee_id, decided_at, particulars, sanction_order_number,
       (select full_name from employees where id = d.decided_by) as decided_by_name
-    from decided_items d where decided_in = ${officeId} and ${stillInReach(context)}`;
-  const isSender = sql`e.id = i.employee_id`;
-  const searched = sql`${SUBJECT}, i.sanction_order_number`;
-  return readJsonPage(
-    context.db,
-    selectWithSenders(context, {items, isSender, searched}, query),
-    DECIDED_ITEM_JSON,
-    {by: ['decidedAt', 'seq'], descending: true, limit, after},
-  );
+    from decided_items d
+    where decided_in = ${officeId} and ${stillInReach(context)} ${when(kind, sql`and kind = ${kind}`)}`;
+  const searched = sql`particulars ->> 'subject', sanction_order_number`;
+  const select = sql`
+    select i.*, e.full_name, e.employee_code, e.designation,
+      ${selectOtherOfficeName(context, sql`e.office_id`)} as other_office_name
+    from (${items}) i, ${SENDER} ${q ? sql`where ${matchSearch(q, searched)}` : empty}`;
+  return readJsonPage(context.db, select, DECIDED_ITEM_JSON, {
+    by: ['decidedAt', 'seq'],
+    descending: true,
+    limit,
+    after,
+  });
 }

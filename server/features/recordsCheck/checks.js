@@ -155,6 +155,14 @@ export const CHECKS = {
       from pending_items i join employees e on e.id = i.employee_id
       where i.office_id <> e.office_id`,
   },
+  inboxEntries: {
+    title: "Each pending item's Inbox entry names its sender",
+    query: sql`
+      select e.id, format('%s %s has a missing or outdated Inbox entry', i.kind, i.id)
+      from pending_items i join employees e on e.id = i.employee_id
+      where i.inbox_json::jsonb @> jsonb_build_object('id', i.id, 'fullName', e.full_name,
+        'employeeCode', e.employee_code, 'designation', e.designation) is not true`,
+  },
   attachments: {
     title: 'Each attachment of an application or submission is stored',
     query: sql`
