@@ -16,6 +16,9 @@ const HEAP_FLAGS = [
   '--max-semi-space-size=8',
   // The other cores are busy, so a collection would wait for its helper threads.
   '--no-parallel-scavenge',
+  // After a burst, V8 can start allocating each request's objects in the old generation,
+  // where they retain their response bodies until a full collection.
+  '--no-allocation-site-pretenuring',
 ];
 
 function superviseProcesses(settings, log) {

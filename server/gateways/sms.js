@@ -12,7 +12,11 @@ const BODY_FORMATS = {
 
 /** Sends SMS through whichever HTTP gateway the settings describe. */
 export function createSmsGateway(settings) {
-  const dispatcher = new Agent();
+  const dispatcher = new Agent({
+    connectTimeout: TIMEOUT_MS,
+    headersTimeout: TIMEOUT_MS,
+    bodyTimeout: TIMEOUT_MS,
+  });
   const method = settings.smsGatewayMethod;
   const {contentType, encode} = BODY_FORMATS[settings.smsGatewayFormat];
   const headers = {
@@ -47,7 +51,6 @@ export function createSmsGateway(settings) {
         method,
         headers,
         body,
-        signal: AbortSignal.timeout(TIMEOUT_MS),
       });
       // Not awaited, since the status alone says whether the message was accepted.
       response.body.dump();

@@ -1,14 +1,12 @@
 import {actingRole} from '@sevabahi/rules/access.js';
 import {checkForm, readForm} from '@sevabahi/rules/forms/checkForm.js';
-import {form, id} from '@sevabahi/rules/forms/fields.js';
+import {UUID} from '@sevabahi/rules/forms/fields.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
 import {createContext} from '../context.js';
 import {JsonText} from '../db/jsonText.js';
 import {limitRate} from '../db/rateLimit.js';
 import {authenticate} from '../features/accounts/sessions.js';
 import {ANYONE} from './access.js';
-
-const ID_PARAM = form({id: id().required()});
 
 const bearerToken = request =>
   /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
@@ -40,6 +38,22 @@ function readParams(schema, params) {
   return value;
 }
 
+// Nearly every route with a parameter has this one, which is not worth a yup validation.
+function readIdParam(params) {
+  const id = params.id.toLowerCase();
+  if (!UUID.test(id)) {
+    throw new Refusal('not_found');
+  }
+  return {id};
+}
+
+function createParamsReader(schema, url) {
+  if (schema) {
+    return params => readParams(schema, params);
+  }
+  return url.includes(':id') ? readIdParam : () => ({});
+}
+
 /** Every phone asks for a list's first page with the same URL, so the last result is reused. */
 function createQueryReader(schema) {
   let last;
@@ -68,7 +82,7 @@ export function addRoute(app, services, route) {
     throw new Error(`${route.route} must say who may call it`);
   }
   const [method, url] = route.route.split(' ');
-  const params = route.params ?? (url.includes(':id') && ID_PARAM);
+  const readRouteParams = createParamsReader(route.params, url);
   const readQuery = route.query && createQueryReader(route.query);
   app.route({
     ...route.options,
@@ -82,7 +96,7 @@ export function addRoute(app, services, route) {
     async handler(request, reply) {
       reply.code(route.status ?? 200);
       const answer = await route.handle(request.actionContext, {
-        params: params && readParams(params, request.params),
+        params: readRouteParams(request.params),
         query: readQuery?.(request),
         body: route.body && readForm(route.body, request.body ?? {}),
         request,
