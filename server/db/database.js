@@ -71,6 +71,7 @@ async function runTransaction(pool, work) {
   // An action called by another joins its caller's transaction.
   const db = {
     client,
+    isTransaction: true,
     transaction: inner => inner(db),
     ...queriesOn(serialClient),
   };

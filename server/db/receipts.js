@@ -12,19 +12,10 @@ const sortKeys = (_, value) =>
 const getFingerprint = ({actor}, action, input) =>
   hash('sha256', JSON.stringify([actor.id, action, input], sortKeys), 'buffer');
 
-/** The INSERT of a request's receipt. It returns a row unless `input.id` already has one. */
-export const buildReceiptInsert = (context, action, input) => sql`
-  insert into receipts values (${input.id}, ${getFingerprint(context, action, input)})
-  on conflict do nothing returning id`;
-
-/** Refuses a request whose `input.id` has the receipt of a different request. */
-export async function requireSameRequest(context, action, input) {
-  const isSame = await context.db.value(sql`
-    select fingerprint = ${getFingerprint(context, action, input)} from receipts where id = ${input.id}`);
-  if (!isSame) {
-    throw new Refusal('id_reused');
-  }
-}
+/** The INSERT of a request's receipt, or undefined if it has no `input.id`. It fails for an id that has one. */
+export const buildReceiptInsert = (context, action, input) =>
+  input.id &&
+  sql`insert into receipts values (${input.id}, ${getFingerprint(context, action, input)}) returning id`;
 
 /**
  * Whether this request, known by its sender's `input.id`, was already carried
@@ -32,12 +23,22 @@ export async function requireSameRequest(context, action, input) {
  * waits here, and a refused request leaves no receipt.
  */
 export async function isRepeat(context, action, input) {
-  if (
-    !input.id ||
-    (await context.db.run(buildReceiptInsert(context, action, input)))
-  ) {
+  if (!input.id) {
     return false;
   }
-  await requireSameRequest(context, action, input);
+  const {db} = context;
+  const fingerprint = getFingerprint(context, action, input);
+  const insertedCount = await db.run(
+    sql`insert into receipts values (${input.id}, ${fingerprint}) on conflict do nothing`,
+  );
+  if (insertedCount > 0) {
+    return false;
+  }
+  const isSame = await db.value(
+    sql`select fingerprint = ${fingerprint} from receipts where id = ${input.id}`,
+  );
+  if (!isSame) {
+    throw new Refusal('id_reused');
+  }
   return true;
 }

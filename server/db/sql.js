@@ -44,11 +44,17 @@ export const selectValues = values =>
   sql`select ${join(Object.entries(values).map(([field, value]) => sql`${value} as ${quoteField(field)}`))}`;
 
 /**
- * A WITH clause that runs `writes` in the statement that follows it, to save their round trips.
- * They share its snapshot, so none sees the rows of another.
+ * A WITH clause that runs `writes`, name → statement, in the statement that follows it, to save
+ * their round trips. A falsy one is skipped. They share a snapshot, so none sees the rows of another.
  */
 export const withWrites = writes =>
-  sql`with ${join(writes.map((write, index) => sql`write_${raw(index)} as (${write})`))}`;
+  join(
+    Object.entries(writes)
+      .filter(([, write]) => write)
+      .map(([name, write]) => sql`${raw(toColumn(name))} as (${write})`),
+    ', ',
+    'with ',
+  );
 
 /** The fragment, only when there is a value to filter by. */
 export const when = (value, fragment) => (value ? fragment : empty);

@@ -1,7 +1,7 @@
 import {actingRole, maySeeRecords} from '@sevabahi/rules/access.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
 import {refuseAt} from '../db/constraints.js';
-import {aliasColumns, assignments, columns, sql, when} from '../db/sql.js';
+import {aliasColumns, assignments, columns, sql} from '../db/sql.js';
 import {recordAudit} from './audit.js';
 
 const STORED_FIELDS = [
@@ -28,6 +28,14 @@ export const EMPLOYEE = sql`
 /** For a frequent statement to return EMPLOYEE as one JSON value, which pg reads faster than 15 columns. */
 export const EMPLOYEE_ALIASES = aliasColumns([...STORED_FIELDS, 'officeName']);
 
+export const selectEmployeeJson = id => sql`(
+  select to_json(employee) from (
+    select ${EMPLOYEE} from employees e where e.id = ${id}) employee (${EMPLOYEE_ALIASES}))`;
+
+/** An SQL value: how many times the employee's lock has been taken or their row updated. */
+export const selectRegisterVersion = id =>
+  sql`coalesce((select version from register_versions where employee_id = ${id}), 0)`;
+
 export const findEmployee = ({db}, id) =>
   db.one(sql`select ${EMPLOYEE} from employees e where id = ${id}`);
 
@@ -42,24 +50,23 @@ export async function findEmployeeInReach(context, id) {
 
 /**
  * Every change to an employee's registers takes this lock first, so that changes
- * happen one after another and each sees the last one's result. `receiptInsert` is an
- * optional `buildReceiptInsert` to run in the same statement; it adds `hasNewReceipt`.
+ * happen one after another and each sees the last one's result.
  */
-export async function lockEmployee({db}, id, receiptInsert) {
-  const hasNewReceipt = when(
-    receiptInsert,
-    sql`, exists (select from receipt) as "hasNewReceipt"`,
-  );
-  const employee = await db.value(sql`
-    ${when(receiptInsert, sql`with receipt as (${receiptInsert})`)}
-    select to_json(locked) from (
-      select ${EMPLOYEE} ${hasNewReceipt} from employees e where id = ${id} for no key update
-    ) locked (${EMPLOYEE_ALIASES})`);
+export async function lockEmployee({db}, id) {
+  const employee = await db.one(sql`
+    select locked.* from (select ${EMPLOYEE} from employees e where id = ${id} for no key update) locked,
+      increment_register_versions(array[locked.id])`);
   if (!employee) {
     throw new Refusal('not_found');
   }
   return employee;
 }
+
+/** Locks in one order, so that two writers of many employees do not deadlock. */
+export const lockEmployees = ({db}, ids) =>
+  db.run(sql`
+    select increment_register_versions(array(
+      select id from employees where id = any (${ids}) order by id for no key update))`);
 
 /** Locks an employee for a change that nobody may make to their own record. */
 export function lockOtherEmployee(context, id) {

@@ -40,16 +40,20 @@ export const notifyOfficers = (context, officeId, employeeId, notice) =>
     notice,
   );
 
-/** The INSERTs that notify `employeeId`. A `targetType` in RELAYED_TEXTS also queues SMS and e-mail. */
+/** The INSERTs that notify `employeeId`, for `withWrites`. A `targetType` in RELAYED_TEXTS also queues SMS and e-mail. */
 export function buildEmployeeNotification(context, employeeId, notice) {
   const id = createTimeOrderedId(context.now);
-  const writes = [
-    buildInsert(context, sql`select ${employeeId}::uuid`, notice, id),
-  ];
-  if (notice.targetType in RELAYED_TEXTS) {
-    writes.push(sql`insert into pending_relays values (${id}, ${context.now})`);
-  }
-  return writes;
+  return {
+    notification: buildInsert(
+      context,
+      sql`select ${employeeId}::uuid`,
+      notice,
+      id,
+    ),
+    relay:
+      notice.targetType in RELAYED_TEXTS &&
+      sql`insert into pending_relays values (${id}, ${context.now})`,
+  };
 }
 
 /** The INSERT that notifies each officer who may decide the items of `employeeId`. */

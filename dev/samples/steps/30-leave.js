@@ -1,9 +1,9 @@
 import {addDays, halfYearOf} from '@sevabahi/rules/dates.js';
 import {
   cancelApplication,
-  decideApplication,
   submitApplication,
 } from '../../../server/features/applications/actions.js';
+import {decideApplication} from '../../../server/features/applications/decisions.js';
 import {enterLeave} from '../../../server/features/leave/entries.js';
 import {settleEveryone} from '../../../server/features/leaveYear/settle.js';
 

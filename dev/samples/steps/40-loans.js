@@ -1,8 +1,6 @@
 import {monthOf, shiftMonth} from '@sevabahi/rules/dates.js';
-import {
-  decideApplication,
-  submitApplication,
-} from '../../../server/features/applications/actions.js';
+import {submitApplication} from '../../../server/features/applications/actions.js';
+import {decideApplication} from '../../../server/features/applications/decisions.js';
 import {changeLoanType} from '../../../server/features/loans/types.js';
 import {addLoans} from '../../../server/registers/loans.js';
 

@@ -2,7 +2,11 @@ import {hash, randomBytes} from 'node:crypto';
 import {SESSION_IDLE_MS} from '@sevabahi/rules/accounts.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
 import {sql, when, withWrites} from '../../db/sql.js';
-import {EMPLOYEE, EMPLOYEE_ALIASES} from '../../registers/employees.js';
+import {
+  EMPLOYEE,
+  EMPLOYEE_ALIASES,
+  selectRegisterVersion,
+} from '../../registers/employees.js';
 
 // Writing the last-seen time on every request would turn each read into a write.
 const LAST_SEEN_STEP_MS = 5000;
@@ -26,7 +30,7 @@ export const actorColumns = today => sql`
       where employee_id = e.id and ${today} between from_date and to_date))
     else '[]' end as officer_of`;
 
-function findActor({db, now, today}, tokenHash, background) {
+function findSession({db, now, today}, tokenHash, background) {
   const isLive = sql`token_hash = ${tokenHash} and last_seen_at > ${new Date(now - SESSION_IDLE_MS)}`;
   // The commit is asynchronous, so a read never waits for the disk. If a database
   // crash loses the update, the session only expires sooner.
@@ -34,9 +38,9 @@ function findActor({db, now, today}, tokenHash, background) {
     update sessions set last_seen_at = ${now}
     where ${isLive} and last_seen_at <= ${new Date(now - LAST_SEEN_STEP_MS)}
     returning set_config('synchronous_commit', 'off', true)`;
-  return db.value(sql`
-    ${when(!background, withWrites([lastSeenUpdate]))}
-    select to_json(actor) from (
+  return db.one(sql`
+    ${when(!background, withWrites({lastSeenUpdate}))}
+    select to_json(actor) as actor, ${selectRegisterVersion(sql`actor.id`)} as register_version from (
       select ${actorColumns(today)} from employees e
       where id = (select employee_id from sessions where ${isLive})
     ) actor (${EMPLOYEE_ALIASES}, "officerOf")`);
@@ -45,12 +49,13 @@ function findActor({db, now, today}, tokenHash, background) {
 /** Gives the actor, with their role, office and status as they are now, and notes the session in `context`. */
 export async function authenticate(context, token, {background}) {
   const tokenHash = token && hashSecret(token);
-  const actor = token && (await findActor(context, tokenHash, background));
-  if (!actor) {
+  const session = token && (await findSession(context, tokenHash, background));
+  if (!session) {
     throw new Refusal('session_expired');
   }
   context.tokenHash = tokenHash;
-  return actor;
+  context.actorRegisterVersion = session.registerVersion;
+  return session.actor;
 }
 
 export async function endSession({db, tokenHash}) {

@@ -6,14 +6,16 @@ import loanKinds from '../loans/applicationKinds.js';
  *
  *   form         its yup form
  *   remarkField  what the API calls the officer's remark
- *   assess(context, applicant, input, applicationId, returned)
- *                refuses it, or gives {particulars} and any columns that it holds;
- *                `returned` is the application that is being resubmitted
+ *   assess(context, applicant, input)
+ *                refuses it, or gives {particulars} and any columns that it holds. It may
+ *                run without a lock or a transaction, so it must not write
  *   sanctionInputs   optional; an SQL value over `applications a`, read with the application
- *   sanction(context, applicant, application, decision)
- *                writes the registers, or gives {writes} to run in the statement that
- *                changes the state; may give {particulars} to add
- *   afterChange(context, applicant, application)   optional; follows every state change
+ *   prepareSanction(context, applicant, application, decision)
+ *                optional; refuses it, or gives the {writes} to run in the statement that
+ *                changes the state, and any {particulars} to add
+ *   listFollowUps(context, application)
+ *                the functions of (context, applicant, application) to call after that
+ *                statement, in its transaction. `application` is in its new state
  *   background(context, applicant, application)   what an officer needs to decide it
  *   noticeValues(particulars)   for its notifications, `<kind>_<what happened>`
  */

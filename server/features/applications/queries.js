@@ -2,8 +2,12 @@ import {isOfficerOf, maySeeRecords} from '@sevabahi/rules/access.js';
 import {allowedActions} from '@sevabahi/rules/applications.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
 import {readPage} from '../../db/paging.js';
-import {columns, join, quoteLiteral, sql, when} from '../../db/sql.js';
-import {findEmployee} from '../../registers/employees.js';
+import {columns, empty, join, quoteLiteral, sql, when} from '../../db/sql.js';
+import {
+  lockEmployee,
+  selectEmployeeJson,
+  selectRegisterVersion,
+} from '../../registers/employees.js';
 import {readHistory} from '../../registers/stateChanges.js';
 import {readOthersAway} from '../inbox/absences.js';
 import {DAYS_GIVEN_BACK} from '../leave/queries.js';
@@ -69,12 +73,12 @@ const SANCTION_INPUTS = sql`case a.kind ${join(
   ' ',
 )} end`;
 
-/** With `isForSanction`, it also reads its kind's `sanctionInputs`. */
-export async function findApplication({db, today}, id, {isForSanction} = {}) {
+/** The application with its `applicant`, and any further `extraColumns`. */
+export async function findApplication({db, today}, id, extraColumns = empty) {
   const application = await db.one(sql`
     select ${APPLICATION}, account_code, account_days, sanction_order,
-      deciding_office(employee_id, ${today}) as deciding_office_id
-      ${when(isForSanction, sql`, ${SANCTION_INPUTS} as sanction_inputs`)}
+      ${selectEmployeeJson(sql`a.employee_id`)} as applicant,
+      deciding_office(employee_id, ${today}) as deciding_office_id ${extraColumns}
     from applications a where id = ${id}`);
   if (!application) {
     throw new Refusal('not_found');
@@ -83,7 +87,8 @@ export async function findApplication({db, today}, id, {isForSanction} = {}) {
 }
 
 /** The caller's part in an application: its `applicant`, its `officer`, or only a `reader`. */
-export function partyTo({actor, today}, application, applicant) {
+function getParty({actor, today}, application) {
+  const {applicant} = application;
   if (actor.id === applicant.id) {
     return 'applicant';
   }
@@ -100,10 +105,32 @@ export function partyTo({actor, today}, application, applicant) {
 
 export async function findApplicationInReach(context, id) {
   const application = await findApplication(context, id);
-  const applicant = await findEmployee(context, application.employeeId);
-  const party = partyTo(context, application, applicant);
-  return {application, applicant, party};
+  const party = getParty(context, application);
+  return {application, applicant: application.applicant, party};
 }
+
+const DECISION_COLUMNS = sql`,
+  ${selectRegisterVersion(sql`a.employee_id`)} as register_version, ${SANCTION_INPUTS} as sanction_inputs`;
+
+/** Refuses a caller who is not the `expectedParty`. An officer also gets `registerVersion` and `sanctionInputs`. */
+export async function findApplicationAs(context, id, expectedParty) {
+  const application = await findApplication(
+    context,
+    id,
+    when(expectedParty === 'officer', DECISION_COLUMNS),
+  );
+  const party = getParty(context, application);
+  if (party !== expectedParty) {
+    throw new Refusal(party === 'applicant' ? 'own_record' : 'forbidden');
+  }
+  return application;
+}
+
+export const lockApplicant = (context, applicationId) =>
+  lockEmployee(
+    context,
+    sql`(select employee_id from applications where id = ${applicationId})`,
+  );
 
 /** Everything that the application's screen shows, with the actions that the caller may take. */
 export async function readApplication(context, id) {

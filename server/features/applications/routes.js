@@ -1,11 +1,8 @@
 import {decisionForm} from '@sevabahi/rules/forms/applications.js';
 import {withSenderId} from '@sevabahi/rules/forms/fields.js';
 import {SIGNED_IN} from '../../http/access.js';
-import {
-  cancelApplication,
-  decideApplication,
-  resubmitApplication,
-} from './actions.js';
+import {cancelApplication, resubmitApplication} from './actions.js';
+import {decideApplication} from './decisions.js';
 import {readApplication} from './queries.js';
 
 export default [

@@ -1,8 +1,9 @@
 import {setImmediate as letOthersRun} from 'node:timers/promises';
+import {lockEmployees} from '../../registers/employees.js';
 import {auditNewRecords} from '../../registers/legacyRecords.js';
 import {keepErrorRows} from './errorRows.js';
 import {KINDS} from './kinds/index.js';
-import {findEmployees, lockEmployeesOf} from './kinds/references.js';
+import {employeeIdsOf, findEmployees} from './kinds/references.js';
 import {readCells} from './reader/cells.js';
 import {TILL_DATE} from './reader/columns.js';
 import {createDateTally, refuseMonthFirst} from './reader/dates.js';
@@ -65,7 +66,7 @@ async function* readRecords(context, kind, file, chunks) {
 async function sortOutNew(context, kind, rows) {
   const records = recordsOf(rows);
   if (kind.locksEmployees) {
-    await lockEmployeesOf(context, records);
+    await lockEmployees(context, employeeIdsOf(records));
   }
   const found = await kind.findPresent(context, records);
   const present = new Map(found.map(record => [kind.keyOf(record), record]));

@@ -16,15 +16,12 @@ import {givingBack} from './givingBack.js';
 import {findSanctionedLeave, readStandingFor} from './queries.js';
 import {findLeaveType, selectLeaveType} from './types.js';
 
-async function assess(context, applicant, input, id, returned) {
+async function assess(context, applicant, input) {
   const {leaveCode, fromDate, toDate, reason, attachmentIds = []} = input;
   const standing = await readStandingFor(context, applicant, input);
   const {type, days, accountDays, refusal} = assessLeave(input, standing);
   if (refusal) {
     throw refusal;
-  }
-  if (returned || attachmentIds.length > 0) {
-    await attachFiles(context, {type: 'application', id}, attachmentIds);
   }
   return {
     particulars: {
@@ -46,20 +43,19 @@ const SANCTION_INPUTS = sql`json_build_object(
   'type', ${selectLeaveType(sql`a.leave_code`)},
   'account', ${selectChargedAccount(sql`a.employee_id`, sql`a.account_code`)})`;
 
-function sanction(context, applicant, application, {medical = false}) {
+function prepareSanction(context, applicant, application, {medical = false}) {
   // The retirement date may have been brought forward since.
   const outsideService = withinService(application.particulars, applicant);
   if (outsideService) {
     throw outsideService;
   }
   const {type, account} = application.sanctionInputs;
-  const debitInserts = application.accountCode
-    ? [buildDebitInsert(context, application, account)]
-    : [];
+  const debit =
+    application.accountCode && buildDebitInsert(context, application, account);
   const {leaveCode, leaveName, fromDate, toDate, days} =
     application.particulars;
   const unpaid = isUnpaid(type);
-  const eventInsert = buildServiceEventInsert(context, {
+  const serviceEvent = buildServiceEventInsert(context, {
     employeeId: applicant.id,
     type: 'leave',
     effectiveDate: fromDate,
@@ -74,16 +70,24 @@ function sanction(context, applicant, application, {medical = false}) {
     sourceRef: application.id,
   });
   return {
-    writes: [...debitInserts, eventInsert],
+    writes: {debit, serviceEvent},
     particulars: unpaid ? {medical} : undefined,
   };
 }
 
-async function afterChange(context, applicant, {particulars}) {
+const attachApplicationFiles = (context, _, {id, particulars}) =>
+  attachFiles(context, {type: 'application', id}, particulars.attachmentIds);
+
+function listFollowUps({today}, {state, revision, particulars}) {
+  const changesFiles =
+    state === 'submitted' &&
+    (revision > 1 || particulars.attachmentIds.length > 0);
   // Days reserved, taken or released in a period that has ended change its lapse and the next credit.
-  if (particulars.fromDate < halfYearOf(context.today).fromDate) {
-    await settleEmployee(context, applicant);
-  }
+  const isInEndedPeriod = particulars.fromDate < halfYearOf(today).fromDate;
+  return [
+    changesFiles && attachApplicationFiles,
+    isInEndedPeriod && settleEmployee,
+  ].filter(Boolean);
 }
 
 async function background(context, applicant, application) {
@@ -114,8 +118,8 @@ export default {
     remarkField: 'officerRemark',
     assess,
     sanctionInputs: SANCTION_INPUTS,
-    sanction,
-    afterChange,
+    prepareSanction,
+    listFollowUps,
     background,
     noticeValues: ({fromDate}) => ({fromDate}),
   },

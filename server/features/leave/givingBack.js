@@ -38,7 +38,7 @@ async function assess(context, applicant, input) {
   };
 }
 
-async function sanction(context, applicant, request) {
+async function giveLeaveBack(context, applicant, request) {
   const {leaveApplicationId, leaveCode, leaveName, fromDate, toDate, days} =
     request.particulars;
   const leave = await findSanctionedLeave(
@@ -74,7 +74,8 @@ export const givingBack = form => ({
   form,
   remarkField: 'officerRemark',
   assess,
-  sanction,
+  listFollowUps: (_, {state}) =>
+    state === 'sanctioned' ? [giveLeaveBack] : [],
   background: () => ({}),
   noticeValues: ({fromDate}) => ({fromDate}),
 });

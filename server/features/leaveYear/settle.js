@@ -3,6 +3,7 @@ import {startOfYear} from '@sevabahi/rules/leavePeriods.js';
 import {linesDue} from '@sevabahi/rules/leaveYear.js';
 import {transactional} from '../../db/database.js';
 import {raw, sql, when} from '../../db/sql.js';
+import {lockEmployees} from '../../registers/employees.js';
 import {addExplainedLines} from '../../registers/leaveLedger.js';
 import {readLeaveTypes} from '../leave/types.js';
 import {readAccounts} from './accounts.js';
@@ -43,6 +44,11 @@ const settleBatch = transactional(async (context, last) => {
     order by y.settled_on, y.employee_id limit ${raw(BATCH_SIZE)}
     for no key update skip locked`);
   if (due.length > 0) {
+    // The rows are locked already. This increments their register versions.
+    await lockEmployees(
+      context,
+      due.map(({id}) => id),
+    );
     await settle(
       context,
       due.map(({settledOn, ...employee}) => ({

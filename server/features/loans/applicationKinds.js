@@ -20,7 +20,7 @@ async function assess(context, _, input) {
   };
 }
 
-async function sanction(context, applicant, {id, particulars}) {
+async function openLoan(context, applicant, {id, particulars}) {
   const {loanType, loanName, amount, instalments} = particulars;
   // The ceiling may have come down since it was asked for.
   await requireOnOffer(context, particulars);
@@ -73,7 +73,7 @@ export default {
     form: loanForm,
     remarkField: 'remark',
     assess,
-    sanction,
+    listFollowUps: (_, {state}) => (state === 'sanctioned' ? [openLoan] : []),
     background,
     noticeValues: ({amount}) => ({amount}),
   },

@@ -81,12 +81,6 @@ export const employeeIdsOf = records => [
   ...new Set(records.map(record => record.employeeId)),
 ];
 
-/** In one order, so that two writers of many people wait for each other and do not deadlock. */
-export const lockEmployeesOf = ({db}, records) =>
-  db.run(
-    sql`select from employees where id = any(${employeeIdsOf(records)}) order by id for no key update`,
-  );
-
 /** A table of types: `byCode`, and the `choices` by which a cell names one. */
 const typeList = types => ({
   byCode: new Map(types.map(type => [type.code, type])),

@@ -1,0 +1,28 @@
+import {Refusal} from '@sevabahi/rules/Refusal.js';
+
+const SERIALIZATION_FAILURE = '40001';
+
+const isConflict = ({code, constraint}) =>
+  code === SERIALIZATION_FAILURE || constraint === 'receipts_pkey';
+
+/**
+ * Optimistic concurrency control. `runWithoutLock` reads without the employee's lock, and its
+ * write fails if their register version has changed since. A concurrent change or a repeated
+ * request can also make it refuse wrongly. In either case `runUnderLock` gives the answer.
+ */
+export const createOptimisticAction =
+  (runWithoutLock, runUnderLock) =>
+  async (context, ...rest) => {
+    // A failed statement would abort the caller's transaction.
+    if (context.db.isTransaction) {
+      return runUnderLock(context, ...rest);
+    }
+    try {
+      return await runWithoutLock(context, ...rest);
+    } catch (error) {
+      if (error instanceof Refusal || isConflict(error)) {
+        return runUnderLock(context, ...rest);
+      }
+      throw error;
+    }
+  };
