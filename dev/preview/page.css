@@ -52,7 +52,8 @@ body {
 /* A covered screen keeps its layout, as on a phone. With display: none, a list would measure its rows as 0 high. */
 #phone [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
+  opacity: 0;
 }
 #phone iframe {
   flex: 1;

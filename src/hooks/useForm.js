@@ -1,6 +1,7 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {checkForm, readForm} from '@sevabahi/rules/forms/checkForm.js';
 import {getIn, useFormik} from 'formik';
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {describeFailure} from '../translations/describeFailure';
 
@@ -27,6 +28,7 @@ export function useForm({schema, initialValues, initialFailure, onSubmit}) {
       }),
   });
   const {values, touched, submitCount, isSubmitting} = formik;
+  const {setFieldValue, setFieldTouched, setValues} = formik;
   const {t} = useTranslation();
   const {problems} = useMemo(() => checkForm(schema, values), [schema, values]);
 
@@ -35,6 +37,20 @@ export function useForm({schema, initialValues, initialFailure, onSubmit}) {
     sent.failure && JSON.stringify(sent.values) === JSON.stringify(values);
   const failure = unchanged && !isSubmitting ? sent.failure : undefined;
 
+  // A field keeps its handlers, so a memoized input does not render for a key typed in another.
+  const getHandlers = useMemo(
+    () =>
+      weakMapMemoize(name => ({
+        onChange: value => setFieldValue(name, value),
+        onBlur: () => setFieldTouched(name),
+      })),
+    [setFieldValue, setFieldTouched],
+  );
+  const mergeValues = useCallback(
+    changes => setValues(current => ({...current, ...changes})),
+    [setValues],
+  );
+
   function field(name) {
     shownFields.add(name);
     const visited = submitCount > 0 || getIn(touched, name);
@@ -42,8 +58,7 @@ export function useForm({schema, initialValues, initialFailure, onSubmit}) {
     return {
       value: getIn(values, name),
       error: problem && describeFailure(t, problem),
-      onChange: value => formik.setFieldValue(name, value),
-      onBlur: () => formik.setFieldTouched(name),
+      ...getHandlers(name),
     };
   }
 
@@ -54,8 +69,7 @@ export function useForm({schema, initialValues, initialFailure, onSubmit}) {
   return {
     values,
     field,
-    setValues: changes =>
-      formik.setValues(current => ({...current, ...changes})),
+    setValues: mergeValues,
     submit: () => isSubmitting || formik.submitForm(),
     busy: isSubmitting,
     dirty: formik.dirty,

@@ -1,18 +1,27 @@
 import {dateAfter} from '@sevabahi/rules/dates.js';
-import {useSelector} from 'react-redux';
+import isEqual from 'react-fast-compare';
+import {useSelector, useStore} from 'react-redux';
 import {HOME_KEY, selectKept} from '../redux/slices/cache';
 import {useRecord} from './useRead';
 
-const useKeptHome = () => useSelector(state => selectKept(state, HOME_KEY));
+const selectMe = state => selectKept(state, HOME_KEY)?.data;
+
+// `localTime` differs in every response, and would render every mounted screen again.
+const isEqualExceptTime = (previous, next) =>
+  previous === next ||
+  isEqual({...previous, localTime: null}, {...next, localTime: null});
 
 /** Home's read, kept fresh while the calling screen is in view. */
 export const useHome = () => useRecord('/me', {keep: true});
 
 /** The signed-in employee as last loaded. Every screen past the first load can count on it. */
-export const useMe = () => useKeptHome()?.data;
+export const useMe = () => useSelector(selectMe, isEqualExceptTime);
 
 /** Today by the server's clock and time zone, whatever the phone is set to. */
 export function useToday() {
-  const {data, asOf} = useKeptHome();
+  const store = useStore();
+  // Subscribes to the date alone, since the time differs in every response.
+  useSelector(state => selectMe(state)?.today);
+  const {data, asOf} = selectKept(store.getState(), HOME_KEY);
   return dateAfter(data.localTime, Date.now() - asOf);
 }

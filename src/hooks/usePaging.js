@@ -5,6 +5,9 @@ const PREFETCH_ROW_COUNT = 80;
 // A list that is opened but hardly scrolled spends no data on later pages.
 const SCROLLED_ROW_COUNT = 2;
 
+// Keeps a request's work out of the frames that draw the page before it.
+const NEXT_REQUEST_DELAY_MS = 100;
+
 export const isAtTop = firstVisibleIndex =>
   firstVisibleIndex !== null && firstVisibleIndex < SCROLLED_ROW_COUNT;
 
@@ -43,7 +46,10 @@ export function usePaging({
     }
   }
   const onFulfilled = useEffectEvent(loadMoreIfNeeded);
-  useEffect(() => onFulfilled(), [query.fulfilledTimeStamp]);
+  useEffect(() => {
+    const timer = setTimeout(() => onFulfilled(), NEXT_REQUEST_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [query.fulfilledTimeStamp]);
 
   function onScrollToIndex(firstVisibleIndex) {
     firstVisibleIndexRef.current = firstVisibleIndex;

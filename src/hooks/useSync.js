@@ -1,7 +1,8 @@
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect, useEffectEvent, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
 import {shallowEqual, useDispatch, useSelector} from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 import {useServices} from '../providers/services';
 import {useToast} from '../providers/ToastProvider';
 import {callServer} from '../redux/api/callServer';
@@ -103,5 +104,7 @@ export function useSync() {
     return () => clearTimeout(timer);
   }, [dispatch, reachable, homeAsOf]);
 
-  return {...sync, retry: () => catchUp({asked: true, stuckToo: true})};
+  // Every mounted screen renders when the result changes, so `retry` keeps its identity.
+  const retry = useLatestCallback(() => catchUp({asked: true, stuckToo: true}));
+  return useMemo(() => ({...sync, retry}), [sync, retry]);
 }

@@ -1,5 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {actingRole} from '@sevabahi/rules/access.js';
+import {memo} from 'react';
 import TabBar from '../components/layout/TabBar';
 import Loaded from '../components/layout/Loaded';
 import {SUBJECTS} from '../constants/subjects';
@@ -47,19 +48,23 @@ function RoleTabBar({state, navigation}) {
   );
 }
 
+const TabNavigator = memo(function TabNavigator({role}) {
+  return (
+    <Tabs.Navigator
+      screenOptions={OPTIONS}
+      detachInactiveScreens
+      tabBar={props => <RoleTabBar {...props} />}>
+      {['Home', ...TABS_OF_ROLE[role], 'More'].map(name => (
+        <Tabs.Screen key={name} name={name} component={TAB_SCREENS[name]} />
+      ))}
+    </Tabs.Navigator>
+  );
+});
+
 export default function RoleTabs() {
   return (
     <Loaded read={useHome()}>
-      {me => (
-        <Tabs.Navigator
-          screenOptions={OPTIONS}
-          detachInactiveScreens
-          tabBar={props => <RoleTabBar {...props} />}>
-          {['Home', ...TABS_OF_ROLE[actingRole(me)], 'More'].map(name => (
-            <Tabs.Screen key={name} name={name} component={TAB_SCREENS[name]} />
-          ))}
-        </Tabs.Navigator>
-      )}
+      {me => <TabNavigator role={actingRole(me)} />}
     </Loaded>
   );
 }

@@ -1,5 +1,6 @@
 import {countDays} from '@sevabahi/rules/dates.js';
-import {useState} from 'react';
+import {memo, useState} from 'react';
+import isEqual from 'react-fast-compare';
 import {MAX_PINNED_FONT_SCALE} from '../../constants/theme';
 import {useText} from '../../translations/useText';
 import {Box, Text} from '../basics';
@@ -28,7 +29,7 @@ function rangeMarks(month, fromDate, toDate) {
 }
 
 /** Two fields, `from` and `to`, filled from one calendar. One tap is a single day; a second ends the range. */
-export default function DateRangeField({from, to, today, onChange}) {
+export default memo(function DateRangeField({from, to, today, onChange}) {
   const {t, format} = useText();
   const [picking, setPicking] = useState(null);
   const range = {fromDate: from.value, toDate: to.value};
@@ -90,4 +91,4 @@ export default function DateRangeField({from, to, today, onChange}) {
       </Sheet>
     </Box>
   );
-}
+}, isEqual);

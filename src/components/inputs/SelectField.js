@@ -1,9 +1,9 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import OptionsSheet from '../bottomSheets/OptionsSheet';
 import PickerField from './PickerField';
 
 /** `options` are {value, label, description?, icon?}. */
-export default function SelectField({options, value, onChange, ...field}) {
+export default memo(function SelectField({options, value, onChange, ...field}) {
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -22,4 +22,4 @@ export default function SelectField({options, value, onChange, ...field}) {
       />
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import {useTheme} from '@shopify/restyle';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {TextInput} from 'react-native';
 import {MAX_FONT_SCALE, TOUCH_SIZE} from '../../constants/theme';
 import {useText} from '../../translations/useText';
@@ -9,7 +9,7 @@ import Field, {fieldBox, getFieldHint} from './Field';
 const AREA_HEIGHT = 112;
 
 /** `before` and `after` sit inside the box. Other props go to the TextInput. */
-export default function TextField({
+export default memo(function TextField({
   label,
   required,
   hint,
@@ -66,4 +66,4 @@ export default function TextField({
       </Box>
     </Field>
   );
-}
+});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Box, Text} from '../basics';
 import {useIsTextLarge} from '../basics/useIsTextLarge';
 
@@ -17,7 +18,7 @@ export function LedgerBand({title}) {
 }
 
 /** `amount` is the size of the change, already in words; the sign is always shown. */
-export function LedgerRow({
+export const LedgerRow = memo(function LedgerRow({
   title,
   description,
   date,
@@ -50,4 +51,4 @@ export function LedgerRow({
       </Box>
     </Box>
   );
-}
+});

@@ -6,11 +6,10 @@ import {Box} from '../basics';
 import {hasData, Pending} from '../layout/Loaded';
 import {usePullToRefresh} from '../layout/usePullToRefresh';
 import EmptyState from './EmptyState';
+import {useDrawDistance} from './useDrawDistance';
 
 // Room for the plus button, so that it never hides the last card.
 const END_SPACE = 88;
-// FlashList's default on phones. It is explicit so that the benchmark measures the same window.
-const DRAW_DISTANCE = 250;
 // With scroll anchoring, a record added at the top would be out of view.
 const NO_SCROLL_ANCHORING = {disabled: true};
 // A screen of cards in one layout pass, instead of two cards in each.
@@ -36,7 +35,12 @@ export default function PagedList({
   const {spacing} = useTheme();
   const listRef = useRef(null);
   const refreshControl = usePullToRefresh(list.refresh);
+  const drawDistance = useDrawDistance();
   const Separator = useCallback(() => <Box pt={gap} />, [gap]);
+  const renderRow = useCallback(
+    ({item, index}) => renderItem(item, index),
+    [renderItem],
+  );
   const loaded = hasData(list);
   const emptyState = onClearFilter
     ? {
@@ -57,7 +61,7 @@ export default function PagedList({
       tabIndex={0}
       data={loaded ? list.data : NO_ITEMS}
       keyExtractor={getItemKey}
-      renderItem={({item, index}) => renderItem(item, index)}
+      renderItem={renderRow}
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={
         header ? (
@@ -83,7 +87,7 @@ export default function PagedList({
       onEndReachedThreshold={3}
       onScroll={reportScrollPosition}
       overrideProps={INITIAL_BATCH}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={drawDistance}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

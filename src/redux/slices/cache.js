@@ -1,4 +1,4 @@
-import {createSlice, original} from '@reduxjs/toolkit';
+import {createSlice, original, weakMapMemoize} from '@reduxjs/toolkit';
 import {signedIn, signedOut} from './session';
 
 const MOST_ENTRIES = 100;
@@ -10,6 +10,9 @@ export const cacheKeyOf = ({url, params = {}}) =>
 
 // Every screen counts on Home's read.
 export const HOME_KEY = cacheKeyOf({url: '/me'});
+
+// Memoized, so that a list's next page costs no more than its first.
+const countCharacters = weakMapMemoize(part => JSON.stringify(part).length);
 
 const byKey = entries =>
   Object.fromEntries(entries.map(entry => [entry.key, entry]));
@@ -34,7 +37,10 @@ export const cacheSlice = createSlice({
   reducers: {
     readKept(state, {payload: {key, ownerId, asOf, data: read}}) {
       const data = read.pages ? {pages: read.pages.slice(0, MOST_PAGES)} : read;
-      const size = JSON.stringify(data).length;
+      const size = (data.pages ?? [data]).reduce(
+        (sum, part) => sum + countCharacters(part),
+        0,
+      );
       return withinLimits({
         ...original(state),
         [key]: {key, ownerId, asOf, data, size},

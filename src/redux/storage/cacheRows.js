@@ -9,15 +9,29 @@ const FORMAT = 1;
 // Android fails to read a row of about 2 MB, and a character takes up to three bytes.
 const MOST_ROW_CHARACTERS = 300_000;
 
-/** A record takes one row, and a list one for each page. */
-const rowsOfEntry = weakMapMemoize(({key, ownerId, asOf, data}) =>
-  (data.pages?.map(page => ({page})) ?? [{record: data}])
-    .map((part, index) => [
-      `${key} ${index}`,
-      JSON.stringify({format: FORMAT, key, ownerId, asOf, index, ...part}),
-    ])
-    .filter(([, text]) => text.length <= MOST_ROW_CHARACTERS),
+// Memoized, since an entry with one more page has the same rows for the earlier ones.
+const serializePage = weakMapMemoize((page, key, ownerId, asOf, index) =>
+  JSON.stringify({format: FORMAT, key, ownerId, asOf, index, page}),
 );
+
+/** A record takes one row, and a list one for each page. */
+const rowsOfEntry = weakMapMemoize(({key, ownerId, asOf, data}) => {
+  const texts = data.pages?.map((page, index) =>
+    serializePage(page, key, ownerId, asOf, index),
+  ) ?? [
+    JSON.stringify({
+      format: FORMAT,
+      key,
+      ownerId,
+      asOf,
+      index: 0,
+      record: data,
+    }),
+  ];
+  return texts
+    .map((text, index) => [`${key} ${index}`, text])
+    .filter(([, text]) => text.length <= MOST_ROW_CHARACTERS);
+});
 
 // Nothing here is the only copy, so a damaged row counts as read, and the next write removes it.
 function parseRow(text) {

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {memo, useEffect, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {Box, Icon, Row, Text} from '../../components/basics';
 import Spinner from '../../components/basics/Spinner';
@@ -41,7 +41,7 @@ function ChosenFile({id, disabled, onRemove}) {
 }
 
 /** A queued form's `attachmentIds`. Chosen files stay on the phone until the outbox sends the form. */
-export default function AttachmentsField({
+export default memo(function AttachmentsField({
   value,
   onChange,
   onPicking,
@@ -115,4 +115,4 @@ export default function AttachmentsField({
       </Box>
     </Field>
   );
-}
+});

@@ -1,5 +1,5 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import Header from '../../components/headers/Header';
 import {hasData, Pending} from '../../components/layout/Loaded';
 import ScrollBody from '../../components/layout/ScrollBody';
@@ -10,6 +10,18 @@ import {useText} from '../../translations/useText';
 import DiscardDraftButton from './DiscardDraftButton';
 import Screen from './Screen';
 import SubmitButton from './SubmitButton';
+
+const FormHeader = memo(function FormHeader({title, subtitle, draftId}) {
+  const navigation = useNavigation();
+  return (
+    <Header
+      title={title}
+      subtitle={subtitle}
+      onClose={navigation.goBack}
+      actions={draftId && <DiscardDraftButton draftId={draftId} />}
+    />
+  );
+});
 
 /**
  * A form with its pinned button. Give `read` when the fields need data first.
@@ -40,14 +52,7 @@ export default function FormScreen({
       white
       asOf={read?.asOf}
       header={
-        <Header
-          title={title}
-          subtitle={subtitle}
-          onClose={navigation.goBack}
-          actions={
-            form.draftId && <DiscardDraftButton draftId={form.draftId} />
-          }
-        />
+        <FormHeader title={title} subtitle={subtitle} draftId={form.draftId} />
       }
       footer={
         ready && (

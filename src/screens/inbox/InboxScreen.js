@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {Box} from '../../components/basics';
 import IconButton from '../../components/buttons/IconButton';
 import TabStrip from '../../components/headers/TabStrip';
@@ -34,6 +34,10 @@ export default function InboxScreen({navigation, route}) {
   const shown = useMemo(
     () => ({url, params: {officeId, kind, q}}),
     [url, officeId, kind, q],
+  );
+  const renderCard = useCallback(
+    item => <InboxCard item={item} list={tray === 'decided' ? null : shown} />,
+    [tray, shown],
   );
 
   const tabs = Object.keys(TRAYS).map(value => {
@@ -104,9 +108,7 @@ export default function InboxScreen({navigation, route}) {
             <KindFilter counts={desk?.[tray]} value={kind} onChange={setKind} />
           </Box>
         }
-        renderItem={item => (
-          <InboxCard item={item} list={tray === 'decided' ? null : shown} />
-        )}
+        renderItem={renderCard}
         empty={getEmptyState()}
         onClearFilter={(kind || q) && clearFilters}
       />

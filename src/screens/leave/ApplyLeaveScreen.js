@@ -4,6 +4,7 @@ import {
   MOST_LEAVE_ATTACHMENTS,
 } from '@sevabahi/rules/forms/leave.js';
 import {assessLeave} from '@sevabahi/rules/leave.js';
+import {useMemo} from 'react';
 import {Text} from '../../components/basics';
 import Note from '../../components/cards/Note';
 import DateRangeField from '../../components/inputs/DateRangeField';
@@ -89,11 +90,15 @@ export default function ApplyLeaveScreen() {
   const account = standing?.balances.find(
     balance => balance.leaveCode === leaveCode,
   );
-  const options = standing?.types.map(type => ({
-    value: type.code,
-    label: leaveName(t, type.code, type.name),
-    description: describeChoice(t, type, standing),
-  }));
+  const options = useMemo(
+    () =>
+      standing?.types.map(type => ({
+        value: type.code,
+        label: leaveName(t, type.code, type.name),
+        description: describeChoice(t, type, standing),
+      })),
+    [standing, t],
+  );
   return (
     <ApplicationFormScreen
       title={t(returned ? 'leave.editTitle' : 'leave.applyTitle')}

@@ -1,8 +1,10 @@
 import {memo} from 'react';
+import isEqual from 'react-fast-compare';
 import RecordCard from '../../components/cards/RecordCard';
 import {useText} from '../../translations/useText';
 import {EVENT_ICONS, eventTitle, summariseEvent} from './describeEvent';
 
+// Compared by value, since each page that arrives replaces cached events with equal ones.
 export default memo(function EventCard({event, today, onOpen}) {
   const text = useText();
   const {t, format} = text;
@@ -32,4 +34,4 @@ export default memo(function EventCard({event, today, onOpen}) {
       onPress={() => onOpen(event)}
     />
   );
-});
+}, isEqual);

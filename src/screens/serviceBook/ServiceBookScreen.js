@@ -1,6 +1,7 @@
 import {mayRecordOrders} from '@sevabahi/rules/orders.js';
 import {EVENT_TYPES} from '@sevabahi/rules/serviceBook.js';
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {memo, useCallback, useState} from 'react';
+import useLatestCallback from 'use-latest-callback';
 import FilterButton from '../../components/buttons/FilterButton';
 import IconButton from '../../components/buttons/IconButton';
 import PlusButton from '../../components/buttons/PlusButton';
@@ -13,22 +14,25 @@ import {DocumentToolbar} from '../documents/DocumentActions';
 import Screen from '../frames/Screen';
 import EventCard from './EventCard';
 
-/** Returns a stable callback. `asOf` changes with each page, and as a prop it would render every card again. */
-function useOpenEvent(navigation, asOf) {
-  const asOfRef = useRef(asOf);
-  useEffect(() => {
-    asOfRef.current = asOf;
-  }, [asOf]);
-  return useCallback(
-    event =>
-      navigation.push('ServiceEvent', {
-        id: event.id,
-        event,
-        asOf: asOfRef.current,
-      }),
-    [navigation],
+const BookToolbar = memo(function BookToolbar({employee, type, onChangeType}) {
+  const {t} = useText();
+  return (
+    <DocumentToolbar
+      url={registerUrl('/documents/service-book', employee)}
+      name={t('serviceBook.title')}>
+      <FilterButton
+        title={t('serviceBook.filter')}
+        allLabel={t('serviceBook.allTypes')}
+        options={EVENT_TYPES.map(value => ({
+          value,
+          label: t(`eventType.${value}`),
+        }))}
+        value={type}
+        onChange={onChangeType}
+      />
+    </DocumentToolbar>
   );
-}
+});
 
 /** One's own Service Book, or that of the `employee` parameter. */
 export default function ServiceBookScreen({navigation, route}) {
@@ -42,7 +46,14 @@ export default function ServiceBookScreen({navigation, route}) {
     params: {type, order},
     keep: !employee,
   });
-  const openEvent = useOpenEvent(navigation, list.asOf);
+  // `asOf` changes with each page, and a new callback would render every card again.
+  const openEvent = useLatestCallback(event =>
+    navigation.push('ServiceEvent', {id: event.id, event, asOf: list.asOf}),
+  );
+  const renderEvent = useCallback(
+    event => <EventCard event={event} today={today} onOpen={openEvent} />,
+    [today, openEvent],
+  );
   const isBookEmpty = !type && list.data?.length === 0;
   const recordOrder =
     employee && mayRecordOrders(me, employee)
@@ -72,25 +83,14 @@ export default function ServiceBookScreen({navigation, route}) {
         list={list}
         header={
           !isBookEmpty && (
-            <DocumentToolbar
-              url={registerUrl('/documents/service-book', employee)}
-              name={t('serviceBook.title')}>
-              <FilterButton
-                title={t('serviceBook.filter')}
-                allLabel={t('serviceBook.allTypes')}
-                options={EVENT_TYPES.map(value => ({
-                  value,
-                  label: t(`eventType.${value}`),
-                }))}
-                value={type}
-                onChange={setType}
-              />
-            </DocumentToolbar>
+            <BookToolbar
+              employee={employee}
+              type={type}
+              onChangeType={setType}
+            />
           )
         }
-        renderItem={event => (
-          <EventCard event={event} today={today} onOpen={openEvent} />
-        )}
+        renderItem={renderEvent}
         empty={{
           text: t(
             employee ? 'serviceBook.emptyForOffice' : 'serviceBook.empty',
