@@ -4,7 +4,6 @@ import {useEffect, useEffectEvent, useRef} from 'react';
 const PREFETCH_ROW_COUNT = 80;
 // A list that is opened but hardly scrolled spends no data on later pages.
 const SCROLLED_ROW_COUNT = 2;
-
 // Keeps a request's work out of the frames that draw the page before it.
 const NEXT_REQUEST_DELAY_MS = 100;
 

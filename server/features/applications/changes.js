@@ -46,15 +46,15 @@ export function saveChange(context, change, precondition) {
     resultColumns = sql`null`,
   } = change;
   const {id, kind, state} = application;
-  const {registerVersion, receiptInsert} = precondition ?? {};
+  const receipt = precondition?.receiptInsert;
   const history = stateChangeOf(context, id, state, remark);
-  // The SELECT runs before the other writes, so the receipt and the lock come first, as in a transaction.
   const versionCheck = precondition
-    ? sql`, lock_employee_at_version(${applicant.id}, ${registerVersion}) ${when(receiptInsert, sql`from receipt`)}`
+    ? sql`lock_employee_at_version(${applicant.id}, ${precondition.registerVersion}),`
     : empty;
+  // The SELECT runs before the other writes, so the receipt and the lock come first, as in a transaction.
   const statement = sql`
-    ${withWrites({receipt: receiptInsert, history, ...writes})}
-    select ${resultColumns} ${versionCheck}`;
+    ${withWrites({receipt, history, ...writes})}
+    select ${versionCheck} ${resultColumns} ${when(receipt, sql`from receipt`)}`;
   const followUps = KINDS[kind].listFollowUps(context, application);
   return followUps.length === 0
     ? context.db.one(statement)

@@ -10,26 +10,18 @@ const FORMAT = 1;
 const MOST_ROW_CHARACTERS = 300_000;
 
 // Memoized, since an entry with one more page has the same rows for the earlier ones.
-const serializePage = weakMapMemoize((page, key, ownerId, asOf, index) =>
-  JSON.stringify({format: FORMAT, key, ownerId, asOf, index, page}),
+const serializeRow = weakMapMemoize((part, field, key, ownerId, asOf, index) =>
+  JSON.stringify({format: FORMAT, key, ownerId, asOf, index, [field]: part}),
 );
 
 /** A record takes one row, and a list one for each page. */
 const rowsOfEntry = weakMapMemoize(({key, ownerId, asOf, data}) => {
-  const texts = data.pages?.map((page, index) =>
-    serializePage(page, key, ownerId, asOf, index),
-  ) ?? [
-    JSON.stringify({
-      format: FORMAT,
-      key,
-      ownerId,
-      asOf,
-      index: 0,
-      record: data,
-    }),
-  ];
-  return texts
-    .map((text, index) => [`${key} ${index}`, text])
+  const field = data.pages ? 'page' : 'record';
+  return (data.pages ?? [data])
+    .map((part, index) => [
+      `${key} ${index}`,
+      serializeRow(part, field, key, ownerId, asOf, index),
+    ])
     .filter(([, text]) => text.length <= MOST_ROW_CHARACTERS);
 });
 
