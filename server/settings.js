@@ -48,9 +48,9 @@ function areValidHeaders(headers) {
   }
 }
 
-// PostgreSQL needs about as much CPU as the server does, and often shares its machine.
+// PostgreSQL needs more CPU than the server does, and often shares its machine.
 const DEFAULT_PROCESS_COUNT = Math.min(
-  Math.floor(availableParallelism() / 2) + 1,
+  Math.max(Math.floor(availableParallelism() / 2), 2),
   4,
 );
 

@@ -14,7 +14,7 @@ import {settleEmployee} from '../leaveYear/settle.js';
 import {buildDebitInsert, selectChargedAccount} from './charges.js';
 import {givingBack} from './givingBack.js';
 import {findSanctionedLeave, readStandingFor} from './queries.js';
-import {findLeaveType, selectLeaveType} from './types.js';
+import {findLeaveType} from './types.js';
 
 async function assess(context, applicant, input) {
   const {leaveCode, fromDate, toDate, reason, attachmentIds = []} = input;
@@ -40,7 +40,7 @@ async function assess(context, applicant, input) {
 }
 
 const SANCTION_INPUTS = sql`json_build_object(
-  'type', ${selectLeaveType(sql`a.leave_code`)},
+  'payPercent', (select pay_percent from leave_types where code = a.leave_code),
   'account', ${selectChargedAccount(sql`a.employee_id`, sql`a.account_code`)})`;
 
 function prepareSanction(context, applicant, application, {medical = false}) {
@@ -49,12 +49,12 @@ function prepareSanction(context, applicant, application, {medical = false}) {
   if (outsideService) {
     throw outsideService;
   }
-  const {type, account} = application.sanctionInputs;
+  const {payPercent, account} = application.sanctionInputs;
   const debit =
     application.accountCode && buildDebitInsert(context, application, account);
   const {leaveCode, leaveName, fromDate, toDate, days} =
     application.particulars;
-  const unpaid = isUnpaid(type);
+  const unpaid = isUnpaid({payPercent});
   const serviceEvent = buildServiceEventInsert(context, {
     employeeId: applicant.id,
     type: 'leave',
