@@ -39,7 +39,9 @@ const undecided = today => sql`
           union all select id from offices where parent_office_id = any (array(select id from unheaded))))
         and not exists (
           select from employees e
-          where e.office_id = p.office_id and e.role = 'officer' and e.status = 'active' and e.id <> p.employee_id)
+          where e.office_id = p.office_id and e.role = 'officer' and e.status = 'active' and e.id <> p.employee_id
+          -- One index probe for each item, where a join would read every officer.
+          offset 0)
       offset 0) unheard
     where deciding_office(employee_id, ${today}) is null))`;
 
