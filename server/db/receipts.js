@@ -15,7 +15,7 @@ const getFingerprint = ({actor}, action, input) =>
 /** The INSERT of a request's receipt, or undefined if it has no `input.id`. It fails for an id that has one. */
 export const buildReceiptInsert = (context, action, input) =>
   input.id &&
-  sql`insert into receipts values (${input.id}, ${getFingerprint(context, action, input)}) returning id`;
+  sql`insert into receipts values (${input.id}, ${getFingerprint(context, action, input)})`;
 
 /**
  * Whether this request, known by its sender's `input.id`, was already carried
@@ -27,15 +27,14 @@ export async function isRepeat(context, action, input) {
     return false;
   }
   const {db} = context;
-  const fingerprint = getFingerprint(context, action, input);
   const insertedCount = await db.run(
-    sql`insert into receipts values (${input.id}, ${fingerprint}) on conflict do nothing`,
+    sql`${buildReceiptInsert(context, action, input)} on conflict do nothing`,
   );
   if (insertedCount > 0) {
     return false;
   }
   const isSame = await db.value(
-    sql`select fingerprint = ${fingerprint} from receipts where id = ${input.id}`,
+    sql`select fingerprint = ${getFingerprint(context, action, input)} from receipts where id = ${input.id}`,
   );
   if (!isSame) {
     throw new Refusal('id_reused');

@@ -46,7 +46,8 @@ export function saveChange(context, change, precondition) {
     resultColumns = sql`null`,
   } = change;
   const {id, kind, state} = application;
-  const receipt = precondition?.receiptInsert;
+  const receiptInsert = precondition?.receiptInsert;
+  const receipt = receiptInsert && sql`${receiptInsert} returning id`;
   const history = stateChangeOf(context, id, state, remark);
   const versionCheck = precondition
     ? sql`lock_employee_at_version(${applicant.id}, ${precondition.registerVersion}),`

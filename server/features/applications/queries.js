@@ -105,8 +105,7 @@ function getParty({actor, today}, application) {
 
 export async function findApplicationInReach(context, id) {
   const application = await findApplication(context, id);
-  const party = getParty(context, application);
-  return {application, applicant: application.applicant, party};
+  return {application, party: getParty(context, application)};
 }
 
 const DECISION_COLUMNS = sql`,
@@ -134,10 +133,8 @@ export const lockApplicant = (context, applicationId) =>
 
 /** Everything that the application's screen shows, with the actions that the caller may take. */
 export async function readApplication(context, id) {
-  const {application, applicant, party} = await findApplicationInReach(
-    context,
-    id,
-  );
+  const {application, party} = await findApplicationInReach(context, id);
+  const {applicant} = application;
   const [history, background, othersAway] = await Promise.all([
     readHistory(context, id),
     KINDS[application.kind].background(context, applicant, application),
