@@ -3,6 +3,7 @@ import {
   carryLimit,
   completedCalendarMonths,
   daysWithin,
+  lengthOf,
   periodAfter,
   periodBefore,
   periodOf,
@@ -23,6 +24,12 @@ const sumOf = (items, valueOf) =>
   items.reduce((sum, item) => sum + valueOf(item), 0);
 
 const changeOf = lines => sumOf(lines, ({change}) => change);
+
+/** The account's balance, less its reserved days. */
+export const countAvailableDays = ({broughtForward, lines, reserved}) =>
+  broughtForward +
+  changeOf(lines) -
+  sumOf(reserved, span => span.factor * lengthOf(span));
 
 const isCredit = ({kind}) => kind === 'credit' || kind === 'creditCorrection';
 const isLapse = ({kind}) => kind === 'lapse' || kind === 'lapseUndone';

@@ -23,17 +23,21 @@ const SESSION_OPTIONS = [
   '-c tcp_keepalives_count=3',
 ].join(' ');
 const MOST_NAMED_STATEMENTS = 1000;
-const statementNames = new Map();
+const namedStatements = new Map();
 
-// PostgreSQL parses and plans a named statement once for each connection.
-function nameOf(text) {
-  if (
-    !statementNames.has(text) &&
-    statementNames.size < MOST_NAMED_STATEMENTS
-  ) {
-    statementNames.set(text, `s${statementNames.size}`);
+/** Returns {name, text}. PostgreSQL parses and plans a named statement once for each connection. */
+function getStatement(query) {
+  // Cheaper to build and to hash than `query.text`.
+  const key = query.strings.join('\0');
+  let statement = namedStatements.get(key);
+  if (!statement) {
+    statement = {text: query.text};
+    if (namedStatements.size < MOST_NAMED_STATEMENTS) {
+      statement.name = `s${namedStatements.size}`;
+      namedStatements.set(key, statement);
+    }
   }
-  return statementNames.get(text);
+  return statement;
 }
 
 function toRecords({fields, rows}) {
@@ -48,8 +52,10 @@ function toRecords({fields, rows}) {
 }
 
 function queriesOn(client) {
-  const send = ({text, values}) =>
-    client.query({name: nameOf(text), text, values, rowMode: 'array'});
+  function send(query) {
+    const {name, text} = getStatement(query);
+    return client.query({name, text, values: query.values, rowMode: 'array'});
+  }
   return {
     all: async query => toRecords(await send(query)),
     one: async query => toRecords(await send(query))[0],
@@ -71,7 +77,6 @@ async function runTransaction(pool, work) {
   // An action called by another joins its caller's transaction.
   const db = {
     client,
-    isTransaction: true,
     transaction: inner => inner(db),
     ...queriesOn(serialClient),
   };

@@ -6,15 +6,14 @@ const isConflict = ({code, constraint}) =>
   code === SERIALIZATION_FAILURE || constraint === 'receipts_pkey';
 
 /**
- * Optimistic concurrency control. `runWithoutLock` reads without the employee's lock, and its
- * write fails if their register version has changed since. A concurrent change or a repeated
- * request can also make it refuse wrongly. In either case `runUnderLock` gives the answer.
+ * Optimistic concurrency control. `runWithoutLock` works from what its route prefetched, and its
+ * write fails if the employee's register version has changed since. A concurrent change or a
+ * repeated request can also make it refuse wrongly. In either case `runUnderLock` gives the answer.
  */
 export const createOptimisticAction =
   (runWithoutLock, runUnderLock) =>
   async (context, ...rest) => {
-    // A failed statement would abort the caller's transaction.
-    if (context.db.isTransaction) {
+    if (!context.prefetched) {
       return runUnderLock(context, ...rest);
     }
     try {

@@ -43,6 +43,10 @@ export const quoteLiteral = value => raw(pg.escapeLiteral(value));
 export const selectValues = values =>
   sql`select ${join(Object.entries(values).map(([field, value]) => sql`${value} as ${quoteField(field)}`))}`;
 
+/** One JSON value: the row of `select`, or null if it has none. */
+export const selectRowAsJson = select =>
+  sql`(select to_json(selected) from (${select}) selected)`;
+
 /**
  * A WITH clause that runs `writes`, name → statement, in the statement that follows it, to save
  * their round trips. A falsy one is skipped. They share a snapshot, so none sees the rows of another.

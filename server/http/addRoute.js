@@ -11,11 +11,13 @@ import {ANYONE} from './access.js';
 const bearerToken = request =>
   /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
 
-async function admit(route, context, request) {
+async function admit(route, request, prefetch) {
+  const context = request.actionContext;
   if (route.access !== ANYONE) {
     const background = route.background || 'x-background' in request.headers;
     context.actor = await authenticate(context, bearerToken(request), {
       background,
+      prefetch,
     });
     if (!route.access.includes(actingRole(context.actor))) {
       throw new Refusal('forbidden');
@@ -28,6 +30,20 @@ async function admit(route, context, request) {
       route.rateLimit,
     );
   }
+}
+
+/** Admits the caller in the statement that reads the route's `prefetch`, and returns the request's input. */
+async function admitWithPrefetch(route, request, readInput) {
+  let input;
+  try {
+    input = readInput(request);
+  } catch (error) {
+    // A 401 or a 403 takes precedence over invalid input, as on any other route.
+    await admit(route, request);
+    throw error;
+  }
+  await admit(route, request, route.prefetch(request.actionContext, input));
+  return input;
 }
 
 function readParams(schema, params) {
@@ -74,6 +90,8 @@ function createQueryReader(schema) {
  *   status      of a success, 200 by default
  *   background  true when a call does not keep the session alive
  *   rateLimit   {name, most, windowMs}, for each employee, or each address before sign-in
+ *   prefetch    (context, {params, query, body}) => an SQL value, which may refer to `actor.id`.
+ *               It is read with the session, to save a round trip, into `context.prefetched`
  *   options     further Fastify route options
  *   handle      (context, {params, query, body, request, reply}) => the answer
  */
@@ -84,6 +102,11 @@ export function addRoute(app, services, route) {
   const [method, url] = route.route.split(' ');
   const readRouteParams = createParamsReader(route.params, url);
   const readQuery = route.query && createQueryReader(route.query);
+  const readInput = request => ({
+    params: readRouteParams(request.params),
+    query: readQuery?.(request),
+    body: route.body && readForm(route.body, request.body ?? {}),
+  });
   app.route({
     ...route.options,
     method,
@@ -91,14 +114,19 @@ export function addRoute(app, services, route) {
     // Before the body is read, so that a stranger's upload costs nothing.
     async onRequest(request) {
       request.actionContext = createContext(services);
-      await admit(route, request.actionContext, request);
+      if (!route.prefetch) {
+        await admit(route, request);
+      }
     },
     async handler(request, reply) {
+      const {params, query, body} = route.prefetch
+        ? await admitWithPrefetch(route, request, readInput)
+        : readInput(request);
       reply.code(route.status ?? 200);
       const answer = await route.handle(request.actionContext, {
-        params: readRouteParams(request.params),
-        query: readQuery?.(request),
-        body: route.body && readForm(route.body, request.body ?? {}),
+        params,
+        query,
+        body,
         request,
         reply,
       });

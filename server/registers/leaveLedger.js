@@ -85,8 +85,8 @@ export const selectAccountBalance = (employeeId, leaveCode) => sql`
   select coalesce(sum(change), 0) as balance, min(date) as opened_on from leave_ledger
   where employee_id = ${employeeId} and leave_code = ${leaveCode}`;
 
-/** One JSON value: the balance of each account, or only of `accountCode`, and what submitted applications reserve of it. */
-export const leaveBalancesOf = (employeeId, accountCode) => sql`(
+/** One JSON value: the balance of each account, and what submitted applications reserve of it. */
+export const leaveBalancesOf = employeeId => sql`(
   select coalesce(json_agg(json_build_object(
     'leaveCode', t.code, 'name', t.name, 'balance', l.balance, 'reserved', a.reserved,
     'available', l.balance - a.reserved, 'openedOn', l.opened_on) order by t.seq), '[]')
@@ -95,7 +95,7 @@ export const leaveBalancesOf = (employeeId, accountCode) => sql`(
     lateral (
       select coalesce(sum(account_days), 0) as reserved from applications
       where employee_id = ${employeeId} and state = 'submitted' and account_code = t.code) a
-  where t.account_code = t.code ${when(accountCode, sql`and t.code = ${accountCode}`)})`;
+  where t.account_code = t.code)`;
 
 export const readLeaveBalances = ({db}, employeeId) =>
   db.value(sql`select ${leaveBalancesOf(employeeId)}`);

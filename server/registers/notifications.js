@@ -1,4 +1,7 @@
-import {createTimeOrderedId} from '../db/createTimeOrderedId.js';
+import {
+  createTimeOrderedId,
+  selectTimeOrderedId,
+} from '../db/createTimeOrderedId.js';
 import {sql, withWrites} from '../db/sql.js';
 
 /** The targets whose news also goes by SMS and e-mail, in words that give nothing away. */
@@ -12,7 +15,7 @@ const buildInsert = (
   {now},
   recipients,
   {key, values = {}, targetType, targetId = null},
-  id = sql`gen_random_uuid()`,
+  id = selectTimeOrderedId(now),
 ) => sql`
   insert into notifications (id, user_id, text_key, text_values, target_type, target_id, created_at)
   select ${id}, user_id, ${key}, ${values}, ${targetType}, coalesce(${targetId}::uuid, user_id), ${now}

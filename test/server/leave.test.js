@@ -80,6 +80,16 @@ test('the server counts the days itself', async () => {
   );
 });
 
+test('a refusal states the same available days as the balance', async () => {
+  const person = await addEmployee({leave: {HPL: 9.5}});
+  await applyLeave(person, '2027-02-01', '2027-02-02', {leaveCode: 'COM'});
+  const {body} = await tryLeave(person, '2027-03-01', '2027-03-06', {
+    leaveCode: 'HPL',
+  });
+  assert.deepEqual(body.values, {available: 5.5});
+  assert.equal((await balanceOf(person, 'HPL')).available, 5.5);
+});
+
 test('Home, the form, the ledger and the officer agree on balance, reserved and available', async () => {
   const person = await addEmployee({leave: {CL: 10}});
   await decide(

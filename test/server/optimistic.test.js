@@ -6,8 +6,12 @@ import {
   authenticate,
   startSession,
 } from '../../server/features/accounts/sessions.js';
-import {submitApplication} from '../../server/features/applications/actions.js';
+import {
+  selectSubmitInputs,
+  submitApplication,
+} from '../../server/features/applications/actions.js';
 import {decideApplication} from '../../server/features/applications/decisions.js';
+import {selectDecisionInputs} from '../../server/features/applications/queries.js';
 import {selectRegisterVersion} from '../../server/registers/employees.js';
 import {importCsv} from '../support/imports.js';
 import {
@@ -17,7 +21,7 @@ import {
   leaveYearOf,
 } from '../support/leave.js';
 import {idsAt, submit} from '../support/submissions.js';
-import {createWorld} from '../support/world.js';
+import {assertRefused, createWorld} from '../support/world.js';
 
 const world = await createWorld();
 const {admin, officer} = world;
@@ -26,22 +30,32 @@ const addApplicant = () => world.addEmployee({leave: {EL: 5}});
 const FIVE_DAYS = ['2027-02-01', '2027-02-05'];
 const SANCTION = {decision: 'sanction'};
 
-/** The context of `person`, in which `concurrentChange` commits right after the action's first read. */
-async function createRacingContext(person, concurrentChange) {
+/** The context of `person`'s request, in which `concurrentChange` commits right after `prefetch` is read. */
+async function createRacingContext(person, prefetch, concurrentChange) {
   const context = world.context();
   const token = await startSession(context, person.id);
-  context.actor = await authenticate(context, token, {});
-  let change;
-  context.db = {
-    ...world.db,
-    async one(query) {
-      const row = await world.db.one(query);
-      change ??= concurrentChange();
-      await change;
-      return row;
-    },
-  };
+  context.actor = await authenticate(context, token, {prefetch});
+  await concurrentChange();
   return context;
+}
+
+async function applyDuring(applicant, concurrentChange, fields) {
+  const input = leaveFields(...FIVE_DAYS, fields);
+  const context = await createRacingContext(
+    applicant,
+    selectSubmitInputs('leave', input),
+    concurrentChange,
+  );
+  return submitApplication(context, 'leave', input);
+}
+
+async function sanctionDuring(id, concurrentChange) {
+  const context = await createRacingContext(
+    officer,
+    selectDecisionInputs(id),
+    concurrentChange,
+  );
+  return decideApplication(context, id, SANCTION);
 }
 
 const removeOneDay = ({id}) =>
@@ -57,84 +71,123 @@ const readVersion = ({db}, {id}) =>
 
 test('an application is refused if the balance falls before it is saved', async () => {
   const applicant = await addApplicant();
-  const context = await createRacingContext(applicant, () =>
-    removeOneDay(applicant),
-  );
   await assert.rejects(
-    submitApplication(context, 'leave', leaveFields(...FIVE_DAYS)),
+    applyDuring(applicant, () => removeOneDay(applicant)),
     {code: 'insufficient_balance'},
   );
 });
 
 test('an application is refused if another reserves the days before it is saved', async () => {
   const applicant = await addApplicant();
-  const context = await createRacingContext(applicant, () =>
-    applyLeave(applicant, '2027-03-01'),
-  );
   await assert.rejects(
-    submitApplication(context, 'leave', leaveFields(...FIVE_DAYS)),
+    applyDuring(applicant, () => applyLeave(applicant, '2027-03-01')),
     {code: 'insufficient_balance'},
   );
 });
 
 test('an application is refused if an UPDATE suspends its applicant before it is saved', async () => {
   const applicant = await addApplicant();
-  const context = await createRacingContext(applicant, () =>
+  const suspendApplicant = () =>
     world.db.run(
       sql`update employees set status = 'suspended' where id = ${applicant.id}`,
-    ),
-  );
-  await assert.rejects(
-    submitApplication(context, 'leave', leaveFields(...FIVE_DAYS)),
-    {code: 'not_in_service'},
-  );
+    );
+  await assert.rejects(applyDuring(applicant, suspendApplicant), {
+    code: 'not_in_service',
+  });
 });
 
 test('an application is saved once despite an unrelated concurrent change', async () => {
   const applicant = await addApplicant();
-  const context = await createRacingContext(applicant, () => submit(applicant));
-  const {id} = await submitApplication(
-    context,
-    'leave',
-    leaveFields(...FIVE_DAYS),
-  );
+  const {id} = await applyDuring(applicant, () => submit(applicant));
   assert.deepEqual(await idsAt(applicant, '/leave-applications'), [id]);
 });
 
 test('an application whose retry is saved first gets the saved one as its answer', async () => {
   const applicant = await addApplicant();
-  const input = leaveFields(...FIVE_DAYS, {
-    id: randomUUID(),
-    attachmentIds: [],
-  });
-  const context = await createRacingContext(applicant, () =>
-    applicant.post('/leave-applications', input),
-  );
-  const {id} = await submitApplication(context, 'leave', input);
+  const fields = {id: randomUUID(), attachmentIds: []};
+  const sendRetry = () =>
+    applicant.post('/leave-applications', leaveFields(...FIVE_DAYS, fields));
+  const {id} = await applyDuring(applicant, sendRetry, fields);
   assert.deepEqual(await idsAt(applicant, '/leave-applications'), [id]);
 });
 
 test('a sanction debits nothing if the application is cancelled before it is saved', async () => {
   const applicant = await addApplicant();
   const {id} = await applyLeave(applicant, ...FIVE_DAYS);
-  const context = await createRacingContext(officer, () =>
-    applicant.post(`/applications/${id}/cancel`),
+  await assert.rejects(
+    sanctionDuring(id, () => applicant.post(`/applications/${id}/cancel`)),
+    {code: 'state_conflict'},
   );
-  await assert.rejects(decideApplication(context, id, SANCTION), {
-    code: 'state_conflict',
-  });
   assert.equal((await balanceOf(applicant)).balance, 5);
 });
 
 test('a sanction is refused if the balance falls before it is saved', async () => {
   const applicant = await addApplicant();
   const {id} = await applyLeave(applicant, ...FIVE_DAYS);
-  const context = await createRacingContext(officer, () =>
-    removeOneDay(applicant),
+  await assert.rejects(
+    sanctionDuring(id, () => removeOneDay(applicant)),
+    {code: 'insufficient_balance'},
   );
-  await assert.rejects(decideApplication(context, id, SANCTION), {
-    code: 'insufficient_balance',
+});
+
+test('a sanction is refused if the applicant is transferred before it is saved', async () => {
+  const applicant = await addApplicant();
+  const {id} = await applyLeave(applicant, ...FIVE_DAYS);
+  const office = await world.addOffice();
+  const transferApplicant = () =>
+    world.db.run(
+      sql`update employees set office_id = ${office.id} where id = ${applicant.id}`,
+    );
+  await assert.rejects(sanctionDuring(id, transferApplicant), {
+    code: 'not_found',
   });
+});
+
+/** Counts the statements and the transactions of one POST by `person`. */
+async function countDatabaseCalls({mock}, person, url, body) {
+  const token = await startSession(world.context(), person.id);
+  const query = mock.method(world.db.pool, 'query');
+  const transaction = mock.method(world.db, 'transaction');
+  await world.withToken(token).post(url, body);
+  return {
+    statementCount: query.mock.callCount(),
+    transactionCount: transaction.mock.callCount(),
+  };
+}
+
+test('an uncontended application takes one read and one write', async t => {
+  const applicant = await addApplicant();
+  const input = leaveFields(...FIVE_DAYS);
+  assert.deepEqual(
+    await countDatabaseCalls(t, applicant, '/leave-applications', input),
+    {statementCount: 2, transactionCount: 0},
+  );
+});
+
+test('an uncontended sanction takes one read and one write', async t => {
+  const {id} = await applyLeave(await addApplicant(), ...FIVE_DAYS);
+  const url = `/applications/${id}/decision`;
+  assert.deepEqual(await countDatabaseCalls(t, officer, url, SANCTION), {
+    statementCount: 2,
+    transactionCount: 0,
+  });
+});
+
+test('a route that prefetches refuses a missing session before an invalid body', async () => {
+  assertRefused(
+    await world.withToken(null).send('POST', '/leave-applications', {}),
+    401,
+    'session_expired',
+  );
+});
+
+test('a route that prefetches refuses a wrong role before an invalid body', async () => {
+  const applicant = await addApplicant();
+  assertRefused(
+    await applicant.send('POST', `/applications/${randomUUID()}/decision`, {}),
+    403,
+    'forbidden',
+  );
 });
 
 test('an import increments the register version', async () => {

@@ -2,11 +2,7 @@ import {hash, randomBytes} from 'node:crypto';
 import {SESSION_IDLE_MS} from '@sevabahi/rules/accounts.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
 import {sql, when, withWrites} from '../../db/sql.js';
-import {
-  EMPLOYEE,
-  EMPLOYEE_ALIASES,
-  selectRegisterVersion,
-} from '../../registers/employees.js';
+import {EMPLOYEE, EMPLOYEE_ALIASES} from '../../registers/employees.js';
 
 // Writing the last-seen time on every request would turn each read into a write.
 const LAST_SEEN_STEP_MS = 5000;
@@ -30,7 +26,7 @@ export const actorColumns = today => sql`
       where employee_id = e.id and ${today} between from_date and to_date))
     else '[]' end as officer_of`;
 
-function findSession({db, now, today}, tokenHash, background) {
+function findSession({db, now, today}, tokenHash, {background, prefetch}) {
   const isLive = sql`token_hash = ${tokenHash} and last_seen_at > ${new Date(now - SESSION_IDLE_MS)}`;
   // The commit is asynchronous, so a read never waits for the disk. If a database
   // crash loses the update, the session only expires sooner.
@@ -40,21 +36,24 @@ function findSession({db, now, today}, tokenHash, background) {
     returning set_config('synchronous_commit', 'off', true)`;
   return db.one(sql`
     ${when(!background, withWrites({lastSeenUpdate}))}
-    select to_json(actor) as actor, ${selectRegisterVersion(sql`actor.id`)} as register_version from (
+    select to_json(actor) as actor ${when(prefetch, sql`, ${prefetch} as prefetched`)} from (
       select ${actorColumns(today)} from employees e
       where id = (select employee_id from sessions where ${isLive})
     ) actor (${EMPLOYEE_ALIASES}, "officerOf")`);
 }
 
-/** Gives the actor, with their role, office and status as they are now, and notes the session in `context`. */
-export async function authenticate(context, token, {background}) {
+/**
+ * Returns the actor, with their current role, office and status, and sets `context.tokenHash`.
+ * `options.prefetch` is an SQL value to read in the same statement, into `context.prefetched`.
+ */
+export async function authenticate(context, token, options) {
   const tokenHash = token && hashSecret(token);
-  const session = token && (await findSession(context, tokenHash, background));
+  const session = token && (await findSession(context, tokenHash, options));
   if (!session) {
     throw new Refusal('session_expired');
   }
   context.tokenHash = tokenHash;
-  context.actorRegisterVersion = session.registerVersion;
+  context.prefetched = session.prefetched;
   return session.actor;
 }
 

@@ -5,8 +5,11 @@ import {createTimeOrderedId} from '../../db/createTimeOrderedId.js';
 import {transactional} from '../../db/database.js';
 import {createOptimisticAction} from '../../db/optimistic.js';
 import {buildReceiptInsert, isRepeat} from '../../db/receipts.js';
-import {sql, valuesOf} from '../../db/sql.js';
-import {lockEmployee} from '../../registers/employees.js';
+import {selectRowAsJson, selectValues, sql, valuesOf} from '../../db/sql.js';
+import {
+  lockEmployee,
+  selectRegisterVersion,
+} from '../../registers/employees.js';
 import {buildDeciderNotification} from '../../registers/notifications.js';
 import {
   buildApplicationUpdate,
@@ -36,7 +39,23 @@ const buildNotification = (context, applicant, application, eventName) =>
     buildNotice(application, applicant, eventName),
   );
 
-async function addApplication(context, {applicant, kind, input}, precondition) {
+const selectAssessmentInputs = (kind, employeeId, input) =>
+  KINDS[kind].selectAssessmentInputs?.(employeeId, input) ?? sql`null`;
+
+const readAssessmentInputs = ({db}, kind, applicant, input) =>
+  db.value(sql`select ${selectAssessmentInputs(kind, applicant.id, input)}`);
+
+/** The `prefetch` of a route that calls `submitApplication`. */
+export const selectSubmitInputs = (kind, input) =>
+  selectRowAsJson(
+    selectValues({
+      registerVersion: selectRegisterVersion(sql`actor.id`),
+      assessmentInputs: selectAssessmentInputs(kind, sql`actor.id`, input),
+    }),
+  );
+
+async function addApplication(context, request, precondition) {
+  const {applicant, kind, input, assessmentInputs} = request;
   requireInService(applicant);
   const application = {
     id: input.id ?? createTimeOrderedId(context.now),
@@ -47,7 +66,7 @@ async function addApplication(context, {applicant, kind, input}, precondition) {
     revision: 1,
     submittedAt: context.now,
     ...UNDECIDED,
-    ...(await KINDS[kind].assess(context, applicant, input)),
+    ...(await KINDS[kind].assess(context, applicant, input, assessmentInputs)),
   };
   const writes = {
     application: sql`insert into applications ${valuesOf(application)}`,
@@ -71,18 +90,26 @@ const addApplicationUnderLock = transactional(async (context, kind, input) => {
     };
   }
   const applicant = await lockEmployee(context, context.actor.id);
-  return addApplication(context, {applicant, kind, input});
+  const assessmentInputs = await readAssessmentInputs(
+    context,
+    kind,
+    applicant,
+    input,
+  );
+  return addApplication(context, {applicant, kind, input, assessmentInputs});
 });
 
-const addApplicationWithoutLock = (context, kind, input) =>
-  addApplication(
+function addApplicationWithoutLock(context, kind, input) {
+  const {registerVersion, assessmentInputs} = context.prefetched;
+  return addApplication(
     context,
-    {applicant: context.actor, kind, input},
+    {applicant: context.actor, kind, input, assessmentInputs},
     {
-      registerVersion: context.actorRegisterVersion,
+      registerVersion,
       receiptInsert: buildReceiptInsert(context, `apply ${kind}`, input),
     },
   );
+}
 
 export const submitApplication = createOptimisticAction(
   addApplicationWithoutLock,
@@ -111,12 +138,18 @@ export const resubmitApplication = transactional(async (context, id, body) => {
   if (await isRepeat(context, `resubmit ${id}`, omitEchoedId(id, input))) {
     return presentApplication(application);
   }
+  const assessmentInputs = await readAssessmentInputs(
+    context,
+    application.kind,
+    applicant,
+    input,
+  );
   const changes = {
     state: nextState(application.state, 'resubmit', {applicant}),
     revision: application.revision + 1,
     submittedAt: context.now,
     ...UNDECIDED,
-    ...(await kind.assess(context, applicant, input)),
+    ...(await kind.assess(context, applicant, input, assessmentInputs)),
   };
   return changeOwnApplication(context, application, changes, 'resubmitted');
 });

@@ -14,7 +14,9 @@ import {KINDS} from './kinds.js';
 import {
   findApplicationAs,
   lockApplicant,
+  parseApplication,
   presentApplication,
+  requireParty,
 } from './queries.js';
 import {issueSanctionOrder} from './sanctionOrders.js';
 
@@ -82,8 +84,12 @@ const decideUnderLock = transactional(async (context, id, input) => {
     : saveDecision(context, application, input);
 });
 
-async function decideWithoutLock(context, id, input) {
-  const application = await findApplicationAs(context, id, 'officer');
+function decideWithoutLock(context, id, input) {
+  const application = parseApplication(context.prefetched);
+  // This is the deciding office whenever the caller is an officer of it. A higher
+  // office's officer is refused here, and `decideUnderLock` looks the office up.
+  application.decidingOfficeId = application.applicant.officeId;
+  requireParty(context, application, 'officer');
   return saveDecision(context, application, input, {
     registerVersion: application.registerVersion,
     receiptInsert: buildReceiptInsert(

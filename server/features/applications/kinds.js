@@ -6,7 +6,8 @@ import loanKinds from '../loans/applicationKinds.js';
  *
  *   form         its yup form
  *   remarkField  what the API calls the officer's remark
- *   assess(context, applicant, input)
+ *   selectAssessmentInputs(employeeId, input)   optional; an SQL value, read before `assess`
+ *   assess(context, applicant, input, assessmentInputs)
  *                refuses it, or gives {particulars} and any columns that it holds. It may
  *                run without a lock or a transaction, so it must not write
  *   sanctionInputs   optional; an SQL value over `applications a`, read with the application

@@ -2,7 +2,16 @@ import {isOfficerOf, maySeeRecords} from '@sevabahi/rules/access.js';
 import {allowedActions} from '@sevabahi/rules/applications.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
 import {readPage} from '../../db/paging.js';
-import {columns, empty, join, quoteLiteral, sql, when} from '../../db/sql.js';
+import {
+  columns,
+  empty,
+  join,
+  quoteLiteral,
+  selectRowAsJson,
+  selectValues,
+  sql,
+  when,
+} from '../../db/sql.js';
 import {
   lockEmployee,
   selectEmployeeJson,
@@ -13,23 +22,22 @@ import {readOthersAway} from '../inbox/absences.js';
 import {DAYS_GIVEN_BACK} from '../leave/queries.js';
 import {KINDS} from './kinds.js';
 
+const LISTED_FIELDS = [
+  'id',
+  'seq',
+  'kind',
+  'employeeId',
+  'state',
+  'revision',
+  'particulars',
+  'remark',
+  'decidedBy',
+  'decidedAt',
+  'submittedAt',
+];
+
 /** Selected from `applications a`. */
-const APPLICATION = columns(
-  [
-    'id',
-    'seq',
-    'kind',
-    'employeeId',
-    'state',
-    'revision',
-    'particulars',
-    'remark',
-    'decidedBy',
-    'decidedAt',
-    'submittedAt',
-  ],
-  'a',
-);
+const APPLICATION = columns(LISTED_FIELDS, 'a');
 
 export const presentApplication = row => ({
   id: row.id,
@@ -73,17 +81,39 @@ const SANCTION_INPUTS = sql`case a.kind ${join(
   ' ',
 )} end`;
 
-/** The application with its `applicant`, and any further `extraColumns`. */
-export async function findApplication({db, today}, id, extraColumns = empty) {
-  const application = await db.one(sql`
-    select ${APPLICATION}, account_code, account_days, sanction_order,
-      ${selectEmployeeJson(sql`a.employee_id`)} as applicant,
-      deciding_office(employee_id, ${today}) as deciding_office_id ${extraColumns}
-    from applications a where id = ${id}`);
-  if (!application) {
+const SELECT_WITH_APPLICANT = selectValues({
+  ...Object.fromEntries(
+    [...LISTED_FIELDS, 'accountCode', 'accountDays', 'sanctionOrder'].map(
+      field => [field, columns([field], 'a')],
+    ),
+  ),
+  applicant: selectEmployeeJson(sql`a.employee_id`),
+});
+
+/** One JSON value: the application with its `applicant` and the `extraColumns`. */
+const selectApplication = (id, extraColumns) =>
+  selectRowAsJson(
+    sql`${SELECT_WITH_APPLICANT} ${extraColumns} from applications a where a.id = ${id}`,
+  );
+
+/** Takes the value of `selectApplication`, in which JSON has turned each timestamp into text. */
+export function parseApplication(json) {
+  if (!json) {
     throw new Refusal('not_found');
   }
-  return application;
+  return Object.assign(json, {
+    submittedAt: new Date(json.submittedAt),
+    decidedAt: json.decidedAt && new Date(json.decidedAt),
+  });
+}
+
+/** The application with its `applicant`, its `decidingOfficeId` and any `extraColumns`. */
+export async function findApplication({db, today}, id, extraColumns = empty) {
+  const application = selectApplication(
+    id,
+    sql`, deciding_office(a.employee_id, ${today}) as "decidingOfficeId" ${extraColumns}`,
+  );
+  return parseApplication(await db.value(sql`select ${application}`));
 }
 
 /** The caller's part in an application: its `applicant`, its `officer`, or only a `reader`. */
@@ -108,20 +138,28 @@ export async function findApplicationInReach(context, id) {
   return {application, party: getParty(context, application)};
 }
 
-const DECISION_COLUMNS = sql`,
-  ${selectRegisterVersion(sql`a.employee_id`)} as register_version, ${SANCTION_INPUTS} as sanction_inputs`;
+export function requireParty(context, application, expectedParty) {
+  const party = getParty(context, application);
+  if (party !== expectedParty) {
+    throw new Refusal(party === 'applicant' ? 'own_record' : 'forbidden');
+  }
+}
 
-/** Refuses a caller who is not the `expectedParty`. An officer also gets `registerVersion` and `sanctionInputs`. */
+const DECISION_COLUMNS = sql`,
+  ${selectRegisterVersion(sql`a.employee_id`)} as "registerVersion", ${SANCTION_INPUTS} as "sanctionInputs"`;
+
+/** The `prefetch` of a route that calls `decideApplication`. */
+export const selectDecisionInputs = id =>
+  selectApplication(id, DECISION_COLUMNS);
+
+/** Refuses a caller who is not the `expectedParty`. An officer also gets `sanctionInputs`. */
 export async function findApplicationAs(context, id, expectedParty) {
   const application = await findApplication(
     context,
     id,
     when(expectedParty === 'officer', DECISION_COLUMNS),
   );
-  const party = getParty(context, application);
-  if (party !== expectedParty) {
-    throw new Refusal(party === 'applicant' ? 'own_record' : 'forbidden');
-  }
+  requireParty(context, application, expectedParty);
   return application;
 }
 

@@ -3,7 +3,7 @@ import {withSenderId} from '@sevabahi/rules/forms/fields.js';
 import {SIGNED_IN} from '../../http/access.js';
 import {cancelApplication, resubmitApplication} from './actions.js';
 import {decideApplication} from './decisions.js';
-import {readApplication} from './queries.js';
+import {readApplication, selectDecisionInputs} from './queries.js';
 
 export default [
   {
@@ -15,6 +15,7 @@ export default [
     route: 'POST /applications/:id/decision',
     access: ['officer'],
     body: withSenderId(decisionForm),
+    prefetch: (_, {params}) => selectDecisionInputs(params.id),
     handle: (context, {params, body}) =>
       decideApplication(context, params.id, body),
   },

@@ -22,10 +22,14 @@ export function issueSanctionOrder({actor, today}, applicant, application) {
     officer: asOfToday(actor),
     inAdditionalCharge: actor.officeId !== decidingOfficeId,
   };
+  const officeName =
+    decidingOfficeId === applicant.officeId
+      ? applicant.officeName
+      : sql`(select name from offices where id = ${decidingOfficeId})`;
   return (
     SERIES[kind] &&
     sql`${order}::jsonb || jsonb_build_object(
       'number', ${`${SERIES[kind]}/${today.slice(0, 4)}/`}::text || nextval('sanction_order_numbers'),
-      'officeName', (select name from offices where id = ${decidingOfficeId}))`
+      'officeName', ${officeName}::text)`
   );
 }

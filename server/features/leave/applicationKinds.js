@@ -13,12 +13,21 @@ import {attachFiles} from '../attachments/attachFiles.js';
 import {settleEmployee} from '../leaveYear/settle.js';
 import {buildDebitInsert, selectChargedAccount} from './charges.js';
 import {givingBack} from './givingBack.js';
-import {findSanctionedLeave, readStandingFor} from './queries.js';
+import {
+  findSanctionedLeave,
+  readStandingFor,
+  selectLeaveRecords,
+} from './queries.js';
 import {findLeaveType} from './types.js';
 
-async function assess(context, applicant, input) {
+async function assess(context, applicant, input, leaveRecords) {
   const {leaveCode, fromDate, toDate, reason, attachmentIds = []} = input;
-  const standing = await readStandingFor(context, applicant, input);
+  const standing = await readStandingFor(
+    context,
+    applicant,
+    input,
+    leaveRecords,
+  );
   const {type, days, accountDays, refusal} = assessLeave(input, standing);
   if (refusal) {
     throw refusal;
@@ -116,6 +125,8 @@ export default {
   leave: {
     form: leaveForm,
     remarkField: 'officerRemark',
+    selectAssessmentInputs: (employeeId, {leaveCode}) =>
+      selectLeaveRecords(employeeId, leaveCode),
     assess,
     sanctionInputs: SANCTION_INPUTS,
     prepareSanction,

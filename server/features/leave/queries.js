@@ -5,9 +5,13 @@ import {
   isDate,
   laterOf,
 } from '@sevabahi/rules/dates.js';
-import {outlookOf, workOutPeriods} from '@sevabahi/rules/leaveYear.js';
+import {
+  countAvailableDays,
+  outlookOf,
+  workOutPeriods,
+} from '@sevabahi/rules/leaveYear.js';
 import {readJsonPage} from '../../db/paging.js';
-import {selectValues, sql, when} from '../../db/sql.js';
+import {selectRowAsJson, selectValues, sql, when} from '../../db/sql.js';
 import {
   leaveBalancesOf,
   LEDGER_LINE_JSON,
@@ -46,30 +50,31 @@ const readLegacySpans = ({db}, employeeId) =>
     where employee_id = ${employeeId} and type = 'leave' and source = 'legacy' and details ? 'leaveCode'
       and not struck_out and t.max_days_in_career is not null`);
 
-/** With `leaveCode`, it selects only the types and the account that an application for that type depends on. */
-function selectLeaveRecords(employeeId, leaveCode) {
+/** One JSON value. With `leaveCode`, it holds only the types and the account that an application for that type depends on. */
+export function selectLeaveRecords(employeeId, leaveCode) {
   const accountCode = leaveCode && sql`charged.code`;
   // Unpaid leave reduces the credits of other types.
   const typeCondition =
     leaveCode && sql`code in (${leaveCode}, ${accountCode}) or pay_percent = 0`;
-  return sql`
+  return selectRowAsJson(sql`
     ${selectValues({
       types: selectLeaveTypes(typeCondition),
       accountRecords: selectAccountRecords(employeeId, {accountCode}),
-      balances: leaveBalancesOf(employeeId, accountCode),
     })}
-    ${when(leaveCode, sql`from (select (select account_code from leave_types where code = ${leaveCode}) as code offset 0) charged`)}`;
+    ${when(leaveCode, sql`from (select (select account_code from leave_types where code = ${leaveCode}) as code offset 0) charged`)}`);
 }
 
-async function readLeaveRecords(context, {id, retirementDate}, leaveCode) {
-  const {types, accountRecords, balances} = await context.db.one(
-    selectLeaveRecords(id, leaveCode),
-  );
+/** Adds the accounts and any imported leave to `leaveRecords`, the value of `selectLeaveRecords`. */
+async function completeLeaveRecords(
+  context,
+  {id, retirementDate},
+  leaveRecords,
+) {
+  const {types, accountRecords} = leaveRecords;
   const hasCareerLimit = types.some(type => type.maxDaysInCareer !== null);
   return {
     types,
     accounts: buildAccounts({id, retirementDate}, accountRecords, types),
-    balances,
     heldSpans: accountRecords.heldSpans,
     legacySpans: hasCareerLimit ? await readLegacySpans(context, id) : [],
   };
@@ -83,7 +88,7 @@ const mapByAccount = (accounts, describe) =>
 /** The periods reach a year ahead, and past any leave that is held or that ends on `toDate`. */
 function buildStanding({today}, employee, records, toDate) {
   const {joiningDate, retirementDate} = employee;
-  const {types, accounts, balances, heldSpans, legacySpans} = records;
+  const {types, accounts, heldSpans, legacySpans} = records;
   const horizon = heldSpans
     .map(span => span.toDate)
     .reduce(
@@ -92,7 +97,6 @@ function buildStanding({today}, employee, records, toDate) {
     );
   return {
     types,
-    balances,
     heldSpans,
     careerDays: countCareerDays(types, [...heldSpans, ...legacySpans]),
     periods: mapByAccount(accounts, account =>
@@ -110,10 +114,17 @@ function buildStanding({today}, employee, records, toDate) {
 
 /** What `assessLeave` needs to know for any application, and each account's outlook. */
 export async function readStanding(context, employee) {
-  const {today} = context;
-  const records = await readLeaveRecords(context, employee);
+  const {db, today} = context;
+  const {leaveRecords, balances} = await db.one(
+    selectValues({
+      leaveRecords: selectLeaveRecords(employee.id),
+      balances: leaveBalancesOf(employee.id),
+    }),
+  );
+  const records = await completeLeaveRecords(context, employee, leaveRecords);
   return {
     ...buildStanding(context, employee, records, today),
+    balances,
     outlooks: mapByAccount(records.accounts, account =>
       outlookOf(account, today),
     ),
@@ -121,9 +132,20 @@ export async function readStanding(context, employee) {
 }
 
 /** What `assessLeave` needs to know for this one `request`. */
-export async function readStandingFor(context, employee, request) {
-  const records = await readLeaveRecords(context, employee, request.leaveCode);
-  return buildStanding(context, employee, records, request.toDate);
+export async function readStandingFor(
+  context,
+  employee,
+  request,
+  leaveRecords,
+) {
+  const records = await completeLeaveRecords(context, employee, leaveRecords);
+  const standing = buildStanding(context, employee, records, request.toDate);
+  // `leaveBalancesOf` would read the account's rows a second time.
+  standing.balances = records.accounts.map(account => ({
+    leaveCode: account.type.code,
+    available: countAvailableDays(account),
+  }));
+  return standing;
 }
 
 export const listLedger = ({db}, employee, {leaveCode, order, ...page}) =>
@@ -142,7 +164,7 @@ export const DAYS_GIVEN_BACK = sql`
 export const findSanctionedLeave = ({db}, employeeId, id) =>
   db.one(sql`
     select id, employee_id, particulars, account_code, account_days, ${DAYS_GIVEN_BACK} as days_given_back,
-      case when not isempty(held_dates) then json_build_object(${HELD_SPAN}) end as held_span,
+      case when not isempty(held_dates) then ${selectRowAsJson(sql`select ${HELD_SPAN}`)} end as held_span,
       (select id from applications
         where kind in ('joiningReport', 'leaveWithdrawal') and state = 'submitted'
           and particulars ->> 'leaveApplicationId' = a.id::text) as giving_back_id

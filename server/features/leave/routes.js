@@ -10,22 +10,13 @@ import {
   leaveTypeForm,
 } from '@sevabahi/rules/forms/leave.js';
 import {listQuery} from '../../db/paging.js';
-import {SIGNED_IN} from '../../http/access.js';
 import {registerRoutes} from '../../http/registerRoutes.js';
-import {submitApplication} from '../applications/actions.js';
+import {createApplyRoute} from '../applications/createApplyRoute.js';
 import {listApplications} from '../applications/queries.js';
 import leaveKinds from './applicationKinds.js';
 import {enterLeave} from './entries.js';
 import {listLedger, readStanding} from './queries.js';
 import {changeLeaveType, createLeaveType, readLeaveTypes} from './types.js';
-
-const applyRoute = (path, kind) => ({
-  route: `POST ${path}`,
-  access: SIGNED_IN,
-  body: withSenderId(leaveKinds[kind].form),
-  status: 201,
-  handle: (context, {body}) => submitApplication(context, kind, body),
-});
 
 export default [
   ...registerRoutes('/leave/standing', {read: readStanding}),
@@ -41,9 +32,9 @@ export default [
     read: (context, employee, page) =>
       listApplications(context, employee, Object.keys(leaveKinds), page),
   }),
-  applyRoute('/leave-applications', 'leave'),
-  applyRoute('/joining-reports', 'joiningReport'),
-  applyRoute('/leave-withdrawals', 'leaveWithdrawal'),
+  createApplyRoute('/leave-applications', 'leave'),
+  createApplyRoute('/joining-reports', 'joiningReport'),
+  createApplyRoute('/leave-withdrawals', 'leaveWithdrawal'),
   {
     route: 'POST /admin/employees/:id/leave-entries',
     access: ['admin'],

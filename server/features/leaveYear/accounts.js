@@ -1,8 +1,8 @@
 import {isUnpaid, lengthOf} from '@sevabahi/rules/leavePeriods.js';
 import {sql, when} from '../../db/sql.js';
 
-/** The first and last of an application's `held_dates`, as arguments of json_build_object. */
-export const HELD_SPAN = sql`'fromDate', lower(held_dates), 'toDate', upper(held_dates) - 1`;
+/** The first and last of an application's `held_dates`, as columns. */
+export const HELD_SPAN = sql`lower(held_dates) as "fromDate", upper(held_dates) - 1 as "toDate"`;
 
 /**
  * One JSON value for `buildAccounts`. Ledger lines before the date `since` are
@@ -24,11 +24,12 @@ export const selectAccountRecords = (
         where employee_id = ${employeeId} ${when(accountCode, sql`and leave_code = ${accountCode}`)}
         group by leave_code) account),
     'heldSpans', (
-      select coalesce(json_agg(json_build_object(${HELD_SPAN}, 'leaveCode', leave_code, 'state', state,
-        'accountCode', account_code, 'accountDays', account_days)), '[]')
-      from applications
-      where employee_id = ${employeeId} and kind = 'leave'
-        and (state = 'submitted' or state = 'sanctioned' and upper(held_dates) > ${since} - 366)))`;
+      select coalesce(json_agg(span), '[]') from (
+        select ${HELD_SPAN}, leave_code as "leaveCode", state,
+          account_code as "accountCode", account_days as "accountDays"
+        from applications
+        where employee_id = ${employeeId} and kind = 'leave'
+          and (state = 'submitted' or state = 'sanctioned' and upper(held_dates) > ${since} - 366)) span))`;
 
 /** An employee's open accounts, in the form that rules/leaveYear.js reads. */
 export function buildAccounts(

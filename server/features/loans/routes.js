@@ -1,6 +1,5 @@
 import {form, text, withSenderId} from '@sevabahi/rules/forms/fields.js';
 import {
-  loanForm,
   loanTypeEditForm,
   loanTypeForm,
   repaymentForm,
@@ -10,7 +9,7 @@ import {listQuery} from '../../db/paging.js';
 import {SIGNED_IN} from '../../http/access.js';
 import {registerRoutes} from '../../http/registerRoutes.js';
 import {readLoanTypes} from '../../registers/loans.js';
-import {submitApplication} from '../applications/actions.js';
+import {createApplyRoute} from '../applications/createApplyRoute.js';
 import {listApplications} from '../applications/queries.js';
 import {listLoans, readLoan} from './queries.js';
 import {recordRepayment, reverseRepayment} from './repayments.js';
@@ -23,13 +22,7 @@ export default [
     read: (context, employee, page) =>
       listApplications(context, employee, ['loan'], page),
   }),
-  {
-    route: 'POST /loan-applications',
-    access: SIGNED_IN,
-    body: withSenderId(loanForm),
-    status: 201,
-    handle: (context, {body}) => submitApplication(context, 'loan', body),
-  },
+  createApplyRoute('/loan-applications', 'loan'),
   {
     route: 'GET /loans/:id',
     access: SIGNED_IN,
