@@ -5,8 +5,19 @@ import moment from 'moment';
 
 // Several times quicker than moment's own parser and formatter, which batch jobs would feel.
 const read = date => moment.utc(Date.parse(date));
-const toDateText = epochMs => new Date(epochMs).toISOString().slice(0, 10);
 const write = day => toDateText(day.valueOf());
+
+const padWithZeros = (number, length) => String(number).padStart(length, '0');
+
+// Several times quicker than `toISOString`.
+function toDateText(epochMs) {
+  const date = new Date(epochMs);
+  const year = date.getUTCFullYear();
+  if (Number.isNaN(year)) {
+    throw new RangeError(`epochMs is not a valid time: ${epochMs}`);
+  }
+  return `${padWithZeros(year, 4)}-${padWithZeros(date.getUTCMonth() + 1, 2)}-${padWithZeros(date.getUTCDate(), 2)}`;
+}
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;

@@ -39,6 +39,10 @@ for (const [unit, add] of [
   });
 }
 
+test('adding days to an invalid date throws', () => {
+  assert.throws(() => addDays('2027-13-01', 1), RangeError);
+});
+
 test('only real calendar dates are dates', () => {
   assert.ok(isDate('2024-02-29'));
   for (const text of [

@@ -85,6 +85,32 @@ test('Retiring soon lists those yet to submit, and reminds each once a day', asy
   assert.ok((await listed('/retiring', 'id')).includes(withGap.id));
 });
 
+test('a search in Retiring soon continues on its next page, nearest retirement first', async () => {
+  const {world, authority, listed} = await createDepartment();
+  for (const [fullName, retirementDate] of [
+    ['Zoya Rao', '2028-05-31'],
+    ['Imran Qazi', '2027-02-28'],
+    ['Mohan Lal', '2027-03-31'],
+    ['Aziz Khan', '2027-09-30'],
+  ]) {
+    await addRetiring(world, {fullName, retirementDate});
+  }
+  const path = '/retiring?q=Z&limit=2';
+  assert.deepEqual(await listed(path, 'fullName'), ['Imran Qazi', 'Aziz Khan']);
+  const {next} = await authority.get(`/pension-queue${path}`);
+  assert.deepEqual(await listed(`${path}&after=${next}`, 'fullName'), [
+    'Zoya Rao',
+  ]);
+});
+
+test('the queue is searched by fewer than three letters', async () => {
+  const {world, listed} = await createDepartment();
+  for (const fullName of ['Mohan Lal', 'Aziz Khan']) {
+    await submitPapers(await addRetiring(world, {fullName}));
+  }
+  assert.deepEqual(await listed('?q=ZI', 'fullName'), ['Aziz Khan']);
+});
+
 test('reminders go by themselves at 24, 12 and 6 months, once each', async () => {
   const {world} = await createDepartment();
   const person = await addRetiring(world, {retirementDate: '2029-03-31'});

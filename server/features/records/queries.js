@@ -5,14 +5,18 @@ import {EMPLOYEE, findEmployeeInReach} from '../../registers/employees.js';
 import {findHeldPost} from '../../registers/incumbency.js';
 import {readLeaveBalances} from '../../registers/leaveLedger.js';
 import {readLeftToSetUp} from './leftToSetUp.js';
-import {matchInfix, matchPrefix, SEARCH_KEY} from './search.js';
-
-const TRIGRAM_LENGTH = 3;
+import {
+  matchInfix,
+  matchPrefix,
+  matchSubstring,
+  SEARCH_KEY,
+  TRIGRAM_LENGTH,
+} from './search.js';
 
 const scanNames = (db, filter, q, page) =>
   readPage(
     db,
-    sql`select full_name, id from employees where ${filter} ${when(q, sql`and strpos(search_text, lower(${q})) > 0`)}`,
+    sql`select full_name, id from employees where ${filter} ${when(q, sql`and ${matchSubstring(q)}`)}`,
     {...page, by: ['fullName', 'id']},
   );
 
