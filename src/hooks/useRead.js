@@ -1,6 +1,7 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {
+  startTransition,
   useCallback,
   useEffect,
   useEffectEvent,
@@ -54,15 +55,19 @@ function useCachedQuery(
   const useQuery = endpoint.useQuery ?? endpoint.useInfiniteQuery;
   // Not `useIsFocused`, which would render the screen being left while the next one opens.
   const navigation = useNavigation();
-  // A preloaded screen sends no request until it is opened.
-  const [wasFocused, setWasFocused] = useState(() => navigation.isFocused());
-  useFocusEffect(useCallback(() => setWasFocused(true), []));
-  const query = useQuery(url && wasFocused ? request : skipToken, {
+  const key = cacheKeyOf(request);
+  const kept = useSelector(state => selectKept(state, key));
+  // A preloaded screen sends no request until it is opened, nor a cached one until it is drawn.
+  const [isStarted, setIsStarted] = useState(
+    () => navigation.isFocused() && !kept,
+  );
+  useFocusEffect(
+    useCallback(() => startTransition(() => setIsStarted(true)), []),
+  );
+  const query = useQuery(url && isStarted ? request : skipToken, {
     selectFromResult,
   });
   const getQueryState = () => endpoint.select(request)(store.getState());
-  const key = cacheKeyOf(request);
-  const kept = useSelector(state => selectKept(state, key));
   const whole = useSelector(state => selectBookView(state, request));
   const changedAt = useSelector(state => state.connection.changedAt);
   const {currentData, fulfilledTimeStamp, error, failure} = query;
@@ -184,5 +189,11 @@ export function useList(url, options) {
     loadedCount: loadedItems?.length ?? 0,
     firstVisibleIndexRef,
   });
-  return {...read, ...paging, data: items, hasMore};
+  // The cached items complete the list, though later pages still load to update them.
+  return {
+    ...read,
+    ...paging,
+    data: items,
+    hasMore: hasMore && items === loadedItems,
+  };
 }

@@ -148,12 +148,22 @@ test.describe('Service Book', () => {
     await expect.poll(() => foregroundRequestCount).toBe(1);
   });
 
-  test('cached events stay in the list after its first page arrives', async () => {
+  async function openWithoutLaterPages() {
     await holdRequests(phone.page, /\/service-events\?.*after=/);
     const firstPageResponse = phone.page.waitForResponse(/\/service-events/);
     await phone.tab('Service Book');
     await firstPageResponse;
+  }
+
+  test('cached events stay in the list after its first page arrives', async () => {
+    await openWithoutLaterPages();
     await phone.scrollTo(getClaimPattern(ITEM_COUNT));
+  });
+
+  test('a list that cached events complete has no spinner at its end', async () => {
+    await openWithoutLaterPages();
+    await phone.scrollTo(getClaimPattern(ITEM_COUNT));
+    await expect(phone.page.getByRole('progressbar')).toHaveCount(0);
   });
 });
 
