@@ -11,10 +11,8 @@ export const listQuery = filters =>
     ...filters,
   });
 
-const writeCursor = (row, by) =>
-  Buffer.from(JSON.stringify(by.map(field => row[field]))).toString(
-    'base64url',
-  );
+const writeCursor = keys =>
+  Buffer.from(JSON.stringify(keys)).toString('base64url');
 
 function readCursor(cursor, length) {
   try {
@@ -49,21 +47,30 @@ export async function readPage(db, select, page) {
   const rows = await db.all(selectPage(select, page));
   const items = rows.slice(0, page.limit);
   const hasNext = rows.length > page.limit;
-  return {items, next: hasNext ? writeCursor(items.at(-1), page.by) : null};
+  return {
+    items,
+    next: hasNext
+      ? writeCursor(page.by.map(field => items.at(-1)[field]))
+      : null,
+  };
 }
 
-/** Like `readPage`, but as JsonText. `itemJson` is a `buildJsonObject` over the columns of `select`. */
-export async function readJsonPage(db, select, itemJson, page) {
+/** Selects a page of `select` as one row for `presentJsonPage`. `itemJson` is a `buildJsonObject` over its columns. */
+export function selectJsonPage(select, itemJson, page) {
   const {by, limit} = page;
-  const lastKeys = by
-    .map(field => raw(toColumn(field)))
-    .map(column => sql`(array_agg(${column}))[${limit}] as ${column}`);
-  const row = await db.one(sql`
+  const lastKeys = by.map(
+    field => sql`(array_agg(${raw(toColumn(field))}))[${limit}]`,
+  );
+  return sql`
     select array_to_string((array_agg(${itemJson}))[:${limit}], ',') as items,
-      count(*) > ${limit} as has_next, ${join(lastKeys)}
-    from (${selectPage(select, page)}) page`);
-  const next = row.hasNext ? writeCursor(row, by) : null;
+      case when count(*) > ${limit} then json_build_array(${join(lastKeys)}) end as cursor_keys
+    from (${selectPage(select, page)}) page`;
+}
+
+/** The same {items, next} as `readPage` returns, as JsonText. */
+export function presentJsonPage({items, cursorKeys}) {
+  const next = cursorKeys && writeCursor(cursorKeys);
   return new JsonText(
-    `{"items":[${row.items ?? ''}],"next":${JSON.stringify(next)}}`,
+    `{"items":[${items ?? ''}],"next":${JSON.stringify(next)}}`,
   );
 }

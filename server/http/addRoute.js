@@ -35,14 +35,16 @@ async function admit(route, request, prefetch) {
 /** Admits the caller in the statement that reads the route's `prefetch`, and returns the request's input. */
 async function admitWithPrefetch(route, request, readInput) {
   let input;
+  let prefetch;
   try {
     input = readInput(request);
+    prefetch = route.prefetch(request.actionContext, input);
   } catch (error) {
     // A 401 or a 403 takes precedence over invalid input, as on any other route.
     await admit(route, request);
     throw error;
   }
-  await admit(route, request, route.prefetch(request.actionContext, input));
+  await admit(route, request, prefetch);
   return input;
 }
 
@@ -90,7 +92,7 @@ function createQueryReader(schema) {
  *   status      of a success, 200 by default
  *   background  true when a call does not keep the session alive
  *   rateLimit   {name, most, windowMs}, for each employee, or each address before sign-in
- *   prefetch    (context, {params, query, body}) => an SQL value, which may refer to `actor.id`.
+ *   prefetch    (context, {params, query, body}) => a SELECT of one row, which may use SESSION_ACTOR.
  *               It is read with the session, to save a round trip, into `context.prefetched`
  *   options     further Fastify route options
  *   handle      (context, {params, query, body, request, reply}) => the answer

@@ -1,3 +1,5 @@
+import {presentJsonPage} from '../db/paging.js';
+import {SESSION_ACTOR} from '../features/accounts/sessions.js';
 import {findEmployeeInReach} from '../registers/employees.js';
 import {SIGNED_IN} from './access.js';
 
@@ -20,3 +22,14 @@ export const registerRoutes = (path, {read, ...route}) => [
       read(context, await findEmployeeInReach(context, params.id), query),
   },
 ];
+
+/** Like `registerRoutes`, for a list that `select(employeeId, query)` gives as a `selectJsonPage`. */
+export function createJsonPageRoutes(path, {select, ...route}) {
+  const [ownRoute, othersRoute] = registerRoutes(path, {
+    ...route,
+    read: async ({db, prefetched}, employee, query) =>
+      presentJsonPage(prefetched ?? (await db.one(select(employee.id, query)))),
+  });
+  const prefetch = (_, {query}) => select(SESSION_ACTOR.id, query);
+  return [{...ownRoute, prefetch}, othersRoute];
+}

@@ -2,7 +2,11 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import fc from 'fast-check';
 import {buildJsonObject} from '../../server/db/jsonText.js';
-import {readJsonPage, readPage} from '../../server/db/paging.js';
+import {
+  presentJsonPage,
+  readPage,
+  selectJsonPage,
+} from '../../server/db/paging.js';
 import {sql} from '../../server/db/sql.js';
 import {anyDate} from '../support/properties.js';
 import {startTestServer} from '../support/testServer.js';
@@ -46,22 +50,30 @@ const ROW_JSON = buildJsonObject({
 });
 
 const parseJsonPage = async (...parameters) =>
-  JSON.parse((await readJsonPage(db, ...parameters)).text);
+  JSON.parse(presentJsonPage(await db.one(selectJsonPage(...parameters))).text);
+
+/** Follows the cursors of `readOnePage(after)`, and returns each page's items. */
+async function readAllPages(readOnePage) {
+  const pages = [await readOnePage()];
+  while (pages.at(-1).next) {
+    pages.push(await readOnePage(pages.at(-1).next));
+  }
+  return pages.map(({items}) => items);
+}
 
 for (const descending of [false, true]) {
-  test(`readJsonPage gives the pages of readPage, descending=${descending}`, async () => {
+  test(`selectJsonPage gives the pages of readPage, descending=${descending}`, async () => {
     const page = {by: ['createdAt', 'id'], descending, limit: 20};
-    let pageCount = 0;
-    do {
-      const expected = await readPage(db, SELECT_ROWS, page);
-      assert.deepEqual(
-        await parseJsonPage(SELECT_ROWS, ROW_JSON, page),
-        JSON.parse(JSON.stringify(expected)),
-      );
-      page.after = expected.next;
-      pageCount++;
-    } while (page.after);
-    assert.equal(pageCount, 3);
+    const expected = await readAllPages(after =>
+      readPage(db, SELECT_ROWS, {...page, after}),
+    );
+    assert.equal(expected.length, 3);
+    assert.deepEqual(
+      await readAllPages(after =>
+        parseJsonPage(SELECT_ROWS, ROW_JSON, {...page, after}),
+      ),
+      JSON.parse(JSON.stringify(expected)),
+    );
   });
 }
 

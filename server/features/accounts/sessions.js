@@ -21,10 +21,17 @@ export async function startSession({db, now}, employeeId) {
 export const actorColumns = today => sql`
   ${EMPLOYEE},
   case when e.role = 'officer' and e.status = 'active'
-    then to_json(e.office_id || array(
+    then e.office_id || array(
       select office_id from additional_charges
-      where employee_id = e.id and ${today} between from_date and to_date))
-    else '[]' end as officer_of`;
+      where employee_id = e.id and ${today} between from_date and to_date)
+    else '{}' end as officer_of`;
+
+/** The actor's fields as SQL values, for a route's `prefetch`. */
+export const SESSION_ACTOR = {
+  id: sql`actor.id`,
+  officeId: sql`actor."officeId"`,
+  officerOf: sql`actor."officerOf"`,
+};
 
 function findSession({db, now, today}, tokenHash, {background, prefetch}) {
   const isLive = sql`token_hash = ${tokenHash} and last_seen_at > ${new Date(now - SESSION_IDLE_MS)}`;
@@ -34,17 +41,19 @@ function findSession({db, now, today}, tokenHash, {background, prefetch}) {
     update sessions set last_seen_at = ${now}
     where ${isLive} and last_seen_at <= ${new Date(now - LAST_SEEN_STEP_MS)}
     returning set_config('synchronous_commit', 'off', true)`;
+  // "offset 0" computes the actor's fields once, however often `prefetch` uses them.
   return db.one(sql`
     ${when(!background, withWrites({lastSeenUpdate}))}
-    select to_json(actor) as actor ${when(prefetch, sql`, ${prefetch} as prefetched`)} from (
+    select to_json(actor) as actor ${when(prefetch, sql`, prefetched.*`)} from (
       select ${actorColumns(today)} from employees e
-      where id = (select employee_id from sessions where ${isLive})
-    ) actor (${EMPLOYEE_ALIASES}, "officerOf")`);
+      where id = (select employee_id from sessions where ${isLive}) offset 0
+    ) actor (${EMPLOYEE_ALIASES}, "officerOf")
+    ${when(prefetch, sql`left join lateral (${prefetch}) prefetched on true`)}`);
 }
 
 /**
  * Returns the actor, with their current role, office and status, and sets `context.tokenHash`.
- * `options.prefetch` is an SQL value to read in the same statement, into `context.prefetched`.
+ * `options.prefetch` is a SELECT of one row to read in the same statement, into `context.prefetched`.
  */
 export async function authenticate(context, token, options) {
   const tokenHash = token && hashSecret(token);
@@ -53,7 +62,7 @@ export async function authenticate(context, token, options) {
     throw new Refusal('session_expired');
   }
   context.tokenHash = tokenHash;
-  context.prefetched = session.prefetched;
+  context.prefetched = options.prefetch && session;
   return session.actor;
 }
 

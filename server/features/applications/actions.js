@@ -5,12 +5,13 @@ import {createTimeOrderedId} from '../../db/createTimeOrderedId.js';
 import {transactional} from '../../db/database.js';
 import {createOptimisticAction} from '../../db/optimistic.js';
 import {buildReceiptInsert, isRepeat} from '../../db/receipts.js';
-import {selectRowAsJson, selectValues, sql, valuesOf} from '../../db/sql.js';
+import {selectValues, sql, valuesOf} from '../../db/sql.js';
 import {
   lockEmployee,
   selectRegisterVersion,
 } from '../../registers/employees.js';
 import {buildDeciderNotification} from '../../registers/notifications.js';
+import {SESSION_ACTOR} from '../accounts/sessions.js';
 import {
   buildApplicationUpdate,
   buildNotice,
@@ -47,12 +48,10 @@ const readAssessmentInputs = ({db}, kind, applicant, input) =>
 
 /** The `prefetch` of a route that calls `submitApplication`. */
 export const selectSubmitInputs = (kind, input) =>
-  selectRowAsJson(
-    selectValues({
-      registerVersion: selectRegisterVersion(sql`actor.id`),
-      assessmentInputs: selectAssessmentInputs(kind, sql`actor.id`, input),
-    }),
-  );
+  selectValues({
+    registerVersion: selectRegisterVersion(SESSION_ACTOR.id),
+    assessmentInputs: selectAssessmentInputs(kind, SESSION_ACTOR.id, input),
+  });
 
 async function addApplication(context, request, precondition) {
   const {applicant, kind, input, assessmentInputs} = request;

@@ -85,7 +85,7 @@ const decideUnderLock = transactional(async (context, id, input) => {
 });
 
 function decideWithoutLock(context, id, input) {
-  const application = parseApplication(context.prefetched);
+  const application = parseApplication(context.prefetched.application);
   // This is the deciding office whenever the caller is an officer of it. A higher
   // office's officer is refused here, and `decideUnderLock` looks the office up.
   application.decidingOfficeId = application.applicant.officeId;

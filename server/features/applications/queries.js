@@ -150,7 +150,7 @@ const DECISION_COLUMNS = sql`,
 
 /** The `prefetch` of a route that calls `decideApplication`. */
 export const selectDecisionInputs = id =>
-  selectApplication(id, DECISION_COLUMNS);
+  sql`select ${selectApplication(id, DECISION_COLUMNS)} as application`;
 
 /** Refuses a caller who is not the `expectedParty`. An officer also gets `sanctionInputs`. */
 export async function findApplicationAs(context, id, expectedParty) {

@@ -1,6 +1,6 @@
 import {SUBMISSION_KINDS} from '@sevabahi/rules/submissions.js';
 import {buildJsonObject} from '../../db/jsonText.js';
-import {readJsonPage} from '../../db/paging.js';
+import {presentJsonPage, selectJsonPage} from '../../db/paging.js';
 import {containing, empty, join, sql, when} from '../../db/sql.js';
 
 /** The `pending_items` of an office's own staff. */
@@ -61,7 +61,11 @@ const SENDER = sql`lateral (
 const matchSearch = (q, searched) =>
   sql`concat_ws(' ', e.full_name, e.employee_code, ${searched}) ilike ${containing(q)}`;
 
-export function listPending(context, pending, {kind, q, since, limit, after}) {
+export function selectPendingPage(
+  context,
+  pending,
+  {kind, q, since, limit, after},
+) {
   const {today, settings} = context;
   const select = sql`
     select seq, waiting_since, inbox_json,
@@ -69,7 +73,7 @@ export function listPending(context, pending, {kind, q, since, limit, after}) {
       ${selectOtherOfficeName(context, sql`i.office_id`)} as other_office_name
     from (${pending}) i ${q ? sql`join ${SENDER} on ${matchSearch(q, sql`subject`)}` : empty}
     where true ${when(kind, sql`and kind = ${kind}`)} ${when(since, sql`and waiting_since >= ${since}`)}`;
-  return readJsonPage(context.db, select, PENDING_ITEM_JSON, {
+  return selectJsonPage(select, PENDING_ITEM_JSON, {
     by: ['waitingSince', 'seq'],
     limit,
     after,
@@ -85,7 +89,7 @@ const stillInReach = ({actor, today}) => sql`
       or (select office_id from employees where id = d.employee_id) = any (${actor.officerOf}) end`;
 
 /** What was decided in an office, referred items included. Newest first. */
-export function listDecided(context, officeId, {kind, q, limit, after}) {
+export async function listDecided(context, officeId, {kind, q, limit, after}) {
   const items = sql`
     select id, seq, kind, state, employee_id, decided_at, particulars, sanction_order_number,
       (select full_name from employees where id = d.decided_by) as decided_by_name
@@ -96,10 +100,11 @@ export function listDecided(context, officeId, {kind, q, limit, after}) {
     select i.*, e.full_name, e.employee_code, e.designation,
       ${selectOtherOfficeName(context, sql`e.office_id`)} as other_office_name
     from (${items}) i, ${SENDER} ${q ? sql`where ${matchSearch(q, searched)}` : empty}`;
-  return readJsonPage(context.db, select, DECIDED_ITEM_JSON, {
+  const page = selectJsonPage(select, DECIDED_ITEM_JSON, {
     by: ['decidedAt', 'seq'],
     descending: true,
     limit,
     after,
   });
+  return presentJsonPage(await context.db.one(page));
 }

@@ -10,10 +10,17 @@ import {
 } from '@sevabahi/rules/forms/fields.js';
 import {Refusal} from '@sevabahi/rules/Refusal.js';
 import {SUBMISSION_KINDS} from '@sevabahi/rules/submissions.js';
-import {listQuery} from '../../db/paging.js';
+import {listQuery, presentJsonPage} from '../../db/paging.js';
+import {sql} from '../../db/sql.js';
+import {SESSION_ACTOR} from '../accounts/sessions.js';
 import {KINDS} from '../applications/kinds.js';
 import {countAbsences, listAbsences} from './absences.js';
-import {fromOwnStaff, listDecided, listPending, referredUp} from './queries.js';
+import {
+  fromOwnStaff,
+  listDecided,
+  referredUp,
+  selectPendingPage,
+} from './queries.js';
 
 const FILTERS = {
   kind: choice([...Object.keys(KINDS), ...SUBMISSION_KINDS]),
@@ -38,13 +45,24 @@ const atDesk = (route, query, read) => ({
   },
 });
 
-const pendingList = (route, scope) =>
-  atDesk(
-    route,
-    listQuery({...FILTERS, since: instant}),
-    (context, office, query) =>
-      listPending(context, scope(context, office), query),
+function selectPendingAtDesk(context, scope, {officeId, ...query}) {
+  const sessionContext = Object.assign({}, context, {actor: SESSION_ACTOR});
+  const askedOffice = officeId ?? SESSION_ACTOR.officeId;
+  // This runs before the caller is admitted, so it must find nothing in an office that they do not run.
+  const office = sql`case when ${askedOffice} = any (${SESSION_ACTOR.officerOf}) then ${askedOffice}::uuid end`;
+  return selectPendingPage(
+    sessionContext,
+    scope(sessionContext, office),
+    query,
   );
+}
+
+const pendingList = (route, scope) => ({
+  ...atDesk(route, listQuery({...FILTERS, since: instant}), ({prefetched}) =>
+    presentJsonPage(prefetched),
+  ),
+  prefetch: (context, {query}) => selectPendingAtDesk(context, scope, query),
+});
 
 export default [
   pendingList('GET /inbox', fromOwnStaff),

@@ -10,7 +10,7 @@ import {
   outlookOf,
   workOutPeriods,
 } from '@sevabahi/rules/leaveYear.js';
-import {readJsonPage} from '../../db/paging.js';
+import {selectJsonPage} from '../../db/paging.js';
 import {selectRowAsJson, selectValues, sql, when} from '../../db/sql.js';
 import {
   leaveBalancesOf,
@@ -148,8 +148,8 @@ export async function readStandingFor(
   return standing;
 }
 
-export const listLedger = ({db}, employee, {leaveCode, order, ...page}) =>
-  readJsonPage(db, ledgerOf(employee.id, leaveCode), LEDGER_LINE_JSON, {
+export const selectLedgerPage = (employeeId, {leaveCode, order, ...page}) =>
+  selectJsonPage(ledgerOf(employeeId, leaveCode), LEDGER_LINE_JSON, {
     ...page,
     by: LEDGER_ORDER,
     descending: order === 'newest',

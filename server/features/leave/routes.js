@@ -10,22 +10,25 @@ import {
   leaveTypeForm,
 } from '@sevabahi/rules/forms/leave.js';
 import {listQuery} from '../../db/paging.js';
-import {registerRoutes} from '../../http/registerRoutes.js';
+import {
+  createJsonPageRoutes,
+  registerRoutes,
+} from '../../http/registerRoutes.js';
 import {createApplyRoute} from '../applications/createApplyRoute.js';
 import {listApplications} from '../applications/queries.js';
 import leaveKinds from './applicationKinds.js';
 import {enterLeave} from './entries.js';
-import {listLedger, readStanding} from './queries.js';
+import {readStanding, selectLedgerPage} from './queries.js';
 import {changeLeaveType, createLeaveType, readLeaveTypes} from './types.js';
 
 export default [
   ...registerRoutes('/leave/standing', {read: readStanding}),
-  ...registerRoutes('/leave/ledger', {
+  ...createJsonPageRoutes('/leave/ledger', {
     query: listQuery({
       leaveCode: text(10),
       order: choice(['oldest', 'newest']),
     }),
-    read: listLedger,
+    select: selectLedgerPage,
   }),
   ...registerRoutes('/leave-applications', {
     query: listQuery(),

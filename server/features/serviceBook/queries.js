@@ -1,5 +1,5 @@
 import {Refusal} from '@sevabahi/rules/Refusal.js';
-import {readJsonPage} from '../../db/paging.js';
+import {selectJsonPage} from '../../db/paging.js';
 import {sql, when} from '../../db/sql.js';
 import {findEmployeeInReach} from '../../registers/employees.js';
 import {
@@ -7,12 +7,11 @@ import {
   SERVICE_EVENT_JSON,
 } from '../../registers/serviceBook.js';
 
-export const listServiceEvents = ({db}, employee, {type, order, ...page}) =>
-  readJsonPage(
-    db,
+export const selectEventPage = (employeeId, {type, order, ...page}) =>
+  selectJsonPage(
     sql`
       select ${SERVICE_EVENT} from service_events s
-      where employee_id = ${employee.id} ${when(type, sql`and type = ${type}`)}`,
+      where employee_id = ${employeeId} ${when(type, sql`and type = ${type}`)}`,
     SERVICE_EVENT_JSON,
     {...page, by: ['effectiveDate', 'seq'], descending: order === 'newest'},
   );

@@ -2,16 +2,16 @@ import {choice} from '@sevabahi/rules/forms/fields.js';
 import {EVENT_TYPES} from '@sevabahi/rules/serviceBook.js';
 import {listQuery} from '../../db/paging.js';
 import {SIGNED_IN} from '../../http/access.js';
-import {registerRoutes} from '../../http/registerRoutes.js';
-import {listServiceEvents, readServiceEvent} from './queries.js';
+import {createJsonPageRoutes} from '../../http/registerRoutes.js';
+import {readServiceEvent, selectEventPage} from './queries.js';
 
 export default [
-  ...registerRoutes('/service-events', {
+  ...createJsonPageRoutes('/service-events', {
     query: listQuery({
       type: choice(EVENT_TYPES),
       order: choice(['oldest', 'newest']),
     }),
-    read: listServiceEvents,
+    select: selectEventPage,
   }),
   {
     route: 'GET /service-events/:id',
