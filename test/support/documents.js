@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {writeFileSync} from 'node:fs';
+import {mkdirSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {getDocumentProxy} from 'unpdf';
 import {addPaySlips} from '../../server/registers/paySlips.js';
@@ -30,6 +30,7 @@ export async function readPaper(person, url) {
   assert.equal(headers['content-type'], 'application/pdf');
   if (process.env.SCREENSHOTS) {
     const [, name] = headers['content-disposition'].split('"');
+    mkdirSync(process.env.SCREENSHOTS, {recursive: true});
     writeFileSync(join(process.env.SCREENSHOTS, name), bytes);
   }
   return readPdf(bytes);
