@@ -77,6 +77,14 @@ for (const descending of [false, true]) {
   });
 }
 
+test('selectJsonPage accepts a cursor in the format of readPage', async () => {
+  const page = {by: ['createdAt', 'id'], limit: 20};
+  page.after = (await readPage(db, SELECT_ROWS, page)).next;
+  const expected = await readPage(db, SELECT_ROWS, page);
+  const {items} = await parseJsonPage(SELECT_ROWS, ROW_JSON, page);
+  assert.deepEqual(items, JSON.parse(JSON.stringify(expected.items)));
+});
+
 test('a page without rows has an empty list and no cursor', async () => {
   assert.deepEqual(
     await parseJsonPage(sql`${SELECT_ROWS} where false`, ROW_JSON, {

@@ -40,17 +40,18 @@ const buildNotification = (context, applicant, application, eventName) =>
     buildNotice(application, applicant, eventName),
   );
 
-const selectAssessmentInputs = (kind, employeeId, input) =>
-  KINDS[kind].selectAssessmentInputs?.(employeeId, input) ?? sql`null`;
-
-const readAssessmentInputs = ({db}, kind, applicant, input) =>
-  db.value(sql`select ${selectAssessmentInputs(kind, applicant.id, input)}`);
+function readAssessmentInputs({db}, kind, applicant, input) {
+  const inputs = KINDS[kind].selectAssessmentInputs?.(applicant.id, input);
+  return inputs && db.value(sql`select ${inputs}`);
+}
 
 /** The `prefetch` of a route that calls `submitApplication`. */
 export const selectSubmitInputs = (kind, input) =>
   selectValues({
     registerVersion: selectRegisterVersion(SESSION_ACTOR.id),
-    assessmentInputs: selectAssessmentInputs(kind, SESSION_ACTOR.id, input),
+    assessmentInputs:
+      KINDS[kind].selectAssessmentInputs?.(SESSION_ACTOR.id, input) ??
+      sql`null`,
   });
 
 async function addApplication(context, request, precondition) {

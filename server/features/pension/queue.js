@@ -1,7 +1,7 @@
 import {addMonths} from '@sevabahi/rules/dates.js';
 import {pensionHorizon} from '@sevabahi/rules/employees.js';
 import {readPage, selectPage} from '../../db/paging.js';
-import {empty, sql} from '../../db/sql.js';
+import {empty, sql, when} from '../../db/sql.js';
 import {matchAnywhere, matchSubstring} from '../records/search.js';
 import {gapsOf} from './summary.js';
 
@@ -57,7 +57,7 @@ export async function listRetiringSoon(context, {q, limit, after}) {
     sql`
       select e.id, e.retirement_date from employees e
       where e.retirement_date between ${addMonths(today, -OVERDUE_MONTHS)} and ${pensionHorizon(today)}
-        and ${HAS_NOT_SUBMITTED} and e.id <> ${actor.id} ${q ? sql`and ${matchSubstring(q)}` : empty}`,
+        and ${HAS_NOT_SUBMITTED} and e.id <> ${actor.id} ${when(q, sql`and ${matchSubstring(q)}`)}`,
     {...page, after},
   );
   const select = sql`
