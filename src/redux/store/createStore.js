@@ -16,6 +16,13 @@ import {createRowTable} from '../storage/rowTable';
 // Small enough to be saved whole. The outbox and the cache are saved row by row.
 const SAVED_SLICES = ['session', 'settings'];
 
+const PERSIST_OPTIONS = {
+  prefix: 'sevabahi.',
+  // Any positive value replaces the default throttle, which delays a write by
+  // up to 100 ms, plus the interval by which the phone's clock is set back.
+  persistDebounce: 1,
+};
+
 const reducer = combineSlices(
   sessionSlice,
   settingsSlice,
@@ -52,7 +59,7 @@ export function createStore(services) {
     // First, so that its actions pass through the middleware.
     enhancers: defaults =>
       defaults().prepend(
-        rememberEnhancer(services.storage, SAVED_SLICES, {prefix: 'sevabahi.'}),
+        rememberEnhancer(services.storage, SAVED_SLICES, PERSIST_OPTIONS),
       ),
   });
   return store;
