@@ -23,5 +23,6 @@ export function useToday() {
   // Subscribes to the date alone, since the time differs in every response.
   useSelector(state => selectMe(state)?.today);
   const {data, asOf} = selectKept(store.getState(), HOME_KEY);
-  return dateAfter(data.localTime, Date.now() - asOf);
+  // `asOf` is in the future once the phone's clock has been set back.
+  return dateAfter(data.localTime, Math.max(0, Date.now() - asOf));
 }

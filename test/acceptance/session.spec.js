@@ -42,6 +42,23 @@ test('a wrong code shows at its field, and a new one can be sent after a minute'
   await phone.sees('Sunita Sharma');
 });
 
+test('a new code can be sent after the phone’s clock is set back', async ({
+  openPhone,
+  server,
+}) => {
+  const phone = await openPhone();
+  await phone.page.clock.install();
+  await phone.fill('Employee code', 'E401');
+  await phone.fill('Password', 'sample-password');
+  await phone.tap('Sign in');
+  await phone.sees('ending in 0401');
+  await phone.page.clock.setSystemTime(Date.now() - 60 * MINUTE_MS);
+  server.clock.advance(MINUTE_MS);
+  await phone.page.clock.fastForward(MINUTE_MS);
+  await phone.tap('Send a new code');
+  await phone.sees('A new code is on its way');
+});
+
 test('an idle session returns to Sign-in, and so does signing out', async ({
   openPhone,
   server,

@@ -8,9 +8,11 @@ import {useToast} from '../../providers/ToastProvider';
 import {useText} from '../../translations/useText';
 
 // Read from the clock, because timers stop while the user is away in their SMS app.
-function useSecondsUntil(time) {
+function useRemainingSeconds(sentAt) {
   const [, tick] = useState();
-  const seconds = Math.ceil((time - Date.now()) / 1000);
+  // Absolute, so that a clock that is set back does not add its change to the wait.
+  const elapsedMs = Math.abs(Date.now() - sentAt);
+  const seconds = Math.ceil((RESEND_WAIT_MS - elapsedMs) / 1000);
   const counting = seconds > 0;
   useEffect(() => {
     const timer = counting && setInterval(() => tick({}), 1000);
@@ -24,7 +26,7 @@ export default function ResendCode({challengeId}) {
   const confirm = useToast();
   const {run, busy, failure} = useAction();
   const [sentAt, setSentAt] = useState(Date.now);
-  const seconds = useSecondsUntil(sentAt + RESEND_WAIT_MS);
+  const seconds = useRemainingSeconds(sentAt);
 
   async function resend() {
     if (await run('/auth/resend', {challengeId})) {
