@@ -40,7 +40,7 @@ const ofAFile = {
   import_file_gone: [410, 'The server no longer has this file. Send it again.'],
   import_busy: [
     409,
-    'Another file of this kind is being imported. Try again when it has finished.',
+    'Another file is being imported. Try again when it has finished.',
   ],
   import_not_reversible: [
     422,

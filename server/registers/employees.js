@@ -68,6 +68,13 @@ export const lockEmployees = ({db}, ids) =>
     select increment_register_versions(array(
       select id from employees where id = any (${ids}) order by id for no key update))`);
 
+/** Locks those of `ids` that no other transaction has locked, and returns their ids. Never waits. */
+export const tryLockEmployees = ({db}, ids) =>
+  db.value(sql`
+    with locked as materialized (
+      select array(select id from employees where id = any (${ids}) for no key update skip locked) as ids)
+    select to_json(ids) from locked, increment_register_versions(ids)`);
+
 /** Locks an employee for a change that nobody may make to their own record. */
 export function lockOtherEmployee(context, id) {
   if (id === context.actor?.id) {

@@ -5,6 +5,7 @@ import {assignments, sql} from '../../db/sql.js';
 import {recordAudit} from '../../registers/audit.js';
 import {strikeOutBatch} from '../../registers/legacyRecords.js';
 import {clearErrorRows} from './errorRows.js';
+import {KINDS} from './kinds/index.js';
 import {runPipeline} from './pipeline.js';
 import {findImport, readImport} from './queries.js';
 
@@ -122,12 +123,16 @@ export async function requireReversible({db, actor}, batch) {
   }
 }
 
+// The kinds that lock employees share one lock, since two files in different orders would deadlock.
+const getLockName = kind =>
+  `sevabahi.import.${KINDS[kind].locksEmployees ? 'registers' : kind}`;
+
 /** Imports of one kind take turns, so that each sees the last one's rows. One that waits holds no connection. */
 async function inTurn(context, kind, tries, work) {
   for (let tried = 0; tried < tries; tried++) {
     const result = await context.db.transaction(async db => {
       const hasTurn = await db.value(
-        sql`select pg_try_advisory_xact_lock(hashtext(${`sevabahi.import.${kind}`}))`,
+        sql`select pg_try_advisory_xact_lock(hashtext(${getLockName(kind)}))`,
       );
       return hasTurn && work({...context, db});
     });
