@@ -1,6 +1,17 @@
 import {MINUTE_MS} from '@sevabahi/rules/dates.js';
 import {expect, test} from './support/fixtures.js';
 
+/** Opens a phone with a controllable clock, and passes the password step as E401. */
+async function openCodeScreen(openPhone) {
+  const phone = await openPhone();
+  await phone.page.clock.install();
+  await phone.fill('Employee code', 'E401');
+  await phone.fill('Password', 'sample-password');
+  await phone.tap('Sign in');
+  await phone.sees('ending in 0401');
+  return phone;
+}
+
 test('wrong passwords show inline, and the fifth locks the account', async ({
   openPhone,
 }) => {
@@ -22,12 +33,7 @@ test('a wrong code shows at its field, and a new one can be sent after a minute'
   openPhone,
   server,
 }) => {
-  const phone = await openPhone();
-  await phone.page.clock.install();
-  await phone.fill('Employee code', 'E401');
-  await phone.fill('Password', 'sample-password');
-  await phone.tap('Sign in');
-  await phone.sees('ending in 0401');
+  const phone = await openCodeScreen(openPhone);
   const sent = server.lastCode(await server.findByCode('E401'));
   await phone.fill('One-time code', sent === '000000' ? '111111' : '000000');
   await phone.tap('Verify');
@@ -46,12 +52,7 @@ test('a new code can be sent after the phone’s clock is set back', async ({
   openPhone,
   server,
 }) => {
-  const phone = await openPhone();
-  await phone.page.clock.install();
-  await phone.fill('Employee code', 'E401');
-  await phone.fill('Password', 'sample-password');
-  await phone.tap('Sign in');
-  await phone.sees('ending in 0401');
+  const phone = await openCodeScreen(openPhone);
   await phone.page.clock.setSystemTime(Date.now() - 60 * MINUTE_MS);
   server.clock.advance(MINUTE_MS);
   await phone.page.clock.fastForward(MINUTE_MS);
