@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {sql} from '../../server/db/sql.js';
 import {applyLeave, tryLeave} from '../support/leave.js';
-import {until} from '../support/notifications.js';
+import {waitForBlockedConnection} from '../support/locks.js';
 import {recordOrder} from '../support/orders.js';
 import {
   addPayee,
@@ -48,10 +48,7 @@ test('an application that waits for a change to its applicant is not taken for a
     const request = {
       applying: applyLeave(employee, '2027-02-01', '2027-02-02', fields),
     };
-    await until(() =>
-      world.db.value(sql`
-        select true from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`),
-    );
+    await waitForBlockedConnection(world);
     return request;
   });
   assert.equal((await applying).state, 'submitted');

@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {sql} from '../../server/db/sql.js';
 import {lockEmployee} from '../../server/registers/employees.js';
 import {importCsv} from '../support/imports.js';
-import {until} from '../support/notifications.js';
+import {waitForBlockedConnection} from '../support/locks.js';
 import {addPayee, setDearness} from '../support/pay.js';
 import {createWorld} from '../support/world.js';
 
@@ -38,10 +37,6 @@ const importLoans = employees =>
     {kind: 'loans'},
   );
 
-const hasBlockedConnection = () =>
-  world.db.value(sql`
-    select true from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`);
-
 /**
  * Calls `sendRequest` while an import of loans has locked `second` and has yet to
  * lock `first`. Returns the request's result, once both have succeeded.
@@ -51,7 +46,7 @@ async function sendDuringImport([first, second], sendRequest) {
   const requests = await world.db.transaction(async db => {
     await lockEmployee({db}, blocker.id);
     const importRequest = importLoans([second, blocker, first]);
-    await until(hasBlockedConnection);
+    await waitForBlockedConnection(world);
     const concurrentRequest = sendRequest();
     await sleep(OVERLAP_MS);
     return [concurrentRequest, importRequest];
